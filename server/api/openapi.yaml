@@ -1,0 +1,841 @@
+# Code generated from features/*.yaml by `npm run generate`. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Sepal API
+  version: 1.0.0
+  description: |
+    An operation needs a bearer token unless it declares `security: []`. These extensions change who may call it:
+
+    - `x-roles`: the roles that may call it. Every path under `/staff/` is for moderators.
+    - `x-allow-suspended`: a suspended account may call it.
+    - `x-allow-incomplete-profile`: an account without a handle may call it although it writes.
+    - `x-rate-limit`: `count` calls in `periodSeconds`, per account, or per address when signed out.
+    - `x-max-body-bytes`: the size limit of the request body, in place of 1 MiB.
+
+    Limits on members' text count user-perceived characters. Media URLs are relative to the API's address.
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Reports that the process is running.
+      security: []
+      responses:
+        '200':
+          description: The process is running.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Health'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Creates an adult's account and records acceptance of the community rules.
+      security: []
+      x-rate-limit: {count: 10, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SignUpRequest'}}}
+      responses:
+        '201':
+          description: The new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/login:
+    post:
+      operationId: logIn
+      summary: Signs in with email and password.
+      security: []
+      x-rate-limit: {count: 30, periodSeconds: 900}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/LoginRequest'}}}
+      responses:
+        '200':
+          description: The new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/nonce:
+    post:
+      operationId: createNonce
+      summary: Issues the single-use nonce for a Google or Apple sign-in.
+      security: []
+      x-rate-limit: {count: 30, periodSeconds: 900}
+      responses:
+        '201':
+          description: The nonce.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Nonce'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/google:
+    post:
+      operationId: logInWithGoogle
+      summary: Signs in with a Google id token. A new identity needs birthDate.
+      security: []
+      x-rate-limit: {count: 30, periodSeconds: 900}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProviderLoginRequest'}}}
+      responses:
+        '200':
+          description: The new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/apple:
+    post:
+      operationId: logInWithApple
+      summary: Signs in with an Apple id token. A new identity needs birthDate.
+      security: []
+      x-rate-limit: {count: 30, periodSeconds: 900}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProviderLoginRequest'}}}
+      responses:
+        '200':
+          description: The new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/logout:
+    post:
+      operationId: logOut
+      summary: Revokes the current session.
+      x-allow-incomplete-profile: true
+      x-allow-suspended: true
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a reset code if the address is verified. The response is the same if not.
+      security: []
+      x-rate-limit: {count: 5, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PasswordResetRequest'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Sets a new password, revokes every session and starts a new one.
+      security: []
+      x-rate-limit: {count: 20, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PasswordResetConfirmation'}}}
+      responses:
+        '200':
+          description: The new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/email:
+    put:
+      operationId: changeEmail
+      summary: Mails a code to a new address, which replaces the current one once verified.
+      x-allow-incomplete-profile: true
+      x-rate-limit: {count: 5, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/EmailChangeRequest'}}}
+      responses:
+        '200':
+          description: The signed-in account.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/email/verification:
+    post:
+      operationId: requestEmailVerification
+      summary: Mails a new code to the pending or unverified address.
+      x-allow-incomplete-profile: true
+      x-rate-limit: {count: 5, periodSeconds: 3600}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/email/verification/confirm:
+    post:
+      operationId: confirmEmailVerification
+      summary: Verifies the address that received the code.
+      x-allow-incomplete-profile: true
+      x-rate-limit: {count: 20, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/EmailVerificationConfirmation'}}}
+      responses:
+        '200':
+          description: The signed-in account.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /posts/{id}/comments:
+    get:
+      operationId: listComments
+      summary: Lists a post's comments, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of comments.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CommentPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    post:
+      operationId: createComment
+      summary: Comments on a post. A repeated clientId returns the stored comment.
+      x-rate-limit: {count: 300, periodSeconds: 3600}
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/CommentInput'}}}
+      responses:
+        '201':
+          description: The comment.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Comment'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /comments/{id}:
+    delete:
+      operationId: deleteComment
+      summary: Deletes an own comment, or any comment on an own post.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/consents:
+    get:
+      operationId: listConsents
+      summary: Lists every consent with its state.
+      x-allow-suspended: true
+      responses:
+        '200':
+          description: Every consent.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ConsentPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/consents/{kind}:
+    put:
+      operationId: setConsent
+      summary: Grants or withdraws a consent.
+      x-allow-incomplete-profile: true
+      x-allow-suspended: true
+      parameters:
+        - {name: kind, in: path, required: true, schema: {$ref: '#/components/schemas/ConsentKind'}}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ConsentUpdate'}}}
+      responses:
+        '200':
+          description: The consent afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Consent'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Stores a photo or video without its metadata.
+      x-allow-incomplete-profile: true
+      x-rate-limit: {count: 120, periodSeconds: 3600}
+      x-max-body-bytes: 210763776
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+      responses:
+        '201':
+          description: The stored file.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Media'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /posts:
+    post:
+      operationId: createPost
+      summary: Publishes a post. A repeated clientId returns the stored post.
+      x-rate-limit: {count: 120, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PostInput'}}}
+      responses:
+        '201':
+          description: The post.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Post'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /posts/{id}:
+    get:
+      operationId: getPost
+      summary: Returns one post.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The post.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Post'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    patch:
+      operationId: updatePost
+      summary: Changes the given fields of an own post.
+      x-rate-limit: {count: 120, periodSeconds: 3600}
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PostUpdate'}}}
+      responses:
+        '200':
+          description: The post.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Post'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deletePost
+      summary: Deletes an own post with its media, likes and comments.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /posts/{id}/like:
+    put:
+      operationId: likePost
+      summary: Likes a post.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The like state afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/LikeState'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: unlikePost
+      summary: Takes back a like.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The like state afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/LikeState'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /posts/{id}/likes:
+    get:
+      operationId: listPostLikers
+      summary: Lists the members who like a post, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PersonPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /feeds/{feed}:
+    get:
+      operationId: listFeedPosts
+      summary: Returns a page of a home feed.
+      parameters:
+        - {name: feed, in: path, required: true, schema: {$ref: '#/components/schemas/Feed'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of posts.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PostPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /users/{id}/posts:
+    get:
+      operationId: listUserPosts
+      summary: Lists a member's posts, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of posts.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PostPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /hashtags:
+    get:
+      operationId: suggestHashtags
+      summary: Suggests hashtags that start with the query, from posts that the viewer can see.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+      responses:
+        '200':
+          description: The suggestions.
+          content: {application/json: {schema: {$ref: '#/components/schemas/HashtagPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /hashtags/{tag}/posts:
+    get:
+      operationId: listHashtagPosts
+      summary: Lists the posts with a hashtag, newest first.
+      parameters:
+        - {name: tag, in: path, required: true, schema: {type: string, maxLength: 2200}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of posts.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PostPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me:
+    get:
+      operationId: getMe
+      summary: Returns the signed-in account.
+      x-allow-suspended: true
+      responses:
+        '200':
+          description: The signed-in account.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    patch:
+      operationId: updateMe
+      summary: Changes the given fields of the own profile.
+      x-allow-incomplete-profile: true
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProfileUpdate'}}}
+      responses:
+        '200':
+          description: The signed-in account.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /interests:
+    get:
+      operationId: listInterests
+      summary: Lists the interests that a member can choose.
+      responses:
+        '200':
+          description: Every interest.
+          content: {application/json: {schema: {$ref: '#/components/schemas/InterestPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /handle-availability:
+    get:
+      operationId: getHandleAvailability
+      summary: Tells whether the signed-in account can take a handle.
+      x-rate-limit: {count: 120, periodSeconds: 60}
+      parameters:
+        - {name: handle, in: query, required: true, schema: {type: string, maxLength: 100}}
+      responses:
+        '200':
+          description: The verdict.
+          content: {application/json: {schema: {$ref: '#/components/schemas/HandleAvailability'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /users:
+    get:
+      operationId: searchPeople
+      summary: Finds members by handle or name.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PersonPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /suggestions:
+    get:
+      operationId: listSuggestions
+      summary: Suggests members, those who share the most interests first.
+      responses:
+        '200':
+          description: The suggestions.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SuggestionPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /users/{id}/follow:
+    put:
+      operationId: followUser
+      summary: Follows a member.
+      x-rate-limit: {count: 300, periodSeconds: 3600}
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Relationship'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: unfollowUser
+      summary: Stops following a member.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Relationship'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /users/{id}/buddy:
+    put:
+      operationId: addBuddy
+      summary: Sends a buddy request, or accepts the member's request.
+      x-rate-limit: {count: 300, periodSeconds: 3600}
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Relationship'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: removeBuddy
+      summary: Cancels or declines a request, or ends the buddy relation.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Relationship'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /users/{id}/block:
+    put:
+      operationId: blockUser
+      summary: Blocks a member, and ends follows and the buddy relation.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: unblockUser
+      summary: Lifts the own block of a member.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+components:
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
+  parameters:
+    ID: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    Cursor: {name: cursor, in: query, schema: {type: string, maxLength: 512}}
+    Query: {name: query, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 200}}
+  responses:
+    Refusal:
+      description: The request was refused or failed.
+      content: {application/json: {schema: {$ref: '#/components/schemas/Error'}}}
+  schemas:
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: {type: string}
+    Error:
+      type: object
+      required: [code, message, fields]
+      properties:
+        code: {type: string, description: A stable identifier for programs.}
+        message: {type: string, description: A sentence for the member.}
+        fields:
+          type: object
+          description: A sentence for each refused field, keyed by its dotted path.
+          additionalProperties: {type: string}
+    Role: {type: string, enum: [member, author, brand, moderator]}
+    Audience: {type: string, enum: [members, buddies]}
+    ContentStatus: {type: string, enum: [visible, hidden, removed]}
+    UserSummary:
+      type: object
+      required: [id, handle, displayName, role]
+      properties:
+        id: {type: string, format: uuid}
+        handle: {type: string}
+        displayName: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        avatarUrl: {type: string}
+    ContentKind: {type: string, enum: [post, story, article, recipe, spot, product]}
+    ContentRef:
+      type: object
+      additionalProperties: false
+      required: [kind, id]
+      properties:
+        kind: {$ref: '#/components/schemas/ContentKind'}
+        id: {type: string, format: uuid}
+    ContentCard:
+      type: object
+      description: A reference as one reader sees it. It has no preview where that reader may not see the target.
+      required: [kind, id]
+      properties:
+        kind: {$ref: '#/components/schemas/ContentKind'}
+        id: {type: string, format: uuid}
+        preview: {$ref: '#/components/schemas/ContentPreview'}
+    ContentPreview:
+      type: object
+      required: [title, detail, promoted]
+      properties:
+        title: {type: string}
+        detail: {type: string, description: 'A short qualifier, such as the author or the reading time.'}
+        promoted: {type: boolean}
+        imageUrl: {type: string}
+    ClientID:
+      type: string
+      description: Chosen once by the app, so that a repeated write is stored once.
+      minLength: 1
+      maxLength: 64
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: {type: string}
+        user: {$ref: '#/components/schemas/Me'}
+    Nonce:
+      type: object
+      required: [nonce]
+      properties:
+        nonce: {type: string}
+    SignUpRequest:
+      type: object
+      additionalProperties: false
+      required: [email, password, birthDate]
+      properties:
+        email: {type: string, maxLength: 320}
+        password: {type: string, maxLength: 200, description: '8 characters to 72 bytes.'}
+        birthDate: {type: string, format: date}
+    LoginRequest:
+      type: object
+      additionalProperties: false
+      required: [email, password]
+      properties:
+        email: {type: string, maxLength: 320}
+        password: {type: string, maxLength: 200}
+    ProviderLoginRequest:
+      type: object
+      additionalProperties: false
+      required: [idToken, nonce]
+      properties:
+        idToken: {type: string, maxLength: 8192}
+        nonce: {type: string, maxLength: 128}
+        birthDate: {type: string, format: date}
+        displayName: {type: string, maxLength: 200}
+        authorizationCode: {type: string, maxLength: 1024}
+    PasswordResetRequest:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: {type: string, maxLength: 320}
+    PasswordResetConfirmation:
+      type: object
+      additionalProperties: false
+      required: [email, code, password]
+      properties:
+        email: {type: string, maxLength: 320}
+        code: {type: string, maxLength: 32}
+        password: {type: string, maxLength: 200, description: '8 characters to 72 bytes.'}
+    EmailChangeRequest:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: {type: string, maxLength: 320}
+        password: {type: string, maxLength: 200, description: 'Required if the account has one.'}
+    EmailVerificationConfirmation:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: {type: string, maxLength: 32}
+    Comment:
+      type: object
+      required: [id, postId, author, text, status, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        clientId: {type: string, description: 'Only the author receives it.'}
+        postId: {type: string, format: uuid}
+        author: {$ref: '#/components/schemas/UserSummary'}
+        text: {type: string}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        createdAt: {type: string, format: date-time}
+    CommentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Comment'}}
+        nextCursor: {type: string, nullable: true}
+    CommentInput:
+      type: object
+      additionalProperties: false
+      required: [clientId, text]
+      properties:
+        clientId: {$ref: '#/components/schemas/ClientID'}
+        text: {type: string, description: '1 to 1,000 characters.'}
+    ConsentKind: {type: string, enum: [journal, anonStats, push]}
+    Consent:
+      type: object
+      required: [kind, granted]
+      properties:
+        kind: {$ref: '#/components/schemas/ConsentKind'}
+        granted: {type: boolean}
+        changedAt: {type: string, format: date-time}
+    ConsentPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Consent'}}
+        nextCursor: {type: string, nullable: true}
+    ConsentUpdate:
+      type: object
+      additionalProperties: false
+      required: [granted]
+      properties:
+        granted: {type: boolean}
+    MediaType: {type: string, enum: [image, video]}
+    MediaKey: {type: string, maxLength: 64}
+    Media:
+      type: object
+      required: [key, type, url, width, height]
+      properties:
+        key: {$ref: '#/components/schemas/MediaKey'}
+        type: {$ref: '#/components/schemas/MediaType'}
+        url: {type: string}
+        thumbnailUrl: {type: string, description: Absent for a video without a poster.}
+        width: {type: integer}
+        height: {type: integer}
+        durationSec: {type: number}
+        altText: {type: string}
+    MediaInput:
+      type: object
+      additionalProperties: false
+      required: [key]
+      properties:
+        key: {$ref: '#/components/schemas/MediaKey'}
+        posterKey: {$ref: '#/components/schemas/MediaKey'}
+        altText: {type: string, description: At most 500 characters.}
+    Feed: {type: string, enum: [personalised, buddies, creators]}
+    Post:
+      type: object
+      required: [id, author, media, caption, hashtags, audience, status, likeCount, commentCount, liked, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        clientId: {type: string, description: 'Only the author receives it.'}
+        author: {$ref: '#/components/schemas/UserSummary'}
+        media: {type: array, items: {$ref: '#/components/schemas/Media'}}
+        caption: {type: string}
+        hashtags: {type: array, items: {type: string}}
+        audience: {$ref: '#/components/schemas/Audience'}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        likeCount: {type: integer}
+        commentCount: {type: integer}
+        liked: {type: boolean}
+        createdAt: {type: string, format: date-time}
+        editedAt: {type: string, format: date-time}
+    PostPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Post'}}
+        nextCursor: {type: string, nullable: true}
+    PostInput:
+      type: object
+      additionalProperties: false
+      required: [clientId, media]
+      properties:
+        clientId: {$ref: '#/components/schemas/ClientID'}
+        media: {type: array, minItems: 1, maxItems: 10, items: {$ref: '#/components/schemas/MediaInput'}}
+        caption: {type: string, description: 'At most 2,200 characters.'}
+        audience: {$ref: '#/components/schemas/Audience'}
+    PostUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        caption: {type: string, description: 'At most 2,200 characters.'}
+        audience: {$ref: '#/components/schemas/Audience'}
+        altTexts: {type: array, maxItems: 10, description: One for each media item in order., items: {type: string}}
+    LikeState:
+      type: object
+      required: [liked, likeCount]
+      properties:
+        liked: {type: boolean}
+        likeCount: {type: integer}
+    Hashtag:
+      type: object
+      required: [tag]
+      properties:
+        tag: {type: string}
+    HashtagPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Hashtag'}}
+        nextCursor: {type: string, nullable: true}
+    OnboardingStep: {type: string, enum: [profile, interests, buddies, tour, done]}
+    Me:
+      type: object
+      required: [id, displayName, bio, emailVerified, hasPassword, birthDate, interests, role, onboardingStep, xp, level, hiddenFromSuggestions, hiddenFromLeaderboard, suspended, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        handle: {type: string}
+        displayName: {type: string}
+        bio: {type: string}
+        avatarUrl: {type: string}
+        coverUrl: {type: string}
+        email: {type: string}
+        pendingEmail: {type: string}
+        emailVerified: {type: boolean}
+        hasPassword: {type: boolean}
+        birthDate: {type: string, format: date}
+        interests: {type: array, items: {type: string}}
+        role: {$ref: '#/components/schemas/Role'}
+        onboardingStep: {$ref: '#/components/schemas/OnboardingStep'}
+        xp: {type: integer}
+        level: {type: integer}
+        hiddenFromSuggestions: {type: boolean}
+        hiddenFromLeaderboard: {type: boolean}
+        suspended: {type: boolean}
+        createdAt: {type: string, format: date-time}
+    ProfileUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        handle: {type: string, maxLength: 100, description: '3 to 20 of a-z, 0-9 and _.'}
+        displayName: {type: string, description: '1 to 50 characters.'}
+        bio: {type: string, description: 'At most 160 characters.'}
+        avatarKey: {type: string, maxLength: 64, description: 'An empty key removes the avatar.'}
+        coverKey: {type: string, maxLength: 64, description: 'An empty key removes the cover.'}
+        interests: {type: array, maxItems: 50, items: {type: string, maxLength: 40}}
+        onboardingStep: {$ref: '#/components/schemas/OnboardingStep'}
+        hiddenFromSuggestions: {type: boolean}
+        hiddenFromLeaderboard: {type: boolean}
+    Interest:
+      type: object
+      required: [id, name]
+      properties:
+        id: {type: string}
+        name: {type: string}
+    InterestPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Interest'}}
+        nextCursor: {type: string, nullable: true}
+    HandleAvailability:
+      type: object
+      required: [available]
+      properties:
+        available: {type: boolean}
+    Suggestion:
+      type: object
+      required: [person, sharedInterests]
+      properties:
+        person: {$ref: '#/components/schemas/Person'}
+        sharedInterests: {type: array, items: {type: string}}
+    SuggestionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Suggestion'}}
+        nextCursor: {type: string, nullable: true}
+    BuddyState: {type: string, enum: [none, outgoing, incoming, accepted]}
+    Relationship:
+      type: object
+      description: How the viewer relates to another member.
+      required: [following, buddy]
+      properties:
+        following: {type: boolean}
+        buddy: {$ref: '#/components/schemas/BuddyState'}
+    Person:
+      type: object
+      required: [user, relationship]
+      properties:
+        user: {$ref: '#/components/schemas/UserSummary'}
+        relationship: {$ref: '#/components/schemas/Relationship'}
+    PersonPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Person'}}
+        nextCursor: {type: string, nullable: true}
