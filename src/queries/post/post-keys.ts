@@ -1,0 +1,13 @@
+import type { Feed } from '@/dtos/api.gen';
+
+/** Query keys of posts. Every query under `lists` holds `InfiniteData<PostPage>`. */
+export const postKeys = {
+  all: ['posts'] as const,
+  lists: ['posts', 'list'] as const,
+  details: ['posts', 'detail'] as const,
+  feed: (feed: Feed) => [...postKeys.lists, 'feed', feed] as const,
+  byUser: (userId: string) => [...postKeys.lists, 'user', userId] as const,
+  byHashtag: (tag: string) => [...postKeys.lists, 'hashtag', tag] as const,
+  detail: (postId: string) => [...postKeys.details, postId] as const,
+  likers: (postId: string) => [...postKeys.all, 'likers', postId] as const,
+};
