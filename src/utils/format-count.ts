@@ -5,8 +5,3 @@ export function formatCompactCount(count: number): string {
   const value = count < unit * 10 ? Math.floor((count * 10) / unit) / 10 : Math.floor(count / unit);
   return `${value}${suffix}`;
 }
-
-/** Formats `count` with its noun: "1 like", "1,204 likes". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
-}
