@@ -1,0 +1,7 @@
+import { useSessionRefresh } from '@/queries/use-session-refresh';
+
+/** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
+export function BackgroundTasks() {
+  useSessionRefresh();
+  return null;
+}

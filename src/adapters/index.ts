@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+
+import type { CrashReportAdapter } from './crash-report';
+import type { IdentityAdapter } from './identity';
+import type { SecretStorageAdapter } from './secret-storage';
+import type { SystemAdapter } from './system';
+
+/** The device services that an entry point hands to the app. */
+export interface Adapters {
+  crashReport: CrashReportAdapter;
+  identity: IdentityAdapter;
+  secretStorage: SecretStorageAdapter;
+  system: SystemAdapter;
+  /** Extra content for the welcome screen. */
+  WelcomeAccessory?: ComponentType;
+}
+
+let currentAdapters: Adapters | undefined;
+
+/** Installs the adapters. It runs once, before the first render. */
+export function setAdapters(adapters: Adapters): void {
+  currentAdapters = adapters;
+}
+
+/** Returns the installed adapters, in components, hooks and plain functions alike. */
+export function getAdapters(): Adapters {
+  if (!currentAdapters) throw new Error('getAdapters was called before setAdapters');
+  return currentAdapters;
+}

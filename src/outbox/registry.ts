@@ -1,0 +1,18 @@
+import type { HandlerMap, OutboxHandler, QueuedItem } from './types';
+
+// A key is stored with each queued item, so renaming one needs a new outbox format version.
+const handlers = {};
+
+/** A kind of queued write. */
+export type OutboxKind = keyof typeof handlers;
+
+/** The payload type of each kind. */
+export type OutboxPayloads = {
+  [Kind in OutboxKind]: (typeof handlers)[Kind] extends OutboxHandler<infer Payload> ? Payload : never;
+};
+
+/** A queued write of the given kind, or of any kind. */
+export type OutboxItem<Kind extends OutboxKind = OutboxKind> = QueuedItem<OutboxPayloads[Kind], Kind>;
+
+/** The handler of each kind. */
+export const outboxHandlers: HandlerMap<OutboxPayloads> = handlers;
