@@ -1,7 +1,12 @@
+import { commentHandler } from './handlers/comment';
+import { likeHandler } from './handlers/like';
 import type { HandlerMap, OutboxHandler, QueuedItem } from './types';
 
 // A key is stored with each queued item, so renaming one needs a new outbox format version.
-const handlers = {};
+const handlers = {
+  comment: commentHandler,
+  like: likeHandler,
+};
 
 /** A kind of queued write. */
 export type OutboxKind = keyof typeof handlers;

@@ -1,23 +1,30 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import type { Post, PostPage } from '@/dtos/api.gen';
-import { prependCachedItem, transformCachedItems } from '@/queries/page-cache';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Post } from '@/dtos';
+import {
+  flattenPages,
+  prependCachedItem,
+  removeCachedItems,
+  updateCachedItems,
+  type PagedData,
+} from '@/queries/paged';
+
 import { postKeys } from './post-keys';
 
 /** Returns the post from any cached list. */
 export function findCachedPost(queryClient: QueryClient, postId: string): Post | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<PostPage>>({ queryKey: postKeys.lists })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
+    .getQueriesData<PagedData<Post>>({ queryKey: postKeys.lists })
+    .flatMap(([, data]) => flattenPages(data))
     .find((post) => post.id === postId);
 }
 
 /** Applies `updatePost` to every cached copy of the post; other posts keep their identity. */
 export function updateCachedPost(queryClient: QueryClient, postId: string, updatePost: (post: Post) => Post) {
-  transformCachedItems<Post>(queryClient, postKeys.lists, (posts) =>
-    posts.map((post) => (post.id === postId ? updatePost(post) : post)),
+  updateCachedItems<Post>(queryClient, postKeys.lists, (post) =>
+    post.id === postId ? updatePost(post) : post,
   );
-  queryClient.setQueryData<Post>(postKeys.detail(postId), (post) => post && updatePost(post));
+  queryClient.setQueryData<Post | null>(postKeys.detail(postId), (post) => post && updatePost(post));
 }
 
 /** Puts a newly published own post at the top of the personalised feed and the author's posts. */
@@ -28,9 +35,7 @@ export function insertCachedPost(queryClient: QueryClient, post: Post) {
 
 /** Removes the posts that match `shouldRemove` from every list; their detail queries then hold null. */
 export function removeCachedPosts(queryClient: QueryClient, shouldRemove: (post: Post) => boolean) {
-  transformCachedItems<Post>(queryClient, postKeys.lists, (posts) =>
-    posts.filter((post) => !shouldRemove(post)),
-  );
+  removeCachedItems(queryClient, postKeys.lists, shouldRemove);
   queryClient.setQueriesData<Post | null>({ queryKey: postKeys.details }, (post) =>
     post && shouldRemove(post) ? null : undefined,
   );

@@ -1,4 +1,4 @@
-import type { Feed } from '@/dtos/api.gen';
+import type { Feed } from '@/dtos';
 
 /** Query keys of posts. Every query under `lists` holds `InfiniteData<PostPage>`. */
 export const postKeys = {

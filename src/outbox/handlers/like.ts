@@ -1,0 +1,26 @@
+import { removeCachedPosts, updateCachedPost } from '@/queries/post/post-cache';
+import { postKeys } from '@/queries/post/post-keys';
+import { waitForRunningFetches } from '@/queries/running-fetches';
+import { isApiError } from '@/services/api-error';
+import { likePost, unlikePost } from '@/services/post.service';
+
+import type { OutboxHandler } from '../types';
+
+/** Sends the last like or unlike of each post. */
+export const likeHandler: OutboxHandler<{ postId: string; liked: boolean }> = {
+  noun: { singular: 'like', plural: 'likes' },
+  getPartition: ({ postId }) => `like:${postId}`,
+  replacesUnsentItems: true,
+
+  async send({ postId, liked }, { queryClient, signal }) {
+    try {
+      const likeState = await (liked ? likePost(postId, signal) : unlikePost(postId, signal));
+      await waitForRunningFetches(queryClient, postKeys.all);
+      updateCachedPost(queryClient, postId, (post) => ({ ...post, ...likeState }));
+      void queryClient.invalidateQueries({ queryKey: postKeys.likers(postId) });
+    } catch (error) {
+      if (!isApiError(error) || error.status !== 404) throw error;
+      removeCachedPosts(queryClient, (post) => post.id === postId);
+    }
+  },
+};
