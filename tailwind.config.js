@@ -1,15 +1,10 @@
-const getColorToken = (name) => `rgb(var(--color-${name}) / <alpha-value>)`;
+const { tailwindTheme } = require('./src/theme/tailwind-theme');
 
 module.exports = {
   content: ['./src/**/*.{ts,tsx}'],
   darkMode: 'class',
   presets: [require('nativewind/preset')],
-  theme: {
-    extend: {
-      colors: Object.fromEntries(
-        ['background', 'surface', 'foreground', 'primary'].map((name) => [name, getColorToken(name)]),
-      ),
-      fontFamily: { sans: ['Montserrat_400Regular'], heading: ['Montserrat_700Bold'] },
-    },
-  },
+  // font-medium, font-semibold and font-bold select a font family; a weight on top would be synthesized.
+  corePlugins: { fontWeight: false },
+  theme: { extend: tailwindTheme },
 };

@@ -1,0 +1,2 @@
+export * from './RowSkeleton';
+export * from './Skeleton';

@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import { Pressable, View } from 'react-native';
+import { mergeClasses } from '@/theme';
+import type { ButtonAction } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { toneStyles, type ToneStyle } from './tones';
+
+const noticeStyles = {
+  ...toneStyles,
+  plain: { containerClass: 'px-0 py-0', contentColor: 'foreground-muted' },
+} satisfies Record<string, ToneStyle>;
+
+interface NoticeProps {
+  message: string;
+  /** A bold lead-in on the same line as `message`. */
+  title?: string;
+  icon?: LucideIcon;
+  tone?: keyof typeof noticeStyles;
+  action?: ButtonAction;
+  className?: string;
+}
+
+/** An inline note or banner; the `danger` tone is announced as an alert. */
+export function Notice({ message, title, icon = Info, tone = 'muted', action, className }: NoticeProps) {
+  const { containerClass, contentColor } = noticeStyles[tone];
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-2 rounded-field px-3.5 py-3',
+        containerClass,
+        className,
+      )}
+    >
+      <Icon icon={icon} size={17} color={contentColor} />
+      <Text
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        variant="small"
+        color={contentColor}
+        className="flex-1"
+      >
+        {!!title && <Text variant="smallStrong" color={contentColor}>{`${title} `}</Text>}
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="-my-3.5 min-h-11 min-w-11 items-end justify-center active:opacity-60"
+        >
+          <Text variant="smallStrong" color={contentColor}>
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './color-scheme';
+export * from './merge-classes';
+export * from './tokens';
