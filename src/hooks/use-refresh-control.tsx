@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useThemeColors } from '@/theme';
-import { useIsOnline } from './use-is-online';
 
 /** Returns a pull-to-refresh control that spins until `onRefresh` settles, or undefined without `onRefresh`. */
 export function useRefreshControl(onRefresh?: () => unknown) {
   const colors = useThemeColors();
-  const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
@@ -17,8 +15,7 @@ export function useRefreshControl(onRefresh?: () => unknown) {
 
   return (
     <RefreshControl
-      // An offline query pauses instead of settling.
-      refreshing={isRefreshing && isOnline}
+      refreshing={isRefreshing}
       onRefresh={startRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { EmptyState, ErrorState, type EmptyStateProps } from '@/components/ui';
+import { isApiError } from '@/services/api-error';
 
 const DEFAULT_NOT_FOUND: EmptyStateProps = {
   icon: SearchX,
@@ -10,7 +11,7 @@ const DEFAULT_NOT_FOUND: EmptyStateProps = {
 };
 
 interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & { refetch: () => unknown };
   skeleton: ReactNode;
   notFound?: Partial<EmptyStateProps>;
   children: (data: Data) => ReactNode;
@@ -19,9 +20,9 @@ interface QueryViewProps<Data> {
 /** Renders a query's data, or its loading, error, offline or not-found state. */
 export function QueryView<Data>({ query, skeleton, notFound, children }: QueryViewProps<Data>): ReactNode {
   // Checked before the data, so that a cached copy of deleted or hidden content is not shown.
-  if (query.error && 'status' in query.error && query.error.status === 404)
+  if (isApiError(query.error) && query.error.status === 404)
     return <EmptyState {...DEFAULT_NOT_FOUND} {...notFound} />;
   if (query.data !== undefined) return children(query.data);
-  if (query.error || query.fetchStatus === 'paused') return <ErrorState onRetry={() => query.refetch()} />;
+  if (query.error && !query.isFetching) return <ErrorState onRetry={() => query.refetch()} />;
   return skeleton;
 }

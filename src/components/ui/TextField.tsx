@@ -17,6 +17,8 @@ export interface TextFieldProps extends BaseInputProps {
   /** Keeps `label` for screen readers only. */
   hideLabel?: boolean;
   error?: string;
+  /** Marks the field as invalid when its error is shown elsewhere. */
+  invalid?: boolean;
   hint?: string;
   /** Shows a counter. Longer input is kept, so that validation can refuse it without losing text. */
   characterLimit?: number;
@@ -28,6 +30,7 @@ export function TextField({
   label,
   hideLabel,
   error,
+  invalid,
   hint,
   characterLimit,
   trailing,
@@ -51,7 +54,7 @@ export function TextField({
         className={mergeClasses(
           'rounded-field border border-border bg-surface px-3.5',
           isFocused && 'border-primary',
-          error && 'border-danger',
+          (invalid || error) && 'border-danger',
         )}
       >
         <View className="min-h-[50px] flex-row items-center gap-2">

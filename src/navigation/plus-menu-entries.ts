@@ -1,0 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { Role } from '@/dtos';
+import type { AppNavigation } from '@/hooks/use-app-navigation';
+
+export interface PlusMenuEntry {
+  title: string;
+  subtitle: string;
+  icon: LucideIcon;
+  /** Limits the entry to these roles. */
+  roles?: Role[];
+  openScreen: (navigation: AppNavigation) => void;
+}
+
+/** What the plus menu can create, in display order. */
+export const plusMenuEntries: PlusMenuEntry[] = [];

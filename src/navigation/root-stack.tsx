@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { OverlayProvider } from '@/components/containers';
+import { setPlusButtonHidden } from '@/stores/plus-button.store';
+import { memberRoutes } from './routes';
+import { onboardingRoutes, publicRoutes, signedOutRoutes } from './routes/accounts';
+import { TabBar } from './TabBar';
+import { tabs } from './tabs';
+import { useAccountStage } from './use-account-stage';
+
+const useIsSignedOut = () => useAccountStage() === 'signedOut';
+const useIsOnboarding = () => useAccountStage() === 'onboarding';
+const useIsMember = () => useAccountStage() === 'member';
+
+const tabNavigator = createBottomTabNavigator({
+  tabBar: (props) => <TabBar {...props} />,
+  screenOptions: { headerShown: false },
+  screenListeners: { focus: () => setPlusButtonHidden(false) },
+  screens: tabs,
+});
+
+/** Every route of the app, grouped by who may open it. */
+export const rootStack = createNativeStackNavigator({
+  // Inside the navigation container, so that the content of a sheet can navigate.
+  layout: ({ children }) => <OverlayProvider>{children}</OverlayProvider>,
+  screenOptions: { headerShown: false },
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: signedOutRoutes },
+    Onboarding: { if: useIsOnboarding, screens: onboardingRoutes },
+    Member: { if: useIsMember, screens: { Tabs: tabNavigator, ...memberRoutes } },
+    Public: { screens: publicRoutes },
+  },
+});
+
+type RootStack = typeof rootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+  interface RootNavigator extends RootStack {}
+}

@@ -1,0 +1,2 @@
+/** The routes for writing posts. */
+export const composerRoutes = {};

@@ -1,0 +1,2 @@
+/** The routes for reading posts. */
+export const feedRoutes = {};

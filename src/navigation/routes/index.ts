@@ -1,0 +1,10 @@
+import { settingsRoutes } from './accounts';
+import { composerRoutes } from './composer';
+import { feedRoutes } from './feed';
+
+/** Every route that an onboarded member can open above the tabs. */
+export const memberRoutes = {
+  ...composerRoutes,
+  ...feedRoutes,
+  ...settingsRoutes,
+};
