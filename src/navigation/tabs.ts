@@ -1,5 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
+
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { OwnProfileScreen } from '@/screens/profile/OwnProfileScreen';
 
 export interface TabDefinition {
   screen: ComponentType<never>;
@@ -10,4 +15,7 @@ export interface TabDefinition {
 }
 
 /** The tabs by route name, in display order. */
-export const tabs = {} satisfies Record<string, TabDefinition>;
+export const tabs = {
+  Home: { screen: HomeScreen, linking: 'home', label: 'Home', icon: House },
+  OwnProfile: { screen: OwnProfileScreen, linking: 'profile', label: 'Profile', icon: UserRound },
+} satisfies Record<string, TabDefinition>;

@@ -1,9 +1,11 @@
+import { blockHandler } from './handlers/block';
 import { commentHandler } from './handlers/comment';
 import { likeHandler } from './handlers/like';
 import type { HandlerMap, OutboxHandler, QueuedItem } from './types';
 
 // A key is stored with each queued item, so renaming one needs a new outbox format version.
 const handlers = {
+  block: blockHandler,
   comment: commentHandler,
   like: likeHandler,
 };

@@ -1,4 +1,5 @@
 import type { Feed } from '@/dtos';
+import { personKeys } from '@/queries/people/person-keys';
 
 /** Query keys of posts. Every query under `lists` holds `InfiniteData<PostPage>`. */
 export const postKeys = {
@@ -9,5 +10,5 @@ export const postKeys = {
   byUser: (userId: string) => [...postKeys.lists, 'user', userId] as const,
   byHashtag: (tag: string) => [...postKeys.lists, 'hashtag', tag] as const,
   detail: (postId: string) => [...postKeys.details, postId] as const,
-  likers: (postId: string) => [...postKeys.all, 'likers', postId] as const,
+  likers: (postId: string) => [...personKeys.lists, 'likers', postId] as const,
 };

@@ -1,0 +1,58 @@
+import { useRef, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+
+import { MentionInput } from '@/components/text/MentionInput';
+import { MentionSuggestions } from '@/components/text/MentionSuggestions';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useOutbox } from '@/outbox/use-outbox';
+import { flattenPages } from '@/queries/paged';
+import { usePeopleSearch } from '@/queries/people/use-people';
+import { getErrorMessage } from '@/services/api-error';
+import { setCommentDraft, useCommentDraft } from '@/stores/comment-draft.store';
+import { showToast } from '@/stores/toast.store';
+
+const MAX_COMMENT_CHARACTERS = 1000;
+
+interface CommentInputProps {
+  postId: string;
+  onQueued: () => void;
+  ref: Ref<TextInput>;
+}
+
+/** The comment field of a post. Its draft is kept until the comment is in the outbox. */
+export function CommentInput({ postId, onQueued, ref }: CommentInputProps) {
+  const outbox = useOutbox();
+  const draft = useCommentDraft(postId);
+  const isQueueingRef = useRef(false);
+
+  async function queueComment() {
+    if (isQueueingRef.current) return;
+    isQueueingRef.current = true;
+    try {
+      await outbox.enqueue('comment', { postId, text: draft.trim() });
+      setCommentDraft(postId, '');
+      onQueued();
+    } catch (error) {
+      showToast(getErrorMessage(error), { tone: 'error' });
+    }
+    isQueueingRef.current = false;
+  }
+
+  return (
+    <MentionInput
+      ref={ref}
+      value={draft}
+      onChangeText={(text) => setCommentDraft(postId, text)}
+      onSend={queueComment}
+      placeholder="Add a comment…"
+      sendLabel="Send comment"
+      characterLimit={MAX_COMMENT_CHARACTERS}
+      renderSuggestions={(query, onSelect) => <MemberSuggestions query={query} onSelect={onSelect} />}
+    />
+  );
+}
+
+function MemberSuggestions({ query, onSelect }: { query: string; onSelect: (handle: string) => void }) {
+  const { data } = usePeopleSearch(useDebouncedValue(query));
+  return <MentionSuggestions users={flattenPages(data).map(({ user }) => user)} onSelect={onSelect} />;
+}

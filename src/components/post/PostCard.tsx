@@ -1,0 +1,45 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { memo } from 'react';
+
+import { Card, IconButton } from '@/components/ui';
+import type { Post } from '@/dtos';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+import { PostActions } from './PostActions';
+import { PostCaption } from './PostCaption';
+import { PostCarousel } from './PostCarousel';
+import { PostHeader } from './PostHeader';
+
+interface PostCardProps {
+  post: Post;
+  /** Whether the card's video may play. */
+  isVisible: boolean;
+  /** Replaces the default, which opens the post's screen. */
+  onCommentPress?: () => void;
+}
+
+/** A post with its author, media, actions and caption. Lists recycle it, so all state is tied to `post.id`. */
+export const PostCard = memo(function PostCard({ post, isVisible, onCommentPress }: PostCardProps) {
+  const navigation = useAppNavigation();
+  const [mediaIndex, setMediaIndex] = useRecyclingState(0, [post.id]);
+  const openViewer = () => navigation.push('PostViewer', { postId: post.id, mediaIndex });
+  const openComments = () => navigation.push('Post', { postId: post.id });
+
+  return (
+    <Card role="article" className="pb-1 pt-2.5">
+      <PostHeader post={post} />
+      <PostCarousel
+        post={post}
+        isVisible={isVisible}
+        mediaIndex={mediaIndex}
+        onMediaIndexChange={setMediaIndex}
+        onOpen={openViewer}
+      />
+      <PostActions post={post} onCommentPress={onCommentPress ?? openComments}>
+        <IconButton variant="plain" icon={Maximize2} label="Open full screen" onPress={openViewer} />
+      </PostActions>
+      <PostCaption key={post.id} caption={post.caption} />
+    </Card>
+  );
+});

@@ -1,0 +1,47 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { PagedList } from '@/components/containers';
+import { PostListSkeleton } from '@/components/skeleton/PostListSkeleton';
+import type { Post, PostPage } from '@/dtos';
+import { flattenPages } from '@/queries/paged';
+
+import { PostCard } from './PostCard';
+
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 40, minimumViewTime: 150 };
+
+/** The props of a list or grid of posts. */
+export interface PostListProps {
+  query: UseInfiniteQueryResult<InfiniteData<PostPage>>;
+  empty: ReactElement;
+  header?: ReactElement;
+}
+
+/** Paged post cards, of which only the first visible one with a video may play. */
+export function PostList({ query, empty, header }: PostListProps) {
+  const listRef = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(listRef);
+
+  const [visibleIndexes, setVisibleIndexes] = useState([0]);
+  const posts = flattenPages(query.data);
+  const playingIndex = visibleIndexes.find((index) =>
+    posts[index]?.media.some(({ type }) => type === 'video'),
+  );
+
+  return (
+    <PagedList
+      ref={listRef}
+      query={query}
+      header={header}
+      empty={empty}
+      skeleton={<PostListSkeleton />}
+      renderItem={({ item, index }) => <PostCard post={item} isVisible={index === playingIndex} />}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) =>
+        setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? []))
+      }
+    />
+  );
+}

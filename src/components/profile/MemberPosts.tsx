@@ -1,0 +1,34 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+
+import { PostGrid } from '@/components/post/PostGrid';
+import { EmptyState } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useUserPosts } from '@/queries/post/use-post-lists';
+import { useMe } from '@/stores/session.store';
+
+/** A member's post grid under a `header` that scrolls with it. */
+export function MemberPosts({ userId, header }: { userId: string; header: ReactElement }) {
+  const navigation = useAppNavigation();
+  const query = useUserPosts(userId);
+  const isOwnProfile = useMe().id === userId;
+
+  return (
+    <PostGrid
+      query={query}
+      header={header}
+      empty={
+        <EmptyState
+          icon={Images}
+          title="No posts yet"
+          message={
+            isOwnProfile
+              ? 'Your photos and videos will show up here.'
+              : 'Posts they share with you will show up here.'
+          }
+        />
+      }
+    />
+  );
+}

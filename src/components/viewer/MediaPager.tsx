@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AutoplayVideo } from '@/components/video/AutoplayVideo';
+import { VideoControls } from '@/components/video/VideoControls';
+import type { Post } from '@/dtos';
+import { getMediaLabel } from '@/utils/post-media';
+import type { Size } from '@/utils/zoom';
+
+import { ZoomableImage } from './ZoomableImage';
+
+const ACTIVATION_DISTANCE = 12;
+const DISMISS_DISTANCE = 140;
+// A release counts as the position that its velocity would reach after this time.
+const PROJECTION_SECONDS = 0.2;
+
+interface MediaPagerProps {
+  post: Post;
+  viewport: Size;
+  mediaIndex: number;
+  /** Receives the distance of a downward swipe, so that the screen can fade with it. */
+  dismissOffset: SharedValue<number>;
+  onMediaIndexChange: (mediaIndex: number) => void;
+  onDismiss: () => void;
+}
+
+/** The viewer's pictures: a sideways swipe changes the item and a downward swipe dismisses, unless zoomed. */
+export function MediaPager({
+  post,
+  viewport,
+  mediaIndex,
+  dismissOffset,
+  onMediaIndexChange,
+  onDismiss,
+}: MediaPagerProps) {
+  const [isZoomed, setIsZoomed] = useState(false);
+  const position = useSharedValue(mediaIndex);
+  const lastIndex = post.media.length - 1;
+  const { width } = viewport;
+
+  const pageGesture = Gesture.Pan()
+    .enabled(!isZoomed)
+    .maxPointers(1)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onChange(({ changeX }) => position.set(clamp(position.get() - changeX / width, 0, lastIndex)))
+    .onEnd(({ velocityX }) => {
+      const projectedIndex = Math.round(position.get() - (velocityX * PROJECTION_SECONDS) / width);
+      const nextIndex = clamp(
+        projectedIndex,
+        Math.max(mediaIndex - 1, 0),
+        Math.min(mediaIndex + 1, lastIndex),
+      );
+      position.set(withSpring(nextIndex));
+      scheduleOnRN(onMediaIndexChange, nextIndex);
+    });
+
+  const dismissGesture = Gesture.Pan()
+    .enabled(!isZoomed)
+    .maxPointers(1)
+    .activeOffsetY(ACTIVATION_DISTANCE)
+    .onChange(({ translationY }) => dismissOffset.set(Math.max(translationY, 0)))
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      if (isCompleted && translationY + velocityY * PROJECTION_SECONDS > DISMISS_DISTANCE)
+        scheduleOnRN(onDismiss);
+      else dismissOffset.set(withSpring(0));
+    });
+
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -position.get() * width }, { translateY: dismissOffset.get() }],
+  }));
+
+  function renderMedia(index: number) {
+    const media = post.media[index];
+    const label = getMediaLabel(post, index);
+    if (media.type === 'image') {
+      return (
+        <ZoomableImage
+          media={media}
+          label={label}
+          viewport={viewport}
+          isZoomed={isZoomed}
+          onZoomChange={setIsZoomed}
+        />
+      );
+    }
+    return (
+      <AutoplayVideo
+        media={media}
+        isVisible={index === mediaIndex}
+        contentFit="contain"
+        renderControls={(player) => (
+          <View className="absolute inset-x-2 bottom-2">
+            <VideoControls player={player} />
+          </View>
+        )}
+      >
+        <View accessible role="img" aria-label={label} className="flex-1" />
+      </AutoplayVideo>
+    );
+  }
+
+  return (
+    <GestureDetector gesture={Gesture.Race(pageGesture, dismissGesture)}>
+      <Animated.View style={[{ position: 'absolute', flexDirection: 'row' }, rowStyle]}>
+        {post.media.map(({ key }, index) => (
+          <View
+            key={key}
+            aria-hidden={index !== mediaIndex}
+            style={[viewport, { zIndex: index === mediaIndex ? 1 : 0 }]}
+          >
+            {Math.abs(index - mediaIndex) <= 1 && renderMedia(index)}
+          </View>
+        ))}
+      </Animated.View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,49 @@
+import { setStringAsync } from 'expo-clipboard';
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { Comment } from '@/dtos';
+import { useDeleteComment } from '@/queries/comment/use-comments';
+import type { SheetAction } from '@/stores/action-sheet.store';
+import { useMe } from '@/stores/session.store';
+import { showToast } from '@/stores/toast.store';
+
+import { runConfirmedAction } from './run-confirmed-action';
+import { useBlockMember } from './use-block-member';
+
+/** Returns the entries of the options menu of a comment on a post by `postAuthorId`. */
+export function useCommentOptions(comment: Comment, postAuthorId: string): SheetAction[] {
+  const me = useMe();
+  const blockMember = useBlockMember();
+  const { mutateAsync: deleteComment } = useDeleteComment();
+  const { author } = comment;
+
+  async function copyText() {
+    await setStringAsync(comment.text);
+    showToast('Copied');
+  }
+
+  const confirmDeletion = () =>
+    runConfirmedAction({
+      title: 'Delete this comment?',
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      successMessage: 'Comment deleted',
+      action: () => deleteComment(comment),
+    });
+
+  const options: SheetAction[] = [{ label: 'Copy text', icon: Copy, onPress: copyText }];
+  if (author.id === me.id || postAuthorId === me.id) {
+    options.push({ label: 'Delete comment', icon: Trash, destructive: true, onPress: confirmDeletion });
+  }
+  if (author.id !== me.id) {
+    options.push({
+      label: `Block @${author.handle}`,
+      icon: Ban,
+      destructive: true,
+      onPress: () => blockMember(author),
+    });
+  }
+  return options;
+}

@@ -1,0 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(onChange: () => void) {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Returns whether the calling screen is focused while the app is in the foreground. */
+export function useIsScreenActive(): boolean {
+  const isFocused = useIsFocused();
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+  return isFocused && appState === 'active';
+}

@@ -1,0 +1,23 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+import type { Post } from '@/dtos';
+import { useOutbox, useOutboxItems } from '@/outbox/use-outbox';
+import { getErrorMessage } from '@/services/api-error';
+import { showToast } from '@/stores/toast.store';
+
+/** Returns the post's like state with any queued like applied, and a function that changes it. */
+export function usePostLike(post: Post) {
+  const outbox = useOutbox();
+  const queuedLikes = useOutboxItems('like', ({ postId }) => postId === post.id);
+  const liked = queuedLikes.findLast(({ status }) => status !== 'failed')?.payload.liked ?? post.liked;
+
+  function setLiked(nextLiked: boolean) {
+    if (nextLiked) void impactAsync(ImpactFeedbackStyle.Light);
+    if (nextLiked === liked) return;
+    outbox
+      .enqueue('like', { postId: post.id, liked: nextLiked })
+      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: 'error' }));
+  }
+
+  return { liked, likeCount: post.likeCount + Number(liked) - Number(post.liked), setLiked };
+}

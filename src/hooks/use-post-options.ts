@@ -1,0 +1,42 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { Post } from '@/dtos';
+import { useDeletePost } from '@/queries/post/use-delete-post';
+import type { SheetAction } from '@/stores/action-sheet.store';
+import { useMe } from '@/stores/session.store';
+
+import { runConfirmedAction } from './run-confirmed-action';
+import { useAppNavigation } from './use-app-navigation';
+import { useBlockMember } from './use-block-member';
+
+/** Returns the entries of a post's options menu. */
+export function usePostOptions(post: Post): SheetAction[] {
+  const me = useMe();
+  const navigation = useAppNavigation();
+  const blockMember = useBlockMember();
+  const { mutateAsync: deletePost } = useDeletePost();
+
+  const confirmDeletion = () =>
+    runConfirmedAction({
+      title: 'Delete this post?',
+      message: 'Its likes and comments go with it. This can’t be undone.',
+      confirmLabel: 'Delete',
+      successMessage: 'Post deleted',
+      action: () => deletePost(post.id),
+    });
+
+  const authorOptions: SheetAction[] = [
+    { label: 'Delete post', icon: Trash, destructive: true, onPress: confirmDeletion },
+  ];
+  const readerOptions: SheetAction[] = [
+    {
+      label: `Block @${post.author.handle}`,
+      icon: Ban,
+      destructive: true,
+      onPress: () => blockMember(post.author),
+    },
+  ];
+  return post.author.id === me.id ? authorOptions : readerOptions;
+}

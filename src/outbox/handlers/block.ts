@@ -1,0 +1,22 @@
+import type { UserSummary } from '@/dtos';
+import { removeCachedMember } from '@/queries/people/remove-cached-member';
+import { blockUser } from '@/services/relationship.service';
+
+import type { OutboxHandler } from '../types';
+
+/** Sends a block. It changes counts and relationships anywhere, so every query is invalidated. */
+export const blockHandler: OutboxHandler<Pick<UserSummary, 'id' | 'handle'>> = {
+  noun: { singular: 'block', plural: 'blocks' },
+  getPartition: ({ id }) => `block:${id}`,
+  getSummary: ({ handle }) => `@${handle}`,
+  replacesUnsentItems: true,
+
+  async send(user, { queryClient, signal }) {
+    await blockUser(user.id);
+    // A refetch that reached the server before the block may have restored the content.
+    removeCachedMember(queryClient, user);
+    void queryClient.invalidateQueries();
+  },
+
+  onDiscard: (_user, { queryClient }) => void queryClient.invalidateQueries(),
+};

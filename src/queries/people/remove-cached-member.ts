@@ -1,0 +1,19 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Comment, Person, UserSummary } from '@/dtos';
+import { commentKeys } from '@/queries/comment/comment-keys';
+import { removeCachedItems } from '@/queries/paged';
+import { removeCachedPosts } from '@/queries/post/post-cache';
+
+import { personKeys } from './person-keys';
+
+/** Removes a blocked member and their content from the cache, and with it from the persisted copy. */
+export function removeCachedMember(
+  queryClient: QueryClient,
+  { id, handle }: Pick<UserSummary, 'id' | 'handle'>,
+) {
+  removeCachedPosts(queryClient, (post) => post.author.id === id);
+  removeCachedItems<Comment>(queryClient, commentKeys.lists, (comment) => comment.author.id === id);
+  removeCachedItems<Person>(queryClient, personKeys.lists, (person) => person.user.id === id);
+  queryClient.removeQueries({ queryKey: personKeys.detail(handle), type: 'inactive' });
+}
