@@ -1,3 +1,4 @@
+export * from './CoverHeader';
 export * from './ErrorBoundary';
 export * from './FormScreen';
 export * from './KeyboardScreen';

@@ -1,4 +1,5 @@
 export * from './Avatar';
+export * from './AvatarStack';
 export * from './BaseInput';
 export * from './Button';
 export * from './Card';
@@ -23,6 +24,7 @@ export * from './PermissionState';
 export * from './ProgressBar';
 export * from './RemoteImage';
 export * from './RowGroup';
+export * from './Scrim';
 export * from './SearchField';
 export * from './SectionHeading';
 export * from './Sheet';
