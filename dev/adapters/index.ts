@@ -1,13 +1,21 @@
 import { Platform } from 'react-native';
 
 import type { Adapters } from '@/adapters';
+import { nativeDraftFiles } from '@/adapters/draft-files';
+import { NativeHighlightedInput } from '@/adapters/highlighted-input';
+import { nativeMediaPicker } from '@/adapters/media-picker';
 import { nativeSecretStorage } from '@/adapters/secret-storage';
 import { nativeSystem } from '@/adapters/system';
+import { nativeVideoPosters } from '@/adapters/video-posters';
 
 import { consoleCrashReport } from './crash-report';
+import { browserDraftFiles } from './draft-files';
+import { BrowserHighlightedInput } from './highlighted-input';
 import { devIdentity } from './identity';
+import { browserMediaPicker } from './media-picker';
 import { browserSecretStorage } from './secret-storage';
 import { browserSystem } from './system';
+import { browserVideoPosters } from './video-posters';
 
 /**
  * Creates the development adapters: stand-ins in a browser, and on a phone the real ones, except where
@@ -17,8 +25,12 @@ export function createDevAdapters(): Adapters {
   const isBrowser = Platform.OS === 'web';
   return {
     crashReport: consoleCrashReport,
+    draftFiles: isBrowser ? browserDraftFiles : nativeDraftFiles,
     identity: devIdentity,
+    mediaPicker: isBrowser ? browserMediaPicker : nativeMediaPicker,
     secretStorage: isBrowser ? browserSecretStorage : nativeSecretStorage,
     system: isBrowser ? browserSystem : nativeSystem,
+    videoPosters: isBrowser ? browserVideoPosters : nativeVideoPosters,
+    HighlightedInput: isBrowser ? BrowserHighlightedInput : NativeHighlightedInput,
   };
 }

@@ -1,16 +1,24 @@
 import type { ComponentType } from 'react';
 
 import type { CrashReportAdapter } from './crash-report';
+import type { DraftFilesAdapter } from './draft-files';
+import type { HighlightedInput } from './highlighted-input';
 import type { IdentityAdapter } from './identity';
+import type { MediaPickerAdapter } from './media-picker';
 import type { SecretStorageAdapter } from './secret-storage';
 import type { SystemAdapter } from './system';
+import type { VideoPostersAdapter } from './video-posters';
 
 /** The device services that an entry point hands to the app. */
 export interface Adapters {
   crashReport: CrashReportAdapter;
+  draftFiles: DraftFilesAdapter;
   identity: IdentityAdapter;
+  mediaPicker: MediaPickerAdapter;
   secretStorage: SecretStorageAdapter;
   system: SystemAdapter;
+  videoPosters: VideoPostersAdapter;
+  HighlightedInput: HighlightedInput;
   /** Extra content for the welcome screen. */
   WelcomeAccessory?: ComponentType;
 }

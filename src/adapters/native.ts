@@ -1,10 +1,14 @@
 import Constants from 'expo-constants';
 
 import { createSentryCrashReport } from './crash-report';
+import { nativeDraftFiles } from './draft-files';
+import { NativeHighlightedInput } from './highlighted-input';
 import type { Adapters } from './index';
+import { nativeMediaPicker } from './media-picker';
 import { nativeIdentity } from './native-identity';
 import { nativeSecretStorage } from './secret-storage';
 import { nativeSystem } from './system';
+import { nativeVideoPosters } from './video-posters';
 
 /** Creates the adapters of a release build. */
 export function createNativeAdapters(): Adapters {
@@ -13,8 +17,12 @@ export function createNativeAdapters(): Adapters {
       dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
       release: `sepal@${Constants.expoConfig?.version}`,
     }),
+    draftFiles: nativeDraftFiles,
     identity: nativeIdentity,
+    mediaPicker: nativeMediaPicker,
     secretStorage: nativeSecretStorage,
     system: nativeSystem,
+    videoPosters: nativeVideoPosters,
+    HighlightedInput: NativeHighlightedInput,
   };
 }

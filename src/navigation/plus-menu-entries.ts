@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { Role } from '@/dtos';
 import type { AppNavigation } from '@/hooks/use-app-navigation';
 
@@ -12,4 +13,11 @@ export interface PlusMenuEntry {
 }
 
 /** What the plus menu can create, in display order. */
-export const plusMenuEntries: PlusMenuEntry[] = [];
+export const plusMenuEntries: PlusMenuEntry[] = [
+  {
+    title: 'Post',
+    subtitle: 'Photos and videos',
+    icon: ImageIcon,
+    openScreen: (navigation) => navigation.navigate('NewPost'),
+  },
+];

@@ -1,6 +1,7 @@
 import { blockHandler } from './handlers/block';
 import { commentHandler } from './handlers/comment';
 import { likeHandler } from './handlers/like';
+import { postHandler } from './handlers/post';
 import type { HandlerMap, OutboxHandler, QueuedItem } from './types';
 
 // A key is stored with each queued item, so renaming one needs a new outbox format version.
@@ -8,6 +9,7 @@ const handlers = {
   block: blockHandler,
   comment: commentHandler,
   like: likeHandler,
+  post: postHandler,
 };
 
 /** A kind of queued write. */

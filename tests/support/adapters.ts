@@ -1,4 +1,6 @@
 import type { Adapters } from '@/adapters';
+import { nativeDraftFiles } from '@/adapters/draft-files';
+import { NativeHighlightedInput } from '@/adapters/highlighted-input';
 import type { SecretStorageAdapter } from '@/adapters/secret-storage';
 
 function createMemorySecretStorage(): SecretStorageAdapter {
@@ -14,7 +16,10 @@ function createMemorySecretStorage(): SecretStorageAdapter {
 export function createTestAdapters(): Adapters {
   return {
     crashReport: { setEnabled: jest.fn(), reportError: jest.fn() },
+    // jest-expo backs expo-file-system with an in-memory file system.
+    draftFiles: nativeDraftFiles,
     identity: { listProviders: jest.fn(async () => []), requestCredential: jest.fn(async () => null) },
+    mediaPicker: { requestCameraPermission: jest.fn(async () => true), pickAssets: jest.fn(async () => []) },
     secretStorage: createMemorySecretStorage(),
     system: {
       openSettings: jest.fn(async () => {}),
@@ -22,5 +27,7 @@ export function createTestAdapters(): Adapters {
       shareFile: jest.fn(async () => {}),
       clearImageCaches: jest.fn(async () => {}),
     },
+    videoPosters: { createPoster: jest.fn(async (videoUri) => `${videoUri}.jpg`) },
+    HighlightedInput: NativeHighlightedInput,
   };
 }

@@ -1,0 +1,31 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+
+import { EditPostForm } from '@/components/composer/EditPostForm';
+import { MediaRowSkeleton } from '@/components/composer/MediaRowSkeleton';
+import { QueryView, Screen, ScreenHeader } from '@/components/containers';
+import { EmptyState } from '@/components/ui';
+import { usePost } from '@/queries/post/use-post';
+
+const TITLE = 'Edit post';
+
+/** Loads an own post and shows its edit form. */
+export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>) {
+  const query = usePost(route.params.postId);
+  if (query.data) return <EditPostForm title={TITLE} post={query.data} />;
+
+  return (
+    <Screen>
+      <ScreenHeader title={TITLE} />
+      <QueryView query={query} skeleton={<MediaRowSkeleton />}>
+        {() => (
+          <EmptyState
+            icon={ImageOff}
+            title="This post is gone"
+            message="It was deleted, so there’s nothing to edit."
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ImagePickerAsset } from 'expo-image-picker';
+
+import { getAdapters } from '@/adapters';
+import type { PickOptions } from '@/adapters/media-picker';
+import type { DraftMedia } from '@/utils/draft-media';
+import { findMediaRefusal } from '@/utils/media-limits';
+
+import { createDraftMedia } from './draft-media.service';
+
+const UNREADABLE_FILE_MESSAGE = 'We couldn’t open that file. It may be damaged, or your phone may be full.';
+
+/** The outcome of one visit to the library or camera. */
+export interface PickResult {
+  media: DraftMedia[];
+  /** Why some files were left out, in words for the member. */
+  refusal?: string;
+}
+
+async function prepareAssets(assets: ImagePickerAsset[], limit: number): Promise<PickResult> {
+  const media: DraftMedia[] = [];
+  const refusals = new Set<string>();
+  // One at a time: a decoded 50-megapixel photo takes 200 MB.
+  for (const asset of assets) {
+    const refusal = media.length < limit ? findMediaRefusal(asset) : `There was only room for ${limit}.`;
+    if (refusal) {
+      refusals.add(refusal);
+      continue;
+    }
+    try {
+      media.push(await createDraftMedia(asset));
+    } catch {
+      refusals.add(UNREADABLE_FILE_MESSAGE);
+    }
+  }
+  return { media, refusal: [...refusals].join(' ') || undefined };
+}
+
+/** Opens the library or camera and stores the acceptable files as drafts. A refused file does not stop the rest. */
+export async function pickDraftMedia(options: PickOptions): Promise<PickResult> {
+  if (options.limit < 1) return { media: [] };
+  return getAdapters()
+    .mediaPicker.pickAssets(options)
+    .then(
+      (assets) => prepareAssets(assets, options.limit),
+      () => ({ media: [], refusal: UNREADABLE_FILE_MESSAGE }),
+    );
+}
