@@ -8,6 +8,7 @@ import { nativeSecretStorage } from '@/adapters/secret-storage';
 import { nativeSystem } from '@/adapters/system';
 import { nativeVideoPosters } from '@/adapters/video-posters';
 
+import { DemoLogins } from '../DemoLogins';
 import { consoleCrashReport } from './crash-report';
 import { browserDraftFiles } from './draft-files';
 import { BrowserHighlightedInput } from './highlighted-input';
@@ -30,6 +31,7 @@ export function createDevAdapters(): Adapters {
     mediaPicker: isBrowser ? browserMediaPicker : nativeMediaPicker,
     secretStorage: isBrowser ? browserSecretStorage : nativeSecretStorage,
     system: isBrowser ? browserSystem : nativeSystem,
+    WelcomeAccessory: DemoLogins,
     videoPosters: isBrowser ? browserVideoPosters : nativeVideoPosters,
     HighlightedInput: isBrowser ? BrowserHighlightedInput : NativeHighlightedInput,
   };

@@ -1,0 +1,26 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+
+import { ListRow, RowGroup } from '@/components/ui';
+import { LEGAL_PAGES } from '@/constants/legal.gen';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+/** Links to the community rules and the privacy text. */
+export function AboutSection() {
+  const navigation = useAppNavigation();
+
+  return (
+    <RowGroup title="About Sepal">
+      <ListRow
+        icon={HeartHandshake}
+        title={LEGAL_PAGES.rules.title}
+        onPress={() => navigation.navigate('Legal', { page: 'rules' })}
+      />
+      <ListRow
+        icon={FileText}
+        title={LEGAL_PAGES.privacy.title}
+        onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,34 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { FormProvider } from 'react-hook-form';
+
+import { EligibilityFields } from '@/components/auth/EligibilityFields';
+import { FormIntro } from '@/components/auth/FormIntro';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { FormScreen, ScreenHeader } from '@/components/containers';
+import { useCompleteSignUp } from '@/hooks/use-complete-sign-up';
+import { useRequestForm } from '@/hooks/use-request-form';
+import { logInWithProvider, type ProviderLogin } from '@/services/auth.service';
+import { eligibilitySchema } from '@/utils/account-schemas';
+import { EMPTY_DATE_PARTS } from '@/utils/birth-date';
+
+/** Asks a new Google or Apple identity for a birth date and acceptance of the rules. */
+export function ProviderSignUpScreen({ route }: StaticScreenProps<{ login: ProviderLogin }>) {
+  const completeSignUp = useCompleteSignUp();
+  const { form, ...request } = useRequestForm({
+    schema: eligibilitySchema,
+    defaultValues: { birthDate: EMPTY_DATE_PARTS, acceptsRules: false },
+    onSubmit: ({ birthDate }) => completeSignUp(logInWithProvider({ ...route.params.login, birthDate })),
+  });
+
+  return (
+    <FormScreen header={<ScreenHeader />} footer={<SubmitButton label="Create account" request={request} />}>
+      <FormIntro
+        title="One more thing"
+        message="Sepal is for adults, so we need your date of birth before we create your account."
+      />
+      <FormProvider {...form}>
+        <EligibilityFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { CODE_FIELD_PROPS } from '@/components/auth/field-props';
+import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { FormScreen, ScreenHeader } from '@/components/containers';
+import { Button, FormTextField, Text } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useRequestForm } from '@/hooks/use-request-form';
+import { confirmEmailVerification, requestEmailVerification } from '@/services/auth.service';
+import { updateMe, useMe } from '@/stores/session.store';
+import { showToast } from '@/stores/toast.store';
+import { mailedCodeSchema } from '@/utils/account-schemas';
+
+const schema = z.object({ code: mailedCodeSchema });
+
+/** Verifies the pending or unverified address with the mailed code. */
+export function VerifyEmailScreen() {
+  const navigation = useAppNavigation();
+  const { email, pendingEmail } = useMe();
+  const { form, ...request } = useRequestForm({
+    schema,
+    defaultValues: { code: '' },
+    onSubmit: async ({ code }) => {
+      updateMe(await confirmEmailVerification(code));
+      showToast('Your email is verified.', { tone: 'success' });
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title="Verify your email" />}
+      footer={<SubmitButton label="Verify" request={request} />}
+    >
+      <Text color="foreground-muted">
+        Enter the code that we sent to <Text variant="bodyStrong">{pendingEmail ?? email}</Text>. Only a
+        verified address can reset your password.
+      </Text>
+      <FormTextField
+        control={form.control}
+        name="code"
+        {...CODE_FIELD_PROPS}
+        onSubmitEditing={request.submitForm}
+      />
+      <ResendCodeButton requestCode={requestEmailVerification} />
+      <Button
+        label="Use another address"
+        variant="text"
+        className="-mt-3"
+        onPress={() => navigation.replace('ChangeEmail')}
+      />
+    </FormScreen>
+  );
+}
