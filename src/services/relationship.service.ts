@@ -21,6 +21,6 @@ export function removeBuddy(userId: string) {
 }
 
 /** Blocks a member, which also ends follows and the buddy relation. */
-export function blockUser(userId: string) {
-  return api.put('/users/{id}/block', { path: { id: userId } });
+export function blockUser(userId: string, signal?: AbortSignal) {
+  return api.put('/users/{id}/block', { path: { id: userId }, signal });
 }
