@@ -8,7 +8,7 @@ export const ACCOUNT_KEY_PREFIX = 'account/';
 
 /** What a member reads when a write fails. */
 export const STORAGE_FAILURE_MESSAGE =
-  "We couldn't save that on your phone. Free up some space and try again.";
+  'We couldn’t save that on your phone. Free up some space and try again.';
 
 /** A collection of JSON records with one storage key each. A failed write rejects. */
 export interface RecordStorage<Value> {

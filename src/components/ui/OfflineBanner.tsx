@@ -1,16 +1,49 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { ButtonAction } from './Button';
+import { formatItemCount } from '@/outbox/describe-items';
+import { useAllOutboxItems } from '@/outbox/use-outbox';
+
 import { Notice } from './Notice';
 
 interface OfflineBannerProps {
+  /** Shown while nothing is waiting to be sent. */
   message?: string;
-  action?: ButtonAction;
   className?: string;
 }
 
-/** A banner that renders only while the phone is offline. */
-export function OfflineBanner({ message = 'Showing what’s saved.', ...props }: OfflineBannerProps) {
-  if (useIsOnline()) return null;
-  return <Notice tone="accent" icon={CloudOff} title="You’re offline." message={message} {...props} />;
+/** Tells a signed-in member that the phone is offline or that a queued write has failed, and opens the outbox. */
+export function OfflineBanner({ message = 'Showing what’s saved.', className }: OfflineBannerProps) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const items = useAllOutboxItems();
+  const failedItems = items.filter((item) => item.status === 'failed');
+  const action =
+    items.length > 0 ? { label: 'View', onPress: () => navigation.navigate('Outbox') } : undefined;
+
+  if (!isOnline) {
+    const verb = items.length === 1 ? 'is' : 'are';
+    return (
+      <Notice
+        tone="accent"
+        icon={CloudOff}
+        title="You’re offline."
+        message={items.length > 0 ? `${formatItemCount(items)} ${verb} waiting.` : message}
+        action={action}
+        className={className}
+      />
+    );
+  }
+  if (failedItems.length === 0) return null;
+  return (
+    <Notice
+      tone="danger"
+      icon={CircleAlert}
+      message={`${formatItemCount(failedItems)} couldn’t be sent.`}
+      action={action}
+      className={className}
+    />
+  );
 }

@@ -1,10 +1,12 @@
 import { settingsRoutes } from './accounts';
 import { composerRoutes } from './composer';
 import { feedRoutes } from './feed';
+import { outboxRoutes } from './outbox';
 
 /** Every route that an onboarded member can open above the tabs. */
 export const memberRoutes = {
   ...composerRoutes,
   ...feedRoutes,
+  ...outboxRoutes,
   ...settingsRoutes,
 };

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+
+import { Button, Card, ProgressBar, Text } from '@/components/ui';
+import { useDiscardOutboxItem } from '@/hooks/use-discard-outbox-item';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { describeItem } from '@/outbox/describe-items';
+import type { OutboxItem } from '@/outbox/registry';
+import { useOutbox } from '@/outbox/use-outbox';
+import { formatRelativeTime } from '@/utils/format';
+
+import { OutboxStatusTag } from './OutboxStatusTag';
+
+/** An unsent item with its status, and buttons to retry and discard it. */
+export function OutboxItemCard({ item }: { item: OutboxItem }) {
+  const outbox = useOutbox();
+  const discardItem = useDiscardOutboxItem();
+  const isOnline = useIsOnline();
+  const { noun, summary } = describeItem(item);
+  const canRetry = item.status === 'failed' || (item.status === 'waiting' && isOnline);
+
+  return (
+    <Card role="group" aria-label={`Unsent ${noun}`} className="gap-2.5">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text variant="bodyStrong">{noun.charAt(0).toUpperCase() + noun.slice(1)}</Text>
+          <Text variant="caption" color="foreground-muted">
+            {formatRelativeTime(item.createdAt)}
+          </Text>
+        </View>
+        <OutboxStatusTag status={item.status} />
+      </View>
+      {!!summary && <Text numberOfLines={3}>{summary}</Text>}
+      {item.progress !== undefined && <ProgressBar progress={item.progress} label="Upload progress" />}
+      {!!item.errorMessage && (
+        <Text variant="small" color="danger">
+          {item.errorMessage}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap justify-end gap-2">
+        <Button label="Discard" variant="outline" compact onPress={() => discardItem(item)} />
+        {canRetry && <Button label="Try again" compact onPress={() => outbox.retry(item.id)} />}
+      </View>
+    </Card>
+  );
+}
