@@ -1,0 +1,32 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { reportError } from '@/adapters/report-error';
+import { ErrorBoundary, ThemeProvider } from '@/components/containers';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { useSessionStore } from '@/stores/session.store';
+
+import { AccountProvider } from './AccountProvider';
+import { BackgroundTasks } from './BackgroundTasks';
+
+/** The root component. The splash screen covers it until the stored session is loaded. */
+export function App() {
+  const status = useSessionStore((state) => state.status);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <ErrorBoundary onError={reportError}>
+              <AccountProvider>
+                {status === 'signedIn' && <BackgroundTasks />}
+                {status !== 'restoring' && <RootNavigator />}
+              </AccountProvider>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
