@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { create, type AxiosRequestConfig } from 'axios';
+
+import type { Media, Post, PostInput, ProfileUpdate, Role, Session } from '@/dtos';
+import { createApi } from '@/services/create-api';
+
+import { API_URL } from './environment';
+
+/** An account on the flows' server, with a typed client that calls the API as that account. */
+export interface Member {
+  id: string;
+  handle: string;
+  displayName: string;
+  email: string;
+  password: string;
+  token: string;
+  api: ReturnType<typeof createApi>;
+}
+
+type Credentials = Pick<Member, 'email' | 'password'>;
+
+/** A JPEG file for uploads and file choosers. */
+export const PHOTO_PATH = path.join(__dirname, '../files/photo.jpg');
+
+/** A short MP4 file for uploads and file choosers. */
+export const VIDEO_PATH = path.join(__dirname, '../files/video.mp4');
+
+const INTEREST_COUNT = 3;
+
+const httpClient = create({ baseURL: API_URL, proxy: false, validateStatus: null });
+
+async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
+  const { status, data } = await httpClient.request<Result>(config);
+  if (status >= 400)
+    throw new Error(`request to ${config.url} failed with status ${status}: ${JSON.stringify(data)}`);
+  return data;
+}
+
+const publicApi = createApi(sendRequest);
+
+function buildMember({ token, user }: Session, credentials: Credentials): Member {
+  const api = createApi((config) =>
+    sendRequest({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
+  );
+  return {
+    ...credentials,
+    id: user.id,
+    handle: user.handle ?? '',
+    displayName: user.displayName,
+    token,
+    api,
+  };
+}
+
+/** Returns `prefix` with a random suffix, for a handle, hashtag or caption that no other test uses. */
+export function createUniqueName(prefix: string): string {
+  return `${prefix}_${randomUUID().slice(0, 8)}`;
+}
+
+/** Signs up a member who has finished onboarding, unless `onboardingStep` says otherwise. */
+export async function createMember({
+  role,
+  ...profile
+}: ProfileUpdate & { role?: Role } = {}): Promise<Member> {
+  const handle = createUniqueName('user');
+  const credentials = { email: `${handle}@example.com`, password: randomUUID() };
+  const session = await publicApi.post('/auth/signup', { body: { ...credentials, birthDate: '1990-04-20' } });
+  const { id, api } = buildMember(session, credentials);
+  if (role) await sendRequest({ method: 'post', url: `/dev/users/${id}/role`, data: { role } });
+
+  const { items } = await api.get('/interests');
+  const interests = items.slice(0, INTEREST_COUNT).map((interest) => interest.id);
+  const user = await api.patch('/me', {
+    body: {
+      handle,
+      displayName: `Member ${handle.slice(-4)}`,
+      interests,
+      onboardingStep: 'done',
+      ...profile,
+    },
+  });
+  return buildMember({ token: session.token, user }, credentials);
+}
+
+/** Signs in the demo account of `role`, whose screens are full of demo data. Other tests share it: only read. */
+export async function logInDemoMember(role: Role = 'member'): Promise<Member> {
+  const logins = await sendRequest<(Credentials & { role: Role })[]>({ url: '/dev/logins' });
+  const login = logins.find((candidate) => candidate.role === role);
+  if (!login) throw new Error(`no demo login has role "${role}"`);
+  const credentials = { email: login.email, password: login.password };
+  return buildMember(await publicApi.post('/auth/login', { body: credentials }), credentials);
+}
+
+/** Makes two members buddies. */
+export async function connectBuddies(requester: Member, recipient: Member): Promise<void> {
+  await requester.api.put('/users/{id}/buddy', { path: { id: recipient.id } });
+  await recipient.api.put('/users/{id}/buddy', { path: { id: requester.id } });
+}
+
+/** Uploads a file as `member`. */
+export async function uploadMedia(member: Member, filePath = PHOTO_PATH): Promise<Media> {
+  const body = new FormData();
+  body.append('file', new Blob([await readFile(filePath)]), path.basename(filePath));
+  return member.api.post('/media', { body });
+}
+
+/** Publishes a post as `member`, with one photo unless `input` has media. */
+export async function createPost(member: Member, input: Partial<PostInput> = {}): Promise<Post> {
+  const media = input.media ?? [{ key: (await uploadMedia(member)).key }];
+  return member.api.post('/posts', {
+    body: { clientId: randomUUID(), caption: createUniqueName('Post'), ...input, media },
+  });
+}
+
+/** Lists the mail that the server has sent to `address`, newest first. */
+export function listMail(address: string): Promise<{ to: string; subject: string; text: string }[]> {
+  return sendRequest({ url: '/dev/mail', params: { to: address } });
+}

@@ -1,0 +1,79 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { OfflineBanner } from '@/components/ui';
+import { OutboxScreen } from '@/screens/outbox/OutboxScreen';
+import { createRefusal, mockApi } from '@tests/support/mock-api';
+import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
+
+function enqueueComment() {
+  return act(() =>
+    getAccountServices().outbox.enqueue('comment', { postId: 'post-1', text: 'Lovely light' }),
+  );
+}
+
+function refuseComments() {
+  return mockApi.post('/posts/{id}/comments', createRefusal(404, { message: 'This post is gone.' }));
+}
+
+describe('OfflineBanner', () => {
+  it('counts the waiting items by their noun', async () => {
+    await renderScreen(<OfflineBanner />);
+    await setOnline(false);
+
+    await enqueueComment();
+
+    expect(screen.getByText('You’re offline. 1 comment is waiting.')).toBeOnTheScreen();
+  });
+
+  it('opens the outbox', async () => {
+    const { onNavigate } = await renderScreen(<OfflineBanner />);
+    await setOnline(false);
+    await enqueueComment();
+
+    await userEvent.press(screen.getByRole('button', { name: 'View' }));
+
+    expect(onNavigate).toHaveBeenCalledWith('Outbox', undefined);
+  });
+
+  it('reports a failed item while online', async () => {
+    refuseComments();
+    await renderScreen(<OfflineBanner />);
+
+    await enqueueComment();
+
+    expect(await screen.findByText('1 comment couldn’t be sent.')).toBeOnTheScreen();
+  });
+});
+
+describe('OutboxScreen', () => {
+  it('shows why an item failed', async () => {
+    refuseComments();
+    await renderScreen(<OutboxScreen />);
+
+    await enqueueComment();
+
+    expect(await screen.findByText('This post is gone.')).toBeOnTheScreen();
+  });
+
+  it('sends a failed item again', async () => {
+    const createComment = refuseComments();
+    await renderScreen(<OutboxScreen />);
+    await enqueueComment();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+    expect(createComment).toHaveBeenCalledTimes(2);
+  });
+
+  it('discards an item after a confirmation', async () => {
+    await renderScreen(<OutboxScreen />);
+    await setOnline(false);
+    await enqueueComment();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
+    await screen.findByText('Discard this comment?');
+    await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  });
+});
