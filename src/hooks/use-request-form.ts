@@ -30,5 +30,11 @@ export function useRequestForm<Input extends FieldValues, Output>(
     if (!isSubmitting) void form.handleSubmit(sendValues)();
   }
 
-  return { form, submitForm, isSubmitting, isDirty, formError: errors.root?.message };
+  return {
+    form,
+    submitForm,
+    isSubmitting,
+    hasUnsentInput: isDirty && !isSubmitting,
+    formError: errors.root?.message,
+  };
 }

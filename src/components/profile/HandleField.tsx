@@ -12,13 +12,15 @@ const FORMAT_HINT = `${ACCOUNT_LIMITS.minHandleLength} to ${ACCOUNT_LIMITS.maxHa
 export function HandleField() {
   const { field, fieldState } = useController<{ handle: string }>({ name: 'handle' });
   const { ref, value, onChange, onBlur } = field;
-  const handle = handleSchema.safeParse(value).data;
+  const { data: handle, error: formatError } = handleSchema.safeParse(value);
   const debouncedHandle = useDebouncedValue(handle);
   const { data: isAvailable, isLoading } = useHandleAvailability(
     handle === debouncedHandle ? handle : undefined,
   );
-  const error =
-    fieldState.error?.message ?? (isAvailable === false ? `@${handle} is taken. Try another.` : undefined);
+  // A short handle is no error while the member is still typing.
+  const formatMessage = formatError?.issues.find(({ code }) => code !== 'too_small')?.message;
+  const takenMessage = isAvailable === false ? `@${handle} is taken. Try another.` : undefined;
+  const error = fieldState.error?.message ?? formatMessage ?? takenMessage;
   const availableIcon = isAvailable && !error ? <Icon icon={CircleCheck} color="primary" /> : null;
 
   return (

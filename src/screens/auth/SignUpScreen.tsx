@@ -7,6 +7,7 @@ import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormScreen, ScreenHeader } from '@/components/containers';
 import { FormTextField } from '@/components/ui';
 import { useCompleteSignUp } from '@/hooks/use-complete-sign-up';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { signUp } from '@/services/auth.service';
 import { eligibilitySchema, emailSchema, newPasswordSchema } from '@/utils/account-schemas';
@@ -22,6 +23,7 @@ export function SignUpScreen() {
     defaultValues: { email: '', password: '', birthDate: EMPTY_DATE_PARTS, acceptsRules: false },
     onSubmit: ({ email, password, birthDate }) => completeSignUp(signUp({ email, password, birthDate })),
   });
+  useDiscardGuard(request.hasUnsentInput);
 
   return (
     <FormScreen header={<ScreenHeader />} footer={<SubmitButton label="Create account" request={request} />}>

@@ -5,6 +5,7 @@ import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormScreen, ScreenHeader } from '@/components/containers';
 import { FormTextField, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { changeEmail } from '@/services/auth.service';
 import { updateMe, useMe } from '@/stores/session.store';
@@ -22,6 +23,7 @@ export function ChangeEmailScreen() {
       navigation.replace('VerifyEmail');
     },
   });
+  useDiscardGuard(request.hasUnsentInput);
 
   return (
     <FormScreen
