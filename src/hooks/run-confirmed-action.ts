@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@/services/api-error';
+import { showErrorToast } from '@/services/error-toast';
 import { confirm } from '@/stores/dialog.store';
 import { showToast } from '@/stores/toast.store';
 
@@ -21,6 +21,6 @@ export async function runConfirmedAction({
     await action();
     showToast(successMessage);
   } catch (error) {
-    showToast(getErrorMessage(error), { tone: 'error' });
+    showErrorToast(error);
   }
 }

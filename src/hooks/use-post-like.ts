@@ -2,8 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { Post } from '@/dtos';
 import { useOutbox, useOutboxItems } from '@/outbox/use-outbox';
-import { getErrorMessage } from '@/services/api-error';
-import { showToast } from '@/stores/toast.store';
+import { showErrorToast } from '@/services/error-toast';
 
 /** Returns the post's like state with any queued like applied, and a function that changes it. */
 export function usePostLike(post: Post) {
@@ -14,9 +13,7 @@ export function usePostLike(post: Post) {
   function setLiked(nextLiked: boolean) {
     if (nextLiked) void impactAsync(ImpactFeedbackStyle.Light);
     if (nextLiked === liked) return;
-    outbox
-      .enqueue('like', { postId: post.id, liked: nextLiked })
-      .catch((error: unknown) => showToast(getErrorMessage(error), { tone: 'error' }));
+    outbox.enqueue('like', { postId: post.id, liked: nextLiked }).catch(showErrorToast);
   }
 
   return { liked, likeCount: post.likeCount + Number(liked) - Number(post.liked), setLiked };

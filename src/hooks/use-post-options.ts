@@ -28,6 +28,7 @@ export function usePostOptions(post: Post): SheetAction[] {
     });
 
   const authorOptions: SheetAction[] = [
+    { label: 'Edit post', icon: Pencil, onPress: () => navigation.navigate('EditPost', { postId: post.id }) },
     { label: 'Delete post', icon: Trash, destructive: true, onPress: confirmDeletion },
   ];
   const readerOptions: SheetAction[] = [

@@ -7,9 +7,8 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useOutbox } from '@/outbox/use-outbox';
 import { flattenPages } from '@/queries/paged';
 import { usePeopleSearch } from '@/queries/people/use-people';
-import { getErrorMessage } from '@/services/api-error';
+import { showErrorToast } from '@/services/error-toast';
 import { setCommentDraft, useCommentDraft } from '@/stores/comment-draft.store';
-import { showToast } from '@/stores/toast.store';
 
 const MAX_COMMENT_CHARACTERS = 1000;
 
@@ -33,7 +32,7 @@ export function CommentInput({ postId, onQueued, ref }: CommentInputProps) {
       setCommentDraft(postId, '');
       onQueued();
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
     isQueueingRef.current = false;
   }

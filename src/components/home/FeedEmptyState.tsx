@@ -20,6 +20,7 @@ export function FeedEmptyState({ feed, onFeedChange }: { feed: Feed; onFeedChang
           icon={Images}
           title="Nothing here yet"
           message="Share a photo or a video and start the conversation."
+          action={{ label: 'Create a post', icon: Camera, onPress: () => navigation.navigate('NewPost') }}
         />
       );
     case 'buddies':

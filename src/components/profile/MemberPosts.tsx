@@ -13,6 +13,11 @@ export function MemberPosts({ userId, header }: { userId: string; header: ReactE
   const navigation = useAppNavigation();
   const query = useUserPosts(userId);
   const isOwnProfile = useMe().id === userId;
+  const createAction = {
+    label: 'Create a post',
+    icon: Camera,
+    onPress: () => navigation.navigate('NewPost'),
+  };
 
   return (
     <PostGrid
@@ -27,6 +32,7 @@ export function MemberPosts({ userId, header }: { userId: string; header: ReactE
               ? 'Your photos and videos will show up here.'
               : 'Posts they share with you will show up here.'
           }
+          action={isOwnProfile ? createAction : undefined}
         />
       }
     />

@@ -12,7 +12,7 @@ export const blockHandler: OutboxHandler<Pick<UserSummary, 'id' | 'handle'>> = {
   replacesUnsentItems: true,
 
   async send(user, { queryClient, signal }) {
-    await blockUser(user.id);
+    await blockUser(user.id, signal);
     // A refetch that reached the server before the block may have restored the content.
     removeCachedMember(queryClient, user);
     void queryClient.invalidateQueries();

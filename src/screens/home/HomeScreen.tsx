@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { PendingPosts } from '@/components/composer/PendingPosts';
 import { Screen } from '@/components/containers';
 import { FeedEmptyState } from '@/components/home/FeedEmptyState';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { PostList } from '@/components/post/PostList';
+import { VerifyEmailPrompt } from '@/components/settings/VerifyEmailPrompt';
 import { ChipRow } from '@/components/ui';
 import type { Feed } from '@/dtos';
+import { useOutboxItems } from '@/outbox/use-outbox';
 import { useFeedPosts } from '@/queries/post/use-post-lists';
 
 const FEED_OPTIONS: { value: Feed; label: string }[] = [
@@ -20,17 +23,28 @@ export function HomeScreen() {
   const [feed, setFeed] = useState<Feed>('personalised');
   const query = useFeedPosts(feed);
 
+  // A newly queued post appears at the top of the personalised feed, so the list restarts there.
+  const queuedSequenceNumber = useOutboxItems('post').at(-1)?.sequenceNumber ?? 0;
+  const [shownSequenceNumber, setShownSequenceNumber] = useState(queuedSequenceNumber);
+  if (queuedSequenceNumber > shownSequenceNumber) {
+    setShownSequenceNumber(queuedSequenceNumber);
+    setFeed('personalised');
+  }
+
   return (
     <Screen>
       <HomeHeader />
       <PostList
+        key={shownSequenceNumber}
         query={query}
         empty={<FeedEmptyState feed={feed} onFeedChange={setFeed} />}
         header={
-          <View className="gap-3">
+          <View className="gap-3 pb-3">
             <View className="-mx-4">
               <ChipRow options={FEED_OPTIONS} value={feed} onChange={setFeed} />
             </View>
+            <VerifyEmailPrompt />
+            <PendingPosts />
           </View>
         }
       />

@@ -24,6 +24,7 @@ export function HashtagScreen({ route }: StaticScreenProps<{ tag: string }>) {
             icon={Hash}
             title="No posts with this hashtag"
             message="Add it to a caption and yours will be the first."
+            action={{ label: 'Create a post', icon: Camera, onPress: () => navigation.navigate('NewPost') }}
           />
         }
       />

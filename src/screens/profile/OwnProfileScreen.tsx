@@ -14,7 +14,13 @@ export function OwnProfileScreen() {
 
   return (
     <Screen>
-      <ScreenHeader variant="large" title="Profile" />
+      <ScreenHeader
+        variant="large"
+        title="Profile"
+        actions={
+          <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        }
+      />
       <MemberPosts
         userId={me.id}
         header={<ProfileHeader user={me}>{me.bio !== '' && <Text>{me.bio}</Text>}</ProfileHeader>}

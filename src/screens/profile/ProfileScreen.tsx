@@ -3,6 +3,8 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { View } from 'react-native';
 
 import { QueryView, Screen, ScreenHeader } from '@/components/containers';
+import { BuddyButton } from '@/components/people/BuddyButton';
+import { FollowButton } from '@/components/people/FollowButton';
 import { MemberPosts } from '@/components/profile/MemberPosts';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
 import { ProfileSkeleton } from '@/components/skeleton/ProfileSkeleton';
@@ -29,7 +31,12 @@ export function ProfileScreen({ route }: StaticScreenProps<{ handle: string }>) 
             userId={person.user.id}
             header={
               <ProfileHeader user={person.user}>
-                {person.user.id !== me.id && <View className="flex-row flex-wrap gap-2"></View>}
+                {person.user.id !== me.id && (
+                  <View className="flex-row flex-wrap gap-2">
+                    <FollowButton person={person} className="grow" />
+                    <BuddyButton person={person} className="grow" />
+                  </View>
+                )}
               </ProfileHeader>
             }
           />
