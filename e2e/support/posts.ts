@@ -22,5 +22,5 @@ export function createComment(member: Member, post: Post, text: string): Promise
 
 /** Selects one of Home's feeds. */
 export async function selectFeed(page: Page, label: 'For you' | 'Buddies' | 'Creators'): Promise<void> {
-  await page.getByText(label, { exact: true }).click();
+  await page.getByRole('tab', { name: label }).click();
 }
