@@ -1,0 +1,77 @@
+package apptest
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"crypto/sha256"
+	"fmt"
+	"io/fs"
+	"os"
+	"strings"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"sepal/server/dev/localenv"
+	"sepal/server/internal/database"
+	"sepal/server/migrations"
+)
+
+// With `go test -p 4 -parallel 4`, this stays below PostgreSQL's default of 100 connections.
+const poolSize = 4
+
+type template struct {
+	cluster *localenv.Cluster
+	name    string
+}
+
+// prepareTemplate returns a migrated database to clone. Its name depends on the migrations' content.
+var prepareTemplate = sync.OnceValues(func() (template, error) {
+	ctx := context.Background()
+	cluster, err := localenv.ConnectCluster(cmp.Or(os.Getenv("DATABASE_URL"), localenv.DefaultDatabaseURL))
+	if err != nil {
+		return template{}, err
+	}
+	digest, err := hashMigrations()
+	if err != nil {
+		return template{}, err
+	}
+	name := fmt.Sprintf("sepal_template_%.6x", digest)
+	err = cluster.EnsureDatabase(ctx, name, func(db *gorm.DB) error { return migrations.Apply(ctx, db) })
+	return template{cluster: cluster, name: name}, err
+})
+
+func hashMigrations() ([]byte, error) {
+	names, err := fs.Glob(migrations.Files, "*.sql")
+	if err != nil {
+		return nil, err
+	}
+	digest := sha256.New()
+	for _, name := range names {
+		content, err := migrations.Files.ReadFile(name)
+		if err != nil {
+			return nil, err
+		}
+		digest.Write(append([]byte(name), content...))
+	}
+	return digest.Sum(nil), nil
+}
+
+func createDatabase(t *testing.T) *gorm.DB {
+	t.Helper()
+	source, err := prepareTemplate()
+	require.NoError(t, err)
+	name := "sepal_test_" + strings.ToLower(rand.Text())
+	require.NoError(t, source.cluster.CreateDatabase(t.Context(), name, source.name))
+	db, err := database.Open(source.cluster.BuildURL(name), poolSize)
+	require.NoError(t, err)
+	t.Cleanup(func() {
+		assert.NoError(t, database.Close(db))
+		assert.NoError(t, source.cluster.DropDatabase(context.Background(), name))
+	})
+	return db
+}

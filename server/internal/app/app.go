@@ -1,0 +1,52 @@
+// Package app constructs the server from its settings and dependencies. It has no defaults of its own.
+package app
+
+import (
+	"log/slog"
+	"net/http"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/config"
+	"sepal/server/internal/httpapi"
+	"sepal/server/internal/mail"
+	"sepal/server/internal/media"
+)
+
+// Dependencies holds everything that reaches outside the process. Each entry point hands in its own.
+type Dependencies struct {
+	DB      *gorm.DB
+	Redis   *redis.Client
+	Clock   clockwork.Clock
+	Logger  *slog.Logger
+	Storage media.Storage
+	Mailer  mail.Sender
+}
+
+// App is a constructed server.
+type App struct {
+	Services
+	// Handler answers every HTTP request.
+	Handler http.Handler
+
+	settings     config.Config
+	dependencies Dependencies
+}
+
+// New constructs the server. It starts nothing.
+func New(settings config.Config, dependencies Dependencies) (*App, error) {
+	services, err := newServices(settings, dependencies)
+	if err != nil {
+		return nil, err
+	}
+	router, err := httpapi.NewRouter(newHandlers(services), httpapi.Options{
+		Logger: dependencies.Logger, Sessions: services.Sessions, Limiter: services.Limiter,
+		TrustedProxies: settings.TrustedProxies,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &App{Services: services, Handler: router, settings: settings, dependencies: dependencies}, nil
+}

@@ -1,0 +1,55 @@
+package app
+
+import (
+	"sepal/server/internal/clock"
+	"sepal/server/internal/comment"
+	"sepal/server/internal/config"
+	"sepal/server/internal/consent"
+	"sepal/server/internal/contentref"
+	"sepal/server/internal/httpapi"
+	"sepal/server/internal/jobs"
+	"sepal/server/internal/media"
+	"sepal/server/internal/openapi"
+	"sepal/server/internal/post"
+	"sepal/server/internal/ratelimit"
+	"sepal/server/internal/relationship"
+	"sepal/server/internal/session"
+)
+
+// Services holds every service, for the transports and for commands that work without HTTP.
+type Services struct {
+	Cards         *contentref.Resolver
+	Comments      *comment.Service
+	Consents      *consent.Service
+	Jobs          *jobs.Queue
+	Limiter       *ratelimit.Limiter
+	Posts         *post.Service
+	Relationships *relationship.Service
+	Sessions      *session.Service
+}
+
+func newServices(settings config.Config, dependencies Dependencies) (Services, error) {
+	db := dependencies.DB
+	clock := clock.New(dependencies.Clock, settings.TimeZone)
+	signer := media.NewSigner(clock, settings.SigningSecret)
+
+	var s Services
+	s.Jobs = jobs.NewQueue(db, clock, dependencies.Logger)
+	s.Limiter = ratelimit.NewLimiter(dependencies.Redis, settings)
+	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret)
+	s.Cards = contentref.NewResolver(clock, signer)
+	s.Relationships = relationship.NewService(db, clock)
+	s.Posts = post.NewService(db, clock, s.Jobs, signer)
+	s.Comments = comment.NewService(db, clock, signer)
+	s.Consents = consent.NewService(db, clock, map[openapi.ConsentKind]consent.Eraser{})
+	return s, nil
+}
+
+func newHandlers(s Services) httpapi.Handlers {
+	return httpapi.Handlers{
+		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
+		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
+		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
+		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},
+	}
+}

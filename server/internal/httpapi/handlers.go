@@ -1,0 +1,16 @@
+package httpapi
+
+import "sepal/server/internal/openapi"
+
+// Handlers implements the generated server interface with one embedded type per feature.
+type Handlers struct {
+	unimplementedHandlers
+	CommentHandlers
+	ConsentHandlers
+	HealthHandlers
+	PostHandlers
+	RelationshipHandlers
+}
+
+// unimplementedHandlers lets the contract compile ahead of its handlers. Its operations answer 500.
+type unimplementedHandlers struct{ openapi.StrictServerInterface }

@@ -1,0 +1,79 @@
+// Package post handles posts, their likes and hashtags, and the feeds.
+package post
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/clock"
+	"sepal/server/internal/database"
+	"sepal/server/internal/jobs"
+	"sepal/server/internal/media"
+	"sepal/server/internal/model"
+	"sepal/server/internal/openapi"
+	"sepal/server/internal/pagination"
+	"sepal/server/internal/person"
+	"sepal/server/internal/visibility"
+)
+
+// Page is a page of posts.
+type Page = pagination.Page[openapi.Post]
+
+// Service reads and writes posts.
+type Service struct {
+	db     *gorm.DB
+	clock  clock.Clock
+	signer *media.Signer
+}
+
+// NewService returns a Service and schedules its timed work.
+func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, signer *media.Signer) *Service {
+	service := &Service{db: db, clock: clock, signer: signer}
+	queue.Schedule("20 4 * * *", "post:deleteUnusedHashtags", service.deleteUnusedHashtags)
+	return service
+}
+
+// GetPost returns a post that viewerID may see.
+func (s *Service) GetPost(ctx context.Context, viewerID, postID uuid.UUID) (openapi.Post, error) {
+	row, err := database.FindRow[postRow](selectPostRows(visibility.QueryPost(s.db.WithContext(ctx), viewerID, postID), viewerID))
+	if err != nil {
+		return openapi.Post{}, err
+	}
+	return s.presentPost(row), nil
+}
+
+type postRow struct {
+	model.Post
+	person.Summary
+	Liked bool
+	IsOwn bool
+}
+
+func (r postRow) Position() pagination.Position {
+	return pagination.Position{Time: r.CreatedAt, ID: r.ID}
+}
+
+// selectPostRows adds the columns of postRow to a query of visible posts.
+func selectPostRows(posts *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return posts.Joins("JOIN users ON users.id = posts.author_id").Select(
+		"posts.*, "+person.SummaryColumns+`, posts.author_id = ? AS is_own,
+		EXISTS (SELECT FROM likes WHERE likes.user_id = ? AND likes.post_id = posts.id) AS liked`,
+		viewerID, viewerID)
+}
+
+func (s *Service) presentPost(row postRow) openapi.Post {
+	presented := openapi.Post{
+		ID: row.ID, Author: row.PresentUser(s.signer), Caption: row.Caption, Hashtags: row.Hashtags,
+		Audience: row.Audience, Status: row.Status, LikeCount: row.LikeCount, CommentCount: row.CommentCount,
+		Liked: row.Liked, CreatedAt: row.CreatedAt, EditedAt: row.EditedAt,
+	}
+	for _, item := range row.Media {
+		presented.Media = append(presented.Media, s.signer.PresentItem(item))
+	}
+	if row.IsOwn {
+		presented.ClientID = new(row.ClientID)
+	}
+	return presented
+}

@@ -1,0 +1,55 @@
+package relationship
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/database"
+	"sepal/server/internal/model"
+	"sepal/server/internal/openapi"
+)
+
+// FollowUser makes followerID follow followeeID.
+func (s *Service) FollowUser(ctx context.Context, followerID, followeeID uuid.UUID) (openapi.Relationship, error) {
+	return s.changeRelationship(ctx, followerID, followeeID, func(tx *gorm.DB) error {
+		follow := model.Follow{FollowerID: followerID, FolloweeID: followeeID, CreatedAt: s.clock.Now()}
+		if isNew, err := database.InsertOnce(tx, &follow); err != nil || !isNew {
+			return err
+		}
+		return addToFollowCounts(tx, followerID, followeeID, 1)
+	})
+}
+
+// UnfollowUser ends a follow.
+func (s *Service) UnfollowUser(ctx context.Context, followerID, followeeID uuid.UUID) (openapi.Relationship, error) {
+	return s.changeRelationship(ctx, followerID, followeeID, func(tx *gorm.DB) error {
+		return deleteFollow(tx, followerID, followeeID)
+	})
+}
+
+func deleteFollow(tx *gorm.DB, followerID, followeeID uuid.UUID) error {
+	result := tx.Where("follower_id = ? AND followee_id = ?", followerID, followeeID).Delete(&model.Follow{})
+	if result.Error != nil {
+		return fmt.Errorf("delete follow: %w", result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil
+	}
+	return addToFollowCounts(tx, followerID, followeeID, -1)
+}
+
+func addToFollowCounts(tx *gorm.DB, followerID, followeeID uuid.UUID, delta int) error {
+	err := tx.Exec(`
+		UPDATE users
+		SET following_count = following_count + CASE id WHEN @followerID THEN @delta ELSE 0 END,
+		    follower_count = follower_count + CASE id WHEN @followeeID THEN @delta ELSE 0 END
+		WHERE id IN (@followerID, @followeeID)`,
+		map[string]any{"followerID": followerID, "followeeID": followeeID, "delta": delta}).Error
+	if err != nil {
+		return fmt.Errorf("add %d to follow counts: %w", delta, err)
+	}
+	return nil
+}

@@ -1,0 +1,103 @@
+// Package session issues bearer tokens and checks on every request that their session still exists.
+package session
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-jwt/jwt/v5"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/apperror"
+	"sepal/server/internal/clock"
+	"sepal/server/internal/database"
+	"sepal/server/internal/jobs"
+	"sepal/server/internal/model"
+	"sepal/server/internal/openapi"
+)
+
+const lifetime = 365 * 24 * time.Hour
+
+// Principal is the account behind a request.
+type Principal struct {
+	UserID     uuid.UUID
+	SessionID  uuid.UUID
+	Role       openapi.Role
+	HasProfile bool
+	Suspended  bool
+}
+
+// Service manages sessions.
+type Service struct {
+	db     *gorm.DB
+	clock  clock.Clock
+	secret []byte
+	parser *jwt.Parser
+}
+
+// NewService returns a Service that signs tokens with secret.
+func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, secret string) *Service {
+	parser := jwt.NewParser(
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(clock.Now))
+	service := &Service{db: db, clock: clock, secret: []byte(secret), parser: parser}
+	queue.Schedule("10 4 * * *", "session:deleteExpired", service.deleteExpiredSessions)
+	return service
+}
+
+// CreateSession starts a session for userID and returns its bearer token.
+func (s *Service) CreateSession(tx *gorm.DB, userID uuid.UUID) (string, error) {
+	row := model.Session{ID: uuid.New(), UserID: userID, ExpiresAt: s.clock.Now().Add(lifetime)}
+	if err := tx.Create(&row).Error; err != nil {
+		return "", fmt.Errorf("insert session: %w", err)
+	}
+	claims := jwt.RegisteredClaims{ID: row.ID.String(), ExpiresAt: jwt.NewNumericDate(row.ExpiresAt)}
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.secret)
+}
+
+// AuthenticateToken returns the account behind token, or apperror.ErrUnauthenticated.
+// A database failure is returned as itself, so that an outage signs nobody out.
+func (s *Service) AuthenticateToken(ctx context.Context, token string) (Principal, error) {
+	var claims jwt.RegisteredClaims
+	if _, err := s.parser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil }); err != nil {
+		return Principal{}, apperror.ErrUnauthenticated
+	}
+	principal, err := database.FindRow[Principal](s.db.WithContext(ctx).Raw(`
+		SELECT users.id AS user_id, sessions.id AS session_id, users.role,
+		       users.handle IS NOT NULL AS has_profile, users.suspended_at IS NOT NULL AS suspended
+		FROM sessions JOIN users ON users.id = sessions.user_id
+		WHERE sessions.id = ? AND users.deleted_at IS NULL`, claims.ID))
+	if errors.Is(err, apperror.ErrNotFound) {
+		return Principal{}, apperror.ErrUnauthenticated
+	}
+	return principal, err
+}
+
+// RevokeSession ends one session.
+func (s *Service) RevokeSession(ctx context.Context, sessionID uuid.UUID) error {
+	return deleteSessions(s.db.WithContext(ctx).Where("id = ?", sessionID))
+}
+
+// RevokeAllSessions ends every session of userID, then runs change in the same transaction.
+// A session that change creates stays valid, and an error from change revokes nothing.
+func (s *Service) RevokeAllSessions(ctx context.Context, userID uuid.UUID, change func(tx *gorm.DB) error) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := deleteSessions(tx.Where("user_id = ?", userID)); err != nil {
+			return err
+		}
+		return change(tx)
+	})
+}
+
+func (s *Service) deleteExpiredSessions(ctx context.Context) error {
+	return deleteSessions(s.db.WithContext(ctx).Where("expires_at <= ?", s.clock.Now()))
+}
+
+func deleteSessions(query *gorm.DB) error {
+	if err := query.Delete(&model.Session{}).Error; err != nil {
+		return fmt.Errorf("delete sessions: %w", err)
+	}
+	return nil
+}

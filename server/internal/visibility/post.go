@@ -1,0 +1,22 @@
+package visibility
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// QueryPosts selects the posts that viewerID may see.
+func QueryPosts(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return restrictToAudience(queryContent(db, viewerID, "posts"), viewerID, "posts")
+}
+
+// QueryPost selects one post if viewerID may see it.
+func QueryPost(db *gorm.DB, viewerID, postID uuid.UUID) *gorm.DB {
+	return QueryPosts(db, viewerID).Where("posts.id = ?", postID)
+}
+
+// QueryComments selects the comments that viewerID may see, which are those on visible posts.
+func QueryComments(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	parent := QueryPosts(db, viewerID).Select("1").Where("posts.id = comments.post_id")
+	return queryContent(db, viewerID, "comments").Where("EXISTS (?)", parent)
+}

@@ -1,0 +1,43 @@
+// Package visibility decides, in SQL, which rows a viewer may see.
+// Every read, and the target of every write, starts from one of its Query functions.
+package visibility
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// The subqueries do not refer to the outer row, so PostgreSQL runs each once and hashes the result.
+const (
+	hiddenUserIDs = `SELECT blocked_id FROM blocks WHERE blocker_id = ?
+		UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?
+		UNION ALL SELECT id FROM users WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL`
+	buddyIDs          = "SELECT buddy_id FROM buddies WHERE user_id = ?"
+	reportedTargetIDs = "SELECT target_id FROM reports WHERE reporter_id = ?"
+)
+
+// QueryUsers selects the members that viewerID may see, including the viewer.
+func QueryUsers(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return ExcludeHiddenUsers(db.Table("users").Where("users.handle IS NOT NULL"), viewerID, "users.id")
+}
+
+// ExcludeHiddenUsers drops the rows whose userColumn names someone who is deleted, is suspended,
+// blocks the viewer or is blocked by the viewer.
+func ExcludeHiddenUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {
+	return query.Where(userColumn+" NOT IN ("+hiddenUserIDs+")", viewerID, viewerID)
+}
+
+// queryContent selects from a table with id, author_id and status, without hidden authors,
+// moderated rows and what the viewer reported. Authors still see their own rows under review.
+func queryContent(db *gorm.DB, viewerID uuid.UUID, table string) *gorm.DB {
+	return ExcludeHiddenUsers(db.Table(table), viewerID, table+".author_id").
+		Where(table+".status = 'visible' OR ("+table+".status = 'hidden' AND "+table+".author_id = ?)", viewerID).
+		Where(table+".id NOT IN ("+reportedTargetIDs+")", viewerID)
+}
+
+// restrictToAudience keeps the rows of a table with audience and author_id that are meant for the viewer.
+func restrictToAudience(query *gorm.DB, viewerID uuid.UUID, table string) *gorm.DB {
+	return query.Where(
+		table+".audience = 'members' OR "+table+".author_id = ? OR "+table+".author_id IN ("+buddyIDs+")",
+		viewerID, viewerID)
+}
