@@ -503,7 +503,7 @@ components:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
   parameters:
     ID: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
-    Cursor: {name: cursor, in: query, schema: {type: string, maxLength: 512}}
+    Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 1024}}
     Query: {name: query, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 200}}
   responses:
     Refusal:
