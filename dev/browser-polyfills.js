@@ -1,4 +1,20 @@
-import { TextInput } from 'react-native';
+import { Appearance, Platform, TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
-// BottomSheetTextInput calls currentlyFocusedInput on blur; react-native-web does not define it.
-TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
+// Gives the browser preview what a phone has and react-native-web lacks.
+if (Platform.OS === 'web') {
+  // BottomSheetTextInput calls currentlyFocusedInput on blur.
+  TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
+  Appearance.setColorScheme ??= () => {};
+
+  // NetInfo listens to the browser's online and offline events only where navigator.connection is absent.
+  delete Navigator.prototype.connection;
+
+  // Takes inactive tabs out of the layout and the focus order.
+  enableScreens();
+
+  // Makes a multiline input grow with its text.
+  const style = document.createElement('style');
+  style.textContent = 'textarea { field-sizing: content }';
+  document.head.append(style);
+}
