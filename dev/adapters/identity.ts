@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+
 import type { IdentityAdapter } from '@/adapters/identity';
 
 const SUBJECT_STORAGE_KEY = 'dev-identity-subject';

@@ -1,5 +1,6 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
 import { GoogleOneTapSignIn, isSuccessResponse } from 'react-native-nitro-google-signin';
+
 import type { IdentityAdapter, IdentityCredential, IdentityProvider } from './identity';
 
 const GOOGLE_WEB_CLIENT_ID: string = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID ?? '';

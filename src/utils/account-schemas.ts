@@ -1,5 +1,7 @@
 import { z } from 'zod';
+
 import { ACCOUNT_LIMITS as LIMITS } from '@/constants/account';
+
 import { birthDateSchema } from './birth-date';
 import { countCharacters } from './text';
 

@@ -1,5 +1,6 @@
 import { isExists, isFuture, parseISO } from 'date-fns';
 import { z } from 'zod';
+
 import { ACCOUNT_LIMITS } from '@/constants/account';
 
 /** A date as typed into separate fields. */

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View, type TextInput } from 'react-native';
+
 import { FieldError, Text, TextField } from '@/components/ui';
 import { isDatePartComplete, type DateParts } from '@/utils/birth-date';
 

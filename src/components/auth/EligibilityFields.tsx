@@ -1,8 +1,10 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
+
 import { Checkbox } from '@/components/ui';
 import type { eligibilitySchema } from '@/utils/account-schemas';
+
 import { BirthDateField } from './BirthDateField';
 import { LegalLinks } from './LegalLinks';
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { Text } from '@/components/ui';
 
 /** The terracotta title and the explanation that open an account form. */

@@ -1,5 +1,6 @@
 import { Fragment, type ComponentProps } from 'react';
 import { Pressable, View } from 'react-native';
+
 import { Text } from '@/components/ui';
 import { LEGAL_PAGES } from '@/constants/legal.gen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';

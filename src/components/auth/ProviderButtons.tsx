@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import type { IdentityProvider } from '@/adapters/identity';
 import { Button } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';

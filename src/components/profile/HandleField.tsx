@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useController } from 'react-hook-form';
+
 import { Icon, Spinner, TextField } from '@/components/ui';
 import { ACCOUNT_LIMITS } from '@/constants/account';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';

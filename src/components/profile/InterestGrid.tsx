@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
+
 import { QueryView } from '@/components/containers';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { Icon, Text } from '@/components/ui';

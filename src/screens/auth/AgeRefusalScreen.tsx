@@ -1,4 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
+
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { EmptyState } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';

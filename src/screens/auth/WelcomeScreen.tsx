@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { getAdapters } from '@/adapters';
 import { LegalLinks } from '@/components/auth/LegalLinks';
 import { ProviderButtons } from '@/components/auth/ProviderButtons';
@@ -10,6 +11,7 @@ import { Button, Notice, Text, Wordmark } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSessionStore } from '@/stores/session.store';
 import { useThemeColors } from '@/theme';
+
 import welcomeImage from '../../../assets/welcome.jpg';
 
 /** The first screen of a signed-out member. */

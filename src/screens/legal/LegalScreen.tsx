@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { Markdown } from '@/components/ui/Markdown';
 import { LEGAL_PAGES } from '@/constants/legal.gen';
