@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters';
 import type { IdentityCredential } from '@/adapters/identity';
@@ -6,7 +6,7 @@ import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { useSessionStore } from '@/stores/session.store';
 import { buildMe } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
-import { renderScreen } from '@tests/support/render';
+import { getAccountServices, renderScreen } from '@tests/support/render';
 
 async function renderWithGoogle(credential: IdentityCredential | null) {
   const identity = jest.mocked(getAdapters().identity);
@@ -27,8 +27,8 @@ it('signs a known identity in', async () => {
   mockApi.post('/auth/google', { token: 'session-token', user: buildMe() });
   const { googleButton } = await renderWithGoogle({ idToken: 'id-token' });
 
-  // The async act() also covers the account's providers, which mount after the sign-in.
-  await act(async () => fireEvent.press(googleButton));
+  fireEvent.press(googleButton);
+  await waitFor(getAccountServices);
 
   expect(useSessionStore.getState().token).toBe('session-token');
 });
