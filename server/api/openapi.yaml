@@ -26,6 +26,18 @@ paths:
           description: The process is running.
           content: {application/json: {schema: {$ref: '#/components/schemas/Health'}}}
         default: {$ref: '#/components/responses/Refusal'}
+  /staff/audit:
+    get:
+      operationId: listAuditEntries
+      summary: Lists staff actions, newest first. The query matches the action, target, reason or the actor's handle.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of entries.
+          content: {application/json: {schema: {$ref: '#/components/schemas/AuditEntryPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /auth/signup:
     post:
       operationId: signUp
@@ -225,6 +237,326 @@ paths:
         '200':
           description: The consent afterwards.
           content: {application/json: {schema: {$ref: '#/components/schemas/Consent'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/works:
+    get:
+      operationId: listStaffWorks
+      summary: Lists works by title or author, last changed first. status=review is the review queue. Authors' drafts are private.
+      parameters:
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/WorkStatus'}}
+        - {name: kind, in: query, schema: {$ref: '#/components/schemas/WorkKind'}}
+        - {name: section, in: query, schema: {$ref: '#/components/schemas/ArticleSection'}}
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of works.
+          content: {application/json: {schema: {$ref: '#/components/schemas/WorkPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    post:
+      operationId: createStaffWork
+      summary: Starts a draft with the byline "Sepal editors". A repeated clientId returns the stored work.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffWorkCreation'}}}
+      responses:
+        '201':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/works/{id}:
+    get:
+      operationId: getStaffWork
+      summary: Returns the revision to preview, and the published one that it would replace.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The revisions.
+          content: {application/json: {schema: {$ref: '#/components/schemas/WorkPreview'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    put:
+      operationId: saveStaffWork
+      summary: Saves an unpublished revision. Answers 409 version_conflict, or with_author while the author is editing.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffWorkUpdate'}}}
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/works/{id}/publish:
+    post:
+      operationId: publishWork
+      summary: Publishes the previewed version. Answers 409 if the work has changed or was withdrawn, and 422 if it is incomplete.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/WorkDecision'}}}
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/works/{id}/return:
+    post:
+      operationId: returnWork
+      summary: Returns a submission to its author, who reads the reason as the note.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/WorkDecision'}}}
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/works/{id}/unpublish:
+    post:
+      operationId: unpublishWork
+      summary: Takes a work offline. Its author reads the reason.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffReason'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/works/{id}/featured:
+    put:
+      operationId: setWorkFeatured
+      summary: Adds an article to the top of the hub, or takes it off.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/WorkFeatureUpdate'}}}
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/works/{id}/delete:
+    post:
+      operationId: deleteStaffWork
+      summary: Deletes a work that has no author. A member's work can only be unpublished.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffReason'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/terpenes/{id}:
+    put:
+      operationId: saveTerpene
+      summary: Creates or replaces a terpene. The console chooses the id of a new one.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/TerpeneInput'}}}
+      responses:
+        '200':
+          description: The terpene.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Terpene'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/terpenes/{id}/delete:
+    post:
+      operationId: deleteTerpene
+      summary: Deletes a terpene.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffReason'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/cannabinoids/{id}:
+    put:
+      operationId: saveCannabinoid
+      summary: Creates or replaces a cannabinoid. The console chooses the id of a new one.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/CannabinoidInput'}}}
+      responses:
+        '200':
+          description: The cannabinoid.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Cannabinoid'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/cannabinoids/{id}/delete:
+    post:
+      operationId: deleteCannabinoid
+      summary: Deletes a cannabinoid from which no other one forms.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffReason'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/alerts:
+    get:
+      operationId: listSafetyAlerts
+      summary: Lists active and expired safety alerts, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of alerts.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SafetyAlertPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/alerts/{id}:
+    put:
+      operationId: saveSafetyAlert
+      summary: Publishes or replaces a safety alert. The console chooses the id of a new one.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SafetyAlertInput'}}}
+      responses:
+        '200':
+          description: The alert.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SafetyAlert'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/alerts/{id}/expire:
+    post:
+      operationId: expireSafetyAlert
+      summary: Ends a safety alert now.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffReason'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /knowledge/hub:
+    get:
+      operationId: getKnowledgeHub
+      summary: Returns the featured and latest articles and the active safety alerts.
+      responses:
+        '200':
+          description: The hub.
+          content: {application/json: {schema: {$ref: '#/components/schemas/KnowledgeHub'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /knowledge/search:
+    get:
+      operationId: searchKnowledge
+      summary: Returns the 30 best matches among articles, myth checks, videos, recipes, terpenes and cannabinoids.
+      x-rate-limit: {count: 240, periodSeconds: 60}
+      parameters:
+        - $ref: '#/components/parameters/Query'
+      responses:
+        '200':
+          description: The matches, best first.
+          content: {application/json: {schema: {$ref: '#/components/schemas/KnowledgeResultPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /articles:
+    get:
+      operationId: listArticles
+      summary: Lists a section newest first, or the whole video series in order. Without a section, myth checks and videos are left out.
+      parameters:
+        - {name: section, in: query, schema: {$ref: '#/components/schemas/ArticleSection'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of articles.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ArticlePage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /articles/{id}:
+    get:
+      operationId: getArticle
+      summary: Returns a published article, myth check or episode.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The article.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Article'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /recipes:
+    get:
+      operationId: listRecipes
+      summary: Lists recipes, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of recipes.
+          content: {application/json: {schema: {$ref: '#/components/schemas/RecipePage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /recipes/{id}:
+    get:
+      operationId: getRecipe
+      summary: Returns a published recipe.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The recipe.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Recipe'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /terpenes:
+    get:
+      operationId: listTerpenes
+      summary: Lists every terpene in the order of the aroma wheel.
+      responses:
+        '200':
+          description: Every terpene.
+          content: {application/json: {schema: {$ref: '#/components/schemas/TerpenePage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /cannabinoids:
+    get:
+      operationId: listCannabinoids
+      summary: Lists every cannabinoid, oldest entry first.
+      responses:
+        '200':
+          description: Every cannabinoid.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CannabinoidPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /bookmarks:
+    get:
+      operationId: listBookmarks
+      summary: Lists the own bookmarks with their full content, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of bookmarks.
+          content: {application/json: {schema: {$ref: '#/components/schemas/BookmarkPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /bookmarks/{kind}/{id}:
+    put:
+      operationId: addBookmark
+      summary: Bookmarks an article or recipe. A repeat changes nothing.
+      parameters:
+        - {name: kind, in: path, required: true, schema: {$ref: '#/components/schemas/WorkKind'}}
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: removeBookmark
+      summary: Removes a bookmark if there is one.
+      parameters:
+        - {name: kind, in: path, required: true, schema: {$ref: '#/components/schemas/WorkKind'}}
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
         default: {$ref: '#/components/responses/Refusal'}
   /media:
     post:
@@ -498,6 +830,102 @@ paths:
       responses:
         '204': {description: Done.}
         default: {$ref: '#/components/responses/Refusal'}
+  /writing:
+    get:
+      operationId: listOwnWorks
+      summary: Lists the own articles and recipes, last changed first.
+      x-roles: [author, moderator]
+      parameters:
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/WorkStatus'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of works.
+          content: {application/json: {schema: {$ref: '#/components/schemas/WorkPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    post:
+      operationId: createOwnWork
+      summary: Starts a draft, which may be incomplete. A repeated clientId returns the stored work.
+      x-roles: [author, moderator]
+      x-rate-limit: {count: 60, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/WorkCreation'}}}
+      responses:
+        '201':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /writing/{id}:
+    get:
+      operationId: getOwnWork
+      summary: Returns the newest revision of an own work.
+      x-roles: [author, moderator]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    put:
+      operationId: saveOwnWork
+      summary: Replaces the content. A published revision stays as it is. Answers 409 in_review or version_conflict.
+      x-roles: [author, moderator]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/WorkUpdate'}}}
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deleteOwnWork
+      summary: Deletes an own work, including its published revision.
+      x-roles: [author, moderator]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /writing/{id}/submission:
+    put:
+      operationId: submitOwnWork
+      summary: Sends the work to review. Answers 422 with every incomplete field, keyed content.<name>.
+      x-roles: [author, moderator]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: withdrawOwnWork
+      summary: Takes the work out of review and makes it a draft again.
+      x-roles: [author, moderator]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The work.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /writing/{id}/changes:
+    delete:
+      operationId: discardOwnWorkChanges
+      summary: Discards the unpublished changes to a published work.
+      x-roles: [author, moderator]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The published revision.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Work'}}}
+        default: {$ref: '#/components/responses/Refusal'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -566,6 +994,32 @@ components:
       description: Chosen once by the app, so that a repeated write is stored once.
       minLength: 1
       maxLength: 64
+    AuditReason: {type: string, description: 'Why staff acted, in 1 to 1,000 characters.'}
+    StaffReason:
+      type: object
+      additionalProperties: false
+      required: [reason]
+      properties:
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    AuditEntry:
+      type: object
+      description: 'The actor is absent once their account is deleted.'
+      required: [id, action, targetKind, targetId, targetLabel, reason, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        actor: {$ref: '#/components/schemas/UserSummary'}
+        action: {type: string, description: 'A verb, such as publish.'}
+        targetKind: {type: string}
+        targetId: {type: string, format: uuid}
+        targetLabel: {type: string}
+        reason: {type: string}
+        createdAt: {type: string, format: date-time}
+    AuditEntryPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AuditEntry'}}
+        nextCursor: {type: string, nullable: true}
     Session:
       type: object
       required: [token, user]
@@ -673,6 +1127,296 @@ components:
       required: [granted]
       properties:
         granted: {type: boolean}
+    StaffWorkCreation:
+      type: object
+      additionalProperties: false
+      required: [clientId, kind, content, reason]
+      properties:
+        clientId: {$ref: '#/components/schemas/ClientID'}
+        kind: {$ref: '#/components/schemas/WorkKind'}
+        content: {$ref: '#/components/schemas/WorkContent'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    StaffWorkUpdate:
+      type: object
+      additionalProperties: false
+      required: [baseVersion, content, reason]
+      properties:
+        baseVersion: {type: integer}
+        content: {$ref: '#/components/schemas/WorkContent'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    WorkPreview:
+      type: object
+      required: [work]
+      properties:
+        work: {$ref: '#/components/schemas/Work'}
+        published: {$ref: '#/components/schemas/Work'}
+    WorkDecision:
+      type: object
+      additionalProperties: false
+      required: [version, reason]
+      properties:
+        version: {type: integer, description: 'The version that was previewed.'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    WorkFeatureUpdate:
+      type: object
+      additionalProperties: false
+      required: [featured, reason]
+      properties:
+        featured: {type: boolean}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    TerpeneInput:
+      type: object
+      additionalProperties: false
+      required: [name, aromaSegment, aromas, alsoFoundIn, notes, reason]
+      properties:
+        name: {type: string}
+        aromaSegment: {$ref: '#/components/schemas/AromaSegment'}
+        aromas: {type: array, items: {type: string}, minItems: 1, maxItems: 8}
+        alsoFoundIn: {type: array, items: {type: string}, maxItems: 8}
+        notes: {type: string}
+        picture: {$ref: '#/components/schemas/MediaInput'}
+        relatedArticleId: {type: string, format: uuid}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    CannabinoidInput:
+      type: object
+      additionalProperties: false
+      required: [name, fullName, intoxicating, notes, reason]
+      properties:
+        name: {type: string}
+        fullName: {type: string}
+        parentId: {type: string, format: uuid}
+        conversion: {$ref: '#/components/schemas/CannabinoidConversion'}
+        intoxicating: {type: boolean}
+        notes: {type: string}
+        relatedArticleId: {type: string, format: uuid}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    SafetyAlertInput:
+      type: object
+      additionalProperties: false
+      required: [title, body, region, source, expiresAt, reason]
+      properties:
+        title: {type: string}
+        body: {type: string}
+        region: {type: string}
+        source: {$ref: '#/components/schemas/Citation'}
+        expiresAt: {type: string, format: date-time, description: 'Within the next 365 days.'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    SafetyAlertPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/SafetyAlert'}}
+        nextCursor: {type: string, nullable: true}
+    WorkKind: {type: string, enum: [article, recipe]}
+    ArticleSection: {type: string, enum: [basics, health, law, safety, extracts, myth, video]}
+    MythVerdict: {type: string, enum: [untrue, mostly_untrue, unsupported, partly_true, confirmed]}
+    Citation:
+      type: object
+      additionalProperties: false
+      required: [title, url]
+      properties:
+        title: {type: string}
+        url: {type: string, description: 'An https address.'}
+    MythCheck:
+      type: object
+      required: [claim, verdict, reason]
+      properties:
+        claim: {type: string}
+        verdict: {$ref: '#/components/schemas/MythVerdict'}
+        reason: {type: string}
+    Episode:
+      type: object
+      required: [number, video]
+      properties:
+        number: {type: integer}
+        video: {$ref: '#/components/schemas/Media'}
+    ArticleSummary:
+      type: object
+      required: [id, title, summary, byline, status, bookmarked, publishedAt, updatedAt, section, readingMinutes]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        summary: {type: string}
+        cover: {$ref: '#/components/schemas/Media'}
+        byline: {type: string, description: 'The name to show: the author, "Sepal editors" or "A former member".'}
+        author: {$ref: '#/components/schemas/UserSummary'}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        bookmarked: {type: boolean}
+        publishedAt: {type: string, format: date-time}
+        updatedAt: {type: string, format: date-time}
+        section: {$ref: '#/components/schemas/ArticleSection'}
+        readingMinutes: {type: integer}
+        myth: {$ref: '#/components/schemas/MythCheck'}
+        episode: {$ref: '#/components/schemas/Episode'}
+    Article:
+      type: object
+      required: [id, title, summary, byline, status, bookmarked, publishedAt, updatedAt, section, readingMinutes, body, sources]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        summary: {type: string}
+        cover: {$ref: '#/components/schemas/Media'}
+        byline: {type: string, description: 'The name to show: the author, "Sepal editors" or "A former member".'}
+        author: {$ref: '#/components/schemas/UserSummary'}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        bookmarked: {type: boolean}
+        publishedAt: {type: string, format: date-time}
+        updatedAt: {type: string, format: date-time}
+        section: {$ref: '#/components/schemas/ArticleSection'}
+        readingMinutes: {type: integer}
+        myth: {$ref: '#/components/schemas/MythCheck'}
+        episode: {$ref: '#/components/schemas/Episode'}
+        body: {type: string, description: 'Markdown without HTML or images. For an episode, its transcript.'}
+        sources: {type: array, items: {$ref: '#/components/schemas/Citation'}}
+        nextEpisode: {$ref: '#/components/schemas/ArticleSummary'}
+    ArticlePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ArticleSummary'}}
+        nextCursor: {type: string, nullable: true}
+    Ingredient:
+      type: object
+      additionalProperties: false
+      required: [name, amount]
+      properties:
+        name: {type: string}
+        amount: {type: string}
+    RecipeStep:
+      type: object
+      additionalProperties: false
+      required: [text]
+      properties:
+        text: {type: string}
+        timerSeconds: {type: integer, minimum: 1, maximum: 86400}
+    Recipe:
+      type: object
+      required: [id, title, summary, byline, status, bookmarked, publishedAt, updatedAt, totalMinutes, servings, ingredients, steps, body, sources]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        summary: {type: string}
+        cover: {$ref: '#/components/schemas/Media'}
+        byline: {type: string, description: 'The name to show: the author, "Sepal editors" or "A former member".'}
+        author: {$ref: '#/components/schemas/UserSummary'}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        bookmarked: {type: boolean}
+        publishedAt: {type: string, format: date-time}
+        updatedAt: {type: string, format: date-time}
+        totalMinutes: {type: integer}
+        servings: {type: integer}
+        ingredients: {type: array, items: {$ref: '#/components/schemas/Ingredient'}}
+        steps: {type: array, items: {$ref: '#/components/schemas/RecipeStep'}}
+        body: {type: string, description: 'Notes in Markdown, possibly empty.'}
+        sources: {type: array, items: {$ref: '#/components/schemas/Citation'}}
+    RecipePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Recipe'}}
+        nextCursor: {type: string, nullable: true}
+    AromaSegment: {type: string, enum: [citrus, pine, herbal, earthy, spicy, floral]}
+    ArticleLink:
+      type: object
+      required: [id, title]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+    Terpene:
+      type: object
+      required: [id, name, aromaSegment, aromas, alsoFoundIn, notes]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        aromaSegment: {$ref: '#/components/schemas/AromaSegment'}
+        aromas: {type: array, items: {type: string}}
+        alsoFoundIn: {type: array, items: {type: string}}
+        notes: {type: string}
+        picture: {$ref: '#/components/schemas/Media'}
+        relatedArticle: {$ref: '#/components/schemas/ArticleLink'}
+    TerpenePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Terpene'}}
+        nextCursor: {type: string, nullable: true}
+    CannabinoidConversion: {type: string, enum: [enzyme, heat, air, light]}
+    Cannabinoid:
+      type: object
+      description: 'A root has neither parentId nor conversion.'
+      required: [id, name, fullName, intoxicating, notes]
+      properties:
+        id: {type: string, format: uuid}
+        name: {type: string}
+        fullName: {type: string}
+        parentId: {type: string, format: uuid}
+        conversion: {$ref: '#/components/schemas/CannabinoidConversion'}
+        intoxicating: {type: boolean}
+        notes: {type: string}
+        relatedArticle: {$ref: '#/components/schemas/ArticleLink'}
+    CannabinoidPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Cannabinoid'}}
+        nextCursor: {type: string, nullable: true}
+    SafetyAlert:
+      type: object
+      required: [id, title, body, region, source, publishedAt, expiresAt]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        body: {type: string, description: 'Plain text.'}
+        region: {type: string}
+        source: {$ref: '#/components/schemas/Citation'}
+        publishedAt: {type: string, format: date-time}
+        expiresAt: {type: string, format: date-time}
+    KnowledgeHub:
+      type: object
+      required: [featured, latest, alerts]
+      properties:
+        featured: {type: array, items: {$ref: '#/components/schemas/ArticleSummary'}}
+        latest: {type: array, items: {$ref: '#/components/schemas/ArticleSummary'}}
+        alerts: {type: array, items: {$ref: '#/components/schemas/SafetyAlert'}}
+    Bookmark:
+      type: object
+      description: 'It holds the article (without nextEpisode) or the recipe that kind and id name.'
+      required: [kind, id, createdAt]
+      properties:
+        kind: {$ref: '#/components/schemas/WorkKind'}
+        id: {type: string, format: uuid}
+        createdAt: {type: string, format: date-time}
+        article: {$ref: '#/components/schemas/Article'}
+        recipe: {$ref: '#/components/schemas/Recipe'}
+    BookmarkPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Bookmark'}}
+        nextCursor: {type: string, nullable: true}
+    KnowledgeKind: {type: string, enum: [article, myth, video, recipe, terpene, cannabinoid]}
+    SnippetSegment:
+      type: object
+      required: [text, highlighted]
+      properties:
+        text: {type: string, description: 'Plain text.'}
+        highlighted: {type: boolean}
+    KnowledgeResult:
+      type: object
+      required: [kind, id, title, snippet]
+      properties:
+        kind: {$ref: '#/components/schemas/KnowledgeKind'}
+        id: {type: string, format: uuid}
+        title: {type: string}
+        snippet: {type: array, items: {$ref: '#/components/schemas/SnippetSegment'}}
+        section: {$ref: '#/components/schemas/ArticleSection'}
+        imageUrl: {type: string}
+    KnowledgeResultPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/KnowledgeResult'}}
+        nextCursor: {type: string, nullable: true}
     MediaType: {type: string, enum: [image, video]}
     MediaKey: {type: string, maxLength: 64}
     Media:
@@ -838,4 +1582,66 @@ components:
       required: [items, nextCursor]
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Person'}}
+        nextCursor: {type: string, nullable: true}
+    WorkStatus: {type: string, enum: [draft, review, returned, published, unpublished]}
+    WorkContent:
+      type: object
+      description: 'What an editor form holds. Only staff set the section video.'
+      additionalProperties: false
+      required: [title, summary, body]
+      properties:
+        title: {type: string, description: 'At most 120 characters. For a myth check, the claim.'}
+        summary: {type: string, description: 'At most 300 characters. For a myth check, the reason.'}
+        body: {type: string, description: 'Markdown, at most 40,000 characters. For an episode the transcript, for a recipe optional notes.'}
+        cover: {$ref: '#/components/schemas/MediaInput'}
+        sources: {type: array, items: {$ref: '#/components/schemas/Citation'}, maxItems: 30}
+        section: {$ref: '#/components/schemas/ArticleSection'}
+        verdict: {$ref: '#/components/schemas/MythVerdict'}
+        episodeNumber: {type: integer, minimum: 1, maximum: 999}
+        video: {$ref: '#/components/schemas/MediaInput'}
+        totalMinutes: {type: integer, minimum: 1, maximum: 10080}
+        servings: {type: integer, minimum: 1, maximum: 100}
+        ingredients: {type: array, items: {$ref: '#/components/schemas/Ingredient'}, maxItems: 50}
+        steps: {type: array, items: {$ref: '#/components/schemas/RecipeStep'}, maxItems: 40}
+    WorkCreation:
+      type: object
+      additionalProperties: false
+      required: [clientId, kind, content]
+      properties:
+        clientId: {$ref: '#/components/schemas/ClientID'}
+        kind: {$ref: '#/components/schemas/WorkKind'}
+        content: {$ref: '#/components/schemas/WorkContent'}
+    WorkUpdate:
+      type: object
+      additionalProperties: false
+      required: [content]
+      properties:
+        baseVersion: {type: integer, description: 'If given, the save is refused unless it is the current version.'}
+        content: {$ref: '#/components/schemas/WorkContent'}
+    Work:
+      type: object
+      description: 'An article or recipe at one revision.'
+      required: [id, kind, status, version, live, featured, moderationStatus, byline, content, readingMinutes, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/WorkKind'}
+        status: {$ref: '#/components/schemas/WorkStatus'}
+        version: {type: integer, description: 'Advances with every change of content.'}
+        live: {type: boolean, description: 'Whether a revision is published, this one or an earlier one.'}
+        featured: {type: boolean}
+        moderationStatus: {$ref: '#/components/schemas/ContentStatus'}
+        editorNote: {type: string, description: 'Why it was returned or unpublished.'}
+        byline: {type: string}
+        author: {$ref: '#/components/schemas/UserSummary'}
+        content: {$ref: '#/components/schemas/WorkContent'}
+        cover: {$ref: '#/components/schemas/Media'}
+        video: {$ref: '#/components/schemas/Media'}
+        readingMinutes: {type: integer}
+        publishedAt: {type: string, format: date-time}
+        updatedAt: {type: string, format: date-time}
+    WorkPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Work'}}
         nextCursor: {type: string, nullable: true}
