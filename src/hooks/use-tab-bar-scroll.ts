@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { setPlusButtonHidden } from '@/stores/plus-button.store';
 import { layout } from '@/theme';
@@ -13,6 +13,9 @@ export function useTabBarScroll() {
   const isInsideTab = useContext(BottomTabBarHeightContext) !== undefined;
   const endPadding = useBottomInset() + layout.gap + (isInsideTab ? FLOATING_CONTROLS_HEIGHT : 0);
   const previousOffset = useRef(0);
+
+  // The list that replaces this one may be too short to scroll the button back into view.
+  useEffect(() => () => setPlusButtonHidden(false), []);
 
   const handleScroll = (event: NativeSyntheticEvent<NativeScrollEvent>) => {
     // The offset is negative during pull to refresh, and its rebound must not count as scrolling down.

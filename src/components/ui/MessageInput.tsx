@@ -1,6 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
 import { View } from 'react-native';
-import { layout, mergeClasses } from '@/theme';
+import { mergeClasses } from '@/theme';
 import { countCharacters } from '@/utils/text';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { CharacterCounter } from './CharacterCounter';
@@ -33,7 +33,7 @@ export function MessageInput({ sendLabel, characterLimit, onSend, className, ...
           <BaseInput
             multiline
             aria-label={props.placeholder}
-            style={{ maxHeight: props.value === '' ? layout.touchTarget : MAX_INPUT_HEIGHT }}
+            style={{ maxHeight: MAX_INPUT_HEIGHT }}
             {...props}
           />
         </View>

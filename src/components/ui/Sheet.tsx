@@ -10,6 +10,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { registerOpenSheet } from '@/stores/sheet.store';
 import { layout } from '@/theme';
 import { InsideSheetContext } from './sheet-context';
 import { Text } from './Text';
@@ -52,6 +53,7 @@ export function Sheet({ visible, onClose, title, trailing, children }: SheetProp
   const paddingBottom = useBottomInset();
 
   useBackHandler(visible, onClose);
+  useEffect(() => (visible ? registerOpenSheet() : undefined), [visible]);
 
   useEffect(() => {
     if (visible === isPresented.current) return;
