@@ -1,0 +1,56 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import type { Me } from '@/dtos';
+import { navigationRef } from '@/navigation/navigation-ref';
+import { buildMe } from '@tests/support/fixtures';
+import { renderApp } from '@tests/support/render-app';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
+
+function launchApp(user: Me | null, url: string | null = null) {
+  jest.mocked(getLinkingURL).mockReturnValue(url);
+  return renderApp({ user });
+}
+
+const listOpenRoutes = () => navigationRef.getRootState()?.routes.map((route) => route.name);
+
+it('opens a deep link above the tabs', async () => {
+  await launchApp(buildMe(), 'sepal://settings');
+
+  expect(listOpenRoutes()).toEqual(['Tabs', 'Settings']);
+});
+
+it('keeps a signed-out visitor out of a linked member route', async () => {
+  await launchApp(null, 'sepal://settings');
+
+  expect(listOpenRoutes()).toEqual(['Welcome']);
+});
+
+it('keeps a member in onboarding until it is done', async () => {
+  await launchApp(buildMe({ onboardingStep: 'interests' }), 'sepal://settings');
+
+  expect(listOpenRoutes()).toEqual(['Onboarding']);
+});
+
+it('opens the tabs for an unknown link', async () => {
+  await launchApp(buildMe(), 'sepal://unknown');
+
+  expect(listOpenRoutes()).toEqual(['Tabs']);
+});
+
+it('selects the pressed tab', async () => {
+  await launchApp(buildMe());
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  expect(screen.getByRole('tab', { name: 'Profile' })).toBeSelected();
+});
+
+it('opens the composer from the plus menu', async () => {
+  await launchApp(buildMe());
+
+  await userEvent.press(screen.getByRole('button', { name: 'Create' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Post' }));
+
+  expect(listOpenRoutes()).toEqual(['Tabs', 'NewPost']);
+});
