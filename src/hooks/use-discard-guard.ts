@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+
 import { confirm } from '@/stores/dialog.store';
 
 const DEFAULT_PROMPT = { title: 'Discard changes?', message: 'What you entered here won’t be saved.' };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
+
 import { useThemeColors } from '@/theme';
 
 /** Returns a pull-to-refresh control that spins until `onRefresh` settles, or undefined without `onRefresh`. */

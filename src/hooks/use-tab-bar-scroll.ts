@@ -1,8 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
 import { setPlusButtonHidden } from '@/stores/plus-button.store';
 import { layout } from '@/theme';
+
 import { useBottomInset } from './use-bottom-inset';
 
 const MIN_SCROLL_DISTANCE = 24;

@@ -2,10 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { Icon } from '@/components/ui';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { usePlusButtonStore } from '@/stores/plus-button.store';
 import { durations, layout, shadows } from '@/theme';
+
 import { PlusMenu } from './PlusMenu';
 
 const HIDDEN_OFFSET = layout.plusButtonSize * 2;

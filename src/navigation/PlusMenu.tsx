@@ -1,7 +1,9 @@
 import { Pressable, View } from 'react-native';
+
 import { IconBadge, Sheet, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMe } from '@/stores/session.store';
+
 import { plusMenuEntries } from './plus-menu-entries';
 
 /** The sheet of everything that the member's role may create. */

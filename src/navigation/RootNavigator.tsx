@@ -1,7 +1,9 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
 import { getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+
 import { palettes, useThemeScheme, type ColorScheme } from '@/theme';
+
 import { navigationRef } from './navigation-ref';
 import { rootStack } from './root-stack';
 import { onboardingRoutes, signedOutRoutes } from './routes/accounts';

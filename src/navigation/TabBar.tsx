@@ -2,9 +2,11 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useTabBadgeStore } from '@/stores/tab-badge.store';
 import { durations, layout, shadows } from '@/theme';
+
 import { PlusButton } from './PlusButton';
 import { calculateTabWidths } from './tab-widths';
 import { TabButton } from './TabButton';

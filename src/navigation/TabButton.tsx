@@ -1,7 +1,9 @@
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { CountBadge, formatBadgeLabel, Icon, Text } from '@/components/ui';
 import { durations } from '@/theme';
+
 import type { TabDefinition } from './tabs';
 
 interface TabButtonProps {

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
 import { OverlayProvider } from '@/components/containers';
 import { setPlusButtonHidden } from '@/stores/plus-button.store';
+
 import { memberRoutes } from './routes';
 import { onboardingRoutes, publicRoutes, signedOutRoutes } from './routes/accounts';
 import { TabBar } from './TabBar';
@@ -35,6 +37,5 @@ export const rootStack = createNativeStackNavigator({
 type RootStack = typeof rootStack;
 
 declare module '@react-navigation/core' {
-  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
   interface RootNavigator extends RootStack {}
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+
 import { palettes, type ColorScheme, type Palette } from './tokens';
 
 /** Holds the color scheme that `ThemeProvider` resolved. */

@@ -1,4 +1,5 @@
 import { extendTailwindMerge } from 'tailwind-merge';
+
 import { fontFamilies, radii, typeScale } from './tokens';
 
 /** Joins class names, ignoring falsy values; of two conflicting classes the later one wins. */

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+
 import { BackButton } from '@/components/containers';
 import { Button } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
+
 import type { Me } from '@/dtos';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { buildMe } from '@tests/support/fixtures';

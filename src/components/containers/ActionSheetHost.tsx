@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { ListRow, Sheet } from '@/components/ui';
 import { hideActionSheet, useActionSheetStore } from '@/stores/action-sheet.store';
 

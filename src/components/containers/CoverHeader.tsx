@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { RemoteImage, Scrim } from '@/components/ui';
+
 import { LightStatusBar } from './LightStatusBar';
 import { BackButton } from './ScreenHeader';
 

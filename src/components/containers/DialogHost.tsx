@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+
 import { Button, Text } from '@/components/ui';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { closeDialog, useDialogStore } from '@/stores/dialog.store';

@@ -1,7 +1,9 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
+
 import { EmptyState } from '@/components/ui';
+
 import { Screen } from './Screen';
 
 interface ErrorBoundaryProps {

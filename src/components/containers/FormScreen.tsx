@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { layout } from '@/theme';
+
 import { Screen } from './Screen';
 import type { ScreenSlots } from './screen-slots';
 import { ScreenFooter } from './ScreenFooter';

@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { layout } from '@/theme';
+
 import { Screen } from './Screen';
 import type { ScreenSlots } from './screen-slots';
 import { ScreenFooter } from './ScreenFooter';

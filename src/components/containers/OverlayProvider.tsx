@@ -1,9 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { hideActionSheet } from '@/stores/action-sheet.store';
 import { closeDialog, useDialogStore } from '@/stores/dialog.store';
 import { useSheetStore } from '@/stores/sheet.store';
+
 import { ActionSheetHost } from './ActionSheetHost';
 import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';

@@ -2,15 +2,18 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
+
 import { RowSkeleton } from '@/components/skeleton';
 import { Notice, OfflineBanner, Spinner } from '@/components/ui';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useTabBarScroll } from '@/hooks/use-tab-bar-scroll';
+import { flattenPages, type PagedData } from '@/queries/paged';
 import { showToast } from '@/stores/toast.store';
 import { layout } from '@/theme';
+
 import { QueryView } from './QueryView';
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<{ pages: { items: Item[] }[] }>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>>;
 
 /** The rows are the query's items, unless `items` gives derived rows, such as pending items or headings. */
 type RowSource<Item> =
@@ -31,7 +34,7 @@ interface ListOptions<Item> extends Omit<FlashListProps<Item>, 'data'> {
 
 function getRows<Item>(source: RowSource<Item>): readonly Item[] {
   if (source.items !== undefined) return source.items;
-  return source.query.data?.pages.flatMap((page) => page.items) ?? [];
+  return flattenPages(source.query.data);
 }
 
 function getDefaultKey(item: object, index: number): string {

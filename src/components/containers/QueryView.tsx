@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+
 import { EmptyState, ErrorState, type EmptyStateProps } from '@/components/ui';
 import { isApiError } from '@/services/api-error';
 

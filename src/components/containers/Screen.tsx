@@ -1,5 +1,6 @@
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { mergeClasses } from '@/theme';
 
 /** A screen's background, with its content below the status bar. */

@@ -1,4 +1,5 @@
 import { View, type ViewProps } from 'react-native';
+
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 
 /** Holds a screen's main actions above the home indicator. */

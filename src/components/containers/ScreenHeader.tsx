@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { IconButton, Text } from '@/components/ui';
 
 interface BackButtonProps {

@@ -1,7 +1,9 @@
 import { ScrollView, View } from 'react-native';
+
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useTabBarScroll } from '@/hooks/use-tab-bar-scroll';
 import { layout } from '@/theme';
+
 import { Screen } from './Screen';
 import type { ScreenSlots } from './screen-slots';
 import { ScreenFooter } from './ScreenFooter';

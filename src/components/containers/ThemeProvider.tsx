@@ -3,7 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { vars } from 'nativewind';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { Appearance, useColorScheme, View } from 'react-native';
+
 import { useAppearanceStore } from '@/stores/appearance.store';
 import { ColorSchemeContext, palettes } from '@/theme';
 import { fontAssets } from '@/theme/fonts';
@@ -21,6 +22,11 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const appearance = useAppearanceStore((state) => state.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
+
+  // Makes system views, such as pickers and the share sheet, follow the preference too.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(palettes[colorScheme].background);

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Icon, Text } from '@/components/ui';
 import { hideToast, useToastStore } from '@/stores/toast.store';
 import { durations, layout, mergeClasses, shadows } from '@/theme';

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Skeleton, SkeletonGroup } from './Skeleton';
 
 /** The placeholder for rows of an avatar and two lines. */

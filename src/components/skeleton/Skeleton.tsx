@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
 import { mergeClasses } from '@/theme';
 
 const PULSE_DURATION_MS = 800;

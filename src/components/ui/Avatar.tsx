@@ -1,7 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
+
 import { mergeClasses, useThemeColors } from '@/theme';
 import { getInitials } from '@/utils/text';
+
 import { RemoteImage } from './RemoteImage';
 import { Text } from './Text';
 

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+
 import type { UserSummary } from '@/dtos';
+
 import { Avatar } from './Avatar';
 
 const MAX_AVATAR_COUNT = 3;

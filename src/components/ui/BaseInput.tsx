@@ -1,7 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ElementType, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
 import { fontFamilies, layout, typeScale, useThemeColors, useThemeScheme } from '@/theme';
+
 import { InsideSheetContext } from './sheet-context';
 
 export interface BaseInputProps extends TextInputProps {

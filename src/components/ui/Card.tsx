@@ -1,4 +1,5 @@
 import { Pressable, View, type ViewProps } from 'react-native';
+
 import { mergeClasses, shadows } from '@/theme';
 
 interface CardProps extends ViewProps {

@@ -1,4 +1,5 @@
 import { formatCount } from '@/utils/format';
+
 import { Text } from './Text';
 
 /** Shows "42 / 2,200", in the danger color once `count` exceeds `limit`. */

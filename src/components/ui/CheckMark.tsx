@@ -1,6 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Icon } from './Icon';
 
 /** The round selection indicator of a row, tile or avatar. */

@@ -1,5 +1,7 @@
 import { Pressable, View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { CheckMark } from './CheckMark';
 import { FieldError } from './FieldError';
 import { Text } from './Text';

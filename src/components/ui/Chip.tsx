@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, View, type PressableProps } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 

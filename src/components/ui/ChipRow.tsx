@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+
 import { Chip, type ChipContent } from './Chip';
 
 export interface ChipOption<Value> extends ChipContent {

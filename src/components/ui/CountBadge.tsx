@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';

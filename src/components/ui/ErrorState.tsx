@@ -1,7 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+
 import { useIsOnline } from '@/hooks/use-is-online';
+
 import { EmptyState } from './EmptyState';
 
 const OFFLINE_CONTENT = {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
+
 import { useThemeColors, type ColorToken } from '@/theme';
 
 interface IconProps {

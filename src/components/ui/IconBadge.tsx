@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Icon } from './Icon';
 import { toneStyles, type Tone } from './tones';
 

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, View, type PressableProps } from 'react-native';
+
 import { mergeClasses, shadows, type ColorToken } from '@/theme';
+
 import { CountBadge, formatBadgeLabel } from './CountBadge';
 import { Icon } from './Icon';
 import { toneStyles, type ToneStyle } from './tones';

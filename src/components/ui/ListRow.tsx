@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+
 import { CheckMark } from './CheckMark';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';

@@ -1,7 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
 import { countCharacters } from '@/utils/text';
+
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { CharacterCounter } from './CharacterCounter';
 import { IconButton } from './IconButton';

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import { Pressable, View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
+
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
 interface PermissionStateProps extends Omit<EmptyStateProps, 'action' | 'badgeIcon'> {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { useThemeColors } from '@/theme';
 
 interface ProgressBarProps {

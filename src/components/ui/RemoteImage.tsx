@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+
 import { resolveApiUrl } from '@/services/api-url';
 import { durations, mergeClasses } from '@/theme';
 

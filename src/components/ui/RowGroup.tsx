@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Card } from './Card';
 import { Text } from './Text';
 

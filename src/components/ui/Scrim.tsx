@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+
 import { mergeClasses, useThemeColors } from '@/theme';
 
 /** Darkens one edge of its parent's picture, so that `on-picture` text and the status bar stay legible. */

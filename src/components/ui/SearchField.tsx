@@ -1,7 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
+
 import { mergeClasses, shadows } from '@/theme';
+
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

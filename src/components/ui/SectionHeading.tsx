@@ -1,5 +1,7 @@
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
+
 import { Button, type ButtonAction } from './Button';
 import { Text } from './Text';
 

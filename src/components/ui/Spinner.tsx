@@ -1,4 +1,5 @@
 import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+
 import { useThemeColors, type ColorToken } from '@/theme';
 
 interface SpinnerProps extends ActivityIndicatorProps {

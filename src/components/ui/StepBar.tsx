@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
 
 interface StepBarProps {

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { durations, mergeClasses } from '@/theme';
 
 const THUMB_TRAVEL = 20;

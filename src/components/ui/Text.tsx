@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
 import { mergeClasses, useThemeColors, type ColorToken } from '@/theme';
 
 const variantClasses = {

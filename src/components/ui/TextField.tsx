@@ -2,8 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { mergeClasses } from '@/theme';
 import { countCharacters } from '@/utils/text';
+
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { CharacterCounter } from './CharacterCounter';
 import { FieldError } from './FieldError';

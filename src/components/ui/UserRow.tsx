@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+
 import type { UserSummary } from '@/dtos/api.gen';
 import { mergeClasses } from '@/theme';
+
 import { Avatar } from './Avatar';
 import { Text } from './Text';
 

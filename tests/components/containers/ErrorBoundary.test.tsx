@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+
 import { ErrorBoundary } from '@/components/containers';
 import { Text } from '@/components/ui';
 

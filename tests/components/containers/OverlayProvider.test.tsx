@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
+
 import { Text } from '@/components/ui';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import { confirm } from '@/stores/dialog.store';
@@ -63,8 +64,6 @@ describe('showActionSheet', () => {
 });
 
 describe('showToast', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('runs its action', async () => {
     const onPress = jest.fn();
     act(() => showToast('Removed', { action: { label: 'Undo', onPress } }));

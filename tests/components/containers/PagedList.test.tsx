@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+
 import { PagedList } from '@/components/containers';
 import { Text } from '@/components/ui';
 import type { Page } from '@/dtos';

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+
 import { QueryView } from '@/components/containers';
 import { Text } from '@/components/ui';
 import { ApiError } from '@/services/api-error';

@@ -1,5 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import Bell from 'lucide-react-native/icons/bell';
+
 import {
   Button,
   ChipRow,
