@@ -1,0 +1,75 @@
+package profile
+
+import (
+	"context"
+	"unicode/utf8"
+
+	"github.com/google/uuid"
+	"golang.org/x/text/unicode/norm"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/database"
+	"sepal/server/internal/openapi"
+	"sepal/server/internal/pagination"
+	"sepal/server/internal/person"
+	"sepal/server/internal/text"
+	"sepal/server/internal/visibility"
+)
+
+// A term below this length has no trigram of its own, so the index finds it only at the start of a word.
+const minSubstringLength = 3
+
+// searchPosition locates a match. Rank 0 is the exact handle, 1 the start of a word, and 2 any other part.
+type searchPosition struct {
+	Rank   int8   `json:"r"`
+	Handle string `json:"h"`
+}
+
+type searchRow struct {
+	person.Row
+	MatchRank int8
+}
+
+// SearchPeople finds the members whose handle or name contains query, ignoring case, accents and a leading @.
+// An empty query finds nobody.
+func (s *Service) SearchPeople(ctx context.Context, viewerID uuid.UUID, query, cursor *string) (person.Page, error) {
+	// NFKC turns full-width wildcards into the ones that EscapeLike knows, before fold_text would.
+	term := text.NormalizeHandle(norm.NFKC.String(text.CleanQuery(query)))
+	after, err := pagination.DecodeCursor[searchPosition](cursor)
+	if err != nil || term == "" {
+		return person.Page{Items: []openapi.Person{}}, err
+	}
+	db := s.db.WithContext(ctx)
+	matches := db.Table("(?) AS users", queryMatches(db, viewerID, term)).
+		Select(person.Columns+", match_rank", person.BindViewer(viewerID))
+	if after != nil {
+		matches = matches.Where("(match_rank, users.handle) > (?, ?)", after.Rank, after.Handle)
+	}
+	rows, err := database.FindRows[searchRow](matches.Order("match_rank, users.handle").Limit(pagination.PageSize + 1))
+	if err != nil {
+		return person.Page{}, err
+	}
+	return s.presentMatches(rows)
+}
+
+func queryMatches(db *gorm.DB, viewerID uuid.UUID, term string) *gorm.DB {
+	wordStartPattern := "% " + database.EscapeLike(term) + "%"
+	pattern := "%" + database.EscapeLike(term) + "%"
+	if utf8.RuneCountInString(term) < minSubstringLength {
+		pattern = wordStartPattern
+	}
+	return visibility.QueryUsers(db, viewerID).
+		Select(`users.*, CASE WHEN users.handle = ? THEN 0 WHEN users.search_text LIKE fold_text(?) THEN 1 ELSE 2 END AS match_rank`,
+			term, wordStartPattern).
+		Where("users.search_text LIKE fold_text(?)", pattern)
+}
+
+func (s *Service) presentMatches(rows []searchRow) (page person.Page, err error) {
+	present := func(row searchRow) openapi.Person { return row.PresentPerson(s.signer) }
+	page = pagination.NewPage(rows[:min(len(rows), pagination.PageSize)], present)
+	if len(rows) > pagination.PageSize {
+		lastRow := rows[pagination.PageSize-1]
+		page.NextCursor, err = pagination.EncodeCursor(searchPosition{Rank: lastRow.MatchRank, Handle: lastRow.UserHandle})
+	}
+	return page, err
+}
