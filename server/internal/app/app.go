@@ -9,6 +9,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/auth"
 	"sepal/server/internal/config"
 	"sepal/server/internal/httpapi"
 	"sepal/server/internal/mail"
@@ -23,6 +24,9 @@ type Dependencies struct {
 	Logger  *slog.Logger
 	Storage media.Storage
 	Mailer  mail.Sender
+	// Google and Apple are nil where that sign-in is not configured.
+	Google auth.IdentityVerifier
+	Apple  auth.AppleClient
 }
 
 // App is a constructed server.

@@ -1,6 +1,7 @@
 package app
 
 import (
+	"sepal/server/internal/auth"
 	"sepal/server/internal/clock"
 	"sepal/server/internal/comment"
 	"sepal/server/internal/config"
@@ -11,6 +12,7 @@ import (
 	"sepal/server/internal/media"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/post"
+	"sepal/server/internal/profile"
 	"sepal/server/internal/ratelimit"
 	"sepal/server/internal/relationship"
 	"sepal/server/internal/session"
@@ -18,12 +20,14 @@ import (
 
 // Services holds every service, for the transports and for commands that work without HTTP.
 type Services struct {
+	Auth          *auth.Service
 	Cards         *contentref.Resolver
 	Comments      *comment.Service
 	Consents      *consent.Service
 	Jobs          *jobs.Queue
 	Limiter       *ratelimit.Limiter
 	Posts         *post.Service
+	Profiles      *profile.Service
 	Relationships *relationship.Service
 	Sessions      *session.Service
 }
@@ -42,14 +46,25 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Posts = post.NewService(db, clock, s.Jobs, signer)
 	s.Comments = comment.NewService(db, clock, signer)
 	s.Consents = consent.NewService(db, clock, map[openapi.ConsentKind]consent.Eraser{})
+	s.Profiles = profile.NewService(db, signer)
+	authService, err := auth.NewService(settings, auth.Dependencies{
+		DB: db, Clock: clock, Queue: s.Jobs, Limiter: s.Limiter, Sessions: s.Sessions, Signer: signer,
+		Mailer: dependencies.Mailer, Google: dependencies.Google, Apple: dependencies.Apple,
+	})
+	if err != nil {
+		return Services{}, err
+	}
+	s.Auth = authService
 	return s, nil
 }
 
 func newHandlers(s Services) httpapi.Handlers {
 	return httpapi.Handlers{
+		AuthHandlers:         httpapi.AuthHandlers{Auth: s.Auth},
 		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
 		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
+		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},
 	}
 }

@@ -22,13 +22,13 @@ import (
 
 // Dependencies are the collaborators of a Service.
 type Dependencies struct {
-	DB         *gorm.DB
-	Clock      clock.Clock
-	Queue      *jobs.Queue
-	Limiter    *ratelimit.Limiter
-	Sessions   *session.Service
-	Signer     *media.Signer
-	MailSender mail.Sender
+	DB       *gorm.DB
+	Clock    clock.Clock
+	Queue    *jobs.Queue
+	Limiter  *ratelimit.Limiter
+	Sessions *session.Service
+	Signer   *media.Signer
+	Mailer   mail.Sender
 	// Google and Apple are nil where that sign-in is not configured.
 	Google IdentityVerifier
 	Apple  AppleClient

@@ -40,5 +40,5 @@ func (s *Service) mailCode(ctx context.Context, payload mailCodePayload) error {
 	}
 	content := codeMailContents[code.Purpose]
 	content.Code = s.deriveDigits(code.ID)
-	return mail.Send(ctx, s.MailSender, code.Email, content)
+	return mail.Send(ctx, s.Mailer, code.Email, content)
 }

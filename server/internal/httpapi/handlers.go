@@ -5,10 +5,12 @@ import "sepal/server/internal/openapi"
 // Handlers implements the generated server interface with one embedded type per feature.
 type Handlers struct {
 	unimplementedHandlers
+	AuthHandlers
 	CommentHandlers
 	ConsentHandlers
 	HealthHandlers
 	PostHandlers
+	ProfileHandlers
 	RelationshipHandlers
 }
 

@@ -51,7 +51,7 @@ func PresentAccount(signer *media.Signer, user model.User) openapi.Me {
 		Interests:             append([]string{}, user.Interests...),
 		Role:                  user.Role,
 		OnboardingStep:        user.OnboardingStep,
-		Xp:                    user.XP,
+		XP:                    user.XP,
 		Level:                 xp.CalculateLevel(user.XP),
 		HiddenFromSuggestions: user.HiddenFromSuggestions,
 		HiddenFromLeaderboard: user.HiddenFromLeaderboard,
