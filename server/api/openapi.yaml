@@ -140,6 +140,21 @@ paths:
           description: The new session.
           content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
         default: {$ref: '#/components/responses/Refusal'}
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Sets a new password, revokes every session and starts a new one.
+      x-allow-incomplete-profile: true
+      x-allow-suspended: true
+      x-rate-limit: {count: 10, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/PasswordChangeRequest'}}}
+      responses:
+        '200':
+          description: The new session.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Session'}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /me/email:
     put:
       operationId: changeEmail
@@ -1069,6 +1084,13 @@ components:
       properties:
         email: {type: string, maxLength: 320}
         code: {type: string, maxLength: 32}
+        password: {type: string, maxLength: 200, description: '8 characters to 72 bytes.'}
+    PasswordChangeRequest:
+      type: object
+      additionalProperties: false
+      required: [password]
+      properties:
+        currentPassword: {type: string, maxLength: 200, description: 'Required if the account has one.'}
         password: {type: string, maxLength: 200, description: '8 characters to 72 bytes.'}
     EmailChangeRequest:
       type: object
