@@ -1,3 +1,15 @@
+// Packages that publish JSX, Flow, ES modules or worklets, by name prefix.
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@sentry/react-native',
+  'expo',
+  'react-native',
+  'standard-navigation',
+];
+
 // `npm run test:app:android` runs the same tests with the Android preset.
 module.exports = {
   preset: 'jest-expo/ios',
@@ -11,6 +23,10 @@ module.exports = {
     '^@tests/(.*)$': '<rootDir>/tests/$1',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
   clearMocks: true,
   // With a cold cache, a file's first test also compiles the React Native components that it renders.
   testTimeout: 60_000,

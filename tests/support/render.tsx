@@ -23,8 +23,10 @@ interface AccountServices {
 const Stack = createNativeStackNavigator();
 let accountServices: AccountServices | undefined;
 
-// A response re-renders its components from a timer, outside any act() of the test.
+// Responses and animation frames re-render components from timers, outside any act() of the test.
+const requestFrame = requestAnimationFrame;
 notifyManager.setNotifyFunction((notify) => act(notify));
+globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => void callback(time)));
 
 function AccountServicesProbe() {
   const queryClient = useQueryClient();
