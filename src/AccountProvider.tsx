@@ -29,7 +29,7 @@ function StoredDataProvider({ accountId, children }: PropsWithChildren<{ account
     void Promise.all(restorations.map((restoration) => restoration.catch(reportError))).then(() =>
       setIsRestored(true),
     );
-  }, [persistence, outbox]);
+  }, [accountId, persistence, outbox]);
   useEffect(() => (isRestored ? persistence.subscribe() : undefined), [isRestored, persistence]);
   useEffect(() => (isRestored ? outbox.start() : undefined), [isRestored, outbox]);
 

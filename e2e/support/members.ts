@@ -23,10 +23,10 @@ export interface Member {
 type Credentials = Pick<Member, 'email' | 'password'>;
 
 /** A JPEG file for uploads and file choosers. */
-export const PHOTO_PATH = path.join(__dirname, '../files/photo.jpg');
+export const PHOTO_PATH = path.join(__dirname, '../../server/dev/demo/media/lavender-bee.jpg');
 
 /** A short MP4 file for uploads and file choosers. */
-export const VIDEO_PATH = path.join(__dirname, '../files/video.mp4');
+export const VIDEO_PATH = path.join(__dirname, '../../server/dev/demo/media/lake-sunset.mp4');
 
 const INTEREST_COUNT = 3;
 
