@@ -32,6 +32,7 @@ require (
 	github.com/robfig/cron/v3 v3.0.1
 	github.com/stretchr/testify v1.12.1
 	github.com/wneessen/go-mail v0.8.1
+	github.com/yuin/goldmark v1.7.13
 	github.com/zishang520/socket.io/servers/socket/v3 v3.0.6
 	go.yaml.in/yaml/v3 v3.0.5
 	golang.org/x/crypto v0.60.0
