@@ -766,7 +766,7 @@ paths:
   /users:
     get:
       operationId: searchPeople
-      summary: Finds members by handle or name.
+      summary: Finds members by handle or name. An empty query finds nobody.
       parameters:
         - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Cursor'
@@ -774,6 +774,17 @@ paths:
         '200':
           description: A page of members.
           content: {application/json: {schema: {$ref: '#/components/schemas/PersonPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /handles/{handle}:
+    get:
+      operationId: getPersonByHandle
+      summary: Returns the member whom a mention names.
+      parameters:
+        - {name: handle, in: path, required: true, schema: {type: string, maxLength: 100}}
+      responses:
+        '200':
+          description: The member.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Person'}}}
         default: {$ref: '#/components/responses/Refusal'}
   /suggestions:
     get:
@@ -1578,7 +1589,7 @@ components:
       required: [person, sharedInterests]
       properties:
         person: {$ref: '#/components/schemas/Person'}
-        sharedInterests: {type: array, items: {type: string}}
+        sharedInterests: {type: array, items: {type: string}, description: Interest ids.}
     SuggestionPage:
       type: object
       required: [items, nextCursor]

@@ -40,3 +40,8 @@ func (h ProfileHandlers) ListSuggestions(ctx context.Context, _ openapi.ListSugg
 	page, err := h.Profiles.ListSuggestions(ctx, getViewerID(ctx))
 	return openapi.ListSuggestions200JSONResponse(page), err
 }
+
+func (h ProfileHandlers) GetPersonByHandle(ctx context.Context, request openapi.GetPersonByHandleRequestObject) (openapi.GetPersonByHandleResponseObject, error) {
+	member, err := h.Profiles.GetPersonByHandle(ctx, getViewerID(ctx), request.Handle)
+	return openapi.GetPersonByHandle200JSONResponse(member), err
+}
