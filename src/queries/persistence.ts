@@ -29,7 +29,10 @@ function createStoredQuery({ queryKey, state }: Query): StoredQuery {
   return { queryKey, data, updatedAt: state.dataUpdatedAt };
 }
 
-/** Creates the link between `queryClient` and the stored queries of `accountId`. */
+/**
+ * Creates the link between `queryClient` and the stored queries of `accountId`. TanStack's persisters do not fit:
+ * one rewrites the whole cache as a single value, and the other misses `setQueryData` and has no size limit.
+ */
 export function createQueryPersistence(queryClient: QueryClient, accountId: string) {
   const queryCache = queryClient.getQueryCache();
   const storage = openAccountStorage<StoredQuery>({
