@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,12 @@ import { useSessionStore } from '@/stores/session.store';
 import { AccountProvider } from './AccountProvider';
 import { BackgroundTasks } from './BackgroundTasks';
 
+function handleRenderError(error: unknown): void {
+  // After an error in the first render, the splash screen would otherwise cover the error screen.
+  hideSplashScreen();
+  reportError(error);
+}
+
 /** The root component. The splash screen covers it until the stored session is loaded. */
 export function App() {
   const status = useSessionStore((state) => state.status);
@@ -18,7 +25,7 @@ export function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider>
-            <ErrorBoundary onError={reportError}>
+            <ErrorBoundary onError={handleRenderError}>
               <AccountProvider>
                 {status === 'signedIn' && <BackgroundTasks />}
                 {status !== 'restoring' && <RootNavigator />}
