@@ -132,6 +132,7 @@ func TestParseRefusesInvalidFile(t *testing.T) {
 		"wrapping size":     {mediatest.BuildBox("moov", 1, "trak", uint64(math.MaxUint64)), "bytes left"},
 		"oversized moov":    {mediatest.BuildBox("moov", make([]byte, 8<<20+1)), "limit is"},
 		"too many boxes":    {bytes.Repeat(mediatest.BuildBox("free"), 100_001), "100000 boxes"},
+		"false entry count": {overwriteLastBox(plainFile, "stsz", 0, 0, math.MaxInt32), "unmarshal box"},
 		"too many samples":  {overwriteLastBox(fragmentedFile, "trun", 0, 1_000_001), "1000000 samples"},
 	} {
 		t.Run(name, func(t *testing.T) {
