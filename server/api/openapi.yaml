@@ -594,6 +594,50 @@ paths:
           description: The stored file.
           content: {application/json: {schema: {$ref: '#/components/schemas/Media'}}}
         default: {$ref: '#/components/responses/Refusal'}
+  /media/{key}:
+    parameters:
+      - $ref: '#/components/parameters/MediaPathKey'
+      - $ref: '#/components/parameters/MediaExpires'
+      - $ref: '#/components/parameters/MediaSignature'
+    get:
+      operationId: getMediaFile
+      summary: Returns a file, or a byte range of it, to the holder of a signed URL.
+      security: []
+      responses:
+        '200': {$ref: '#/components/responses/MediaFile'}
+        '206': {$ref: '#/components/responses/MediaFile'}
+        '304': {description: The cached copy is current.}
+        '416': {description: The range is outside the file.}
+        default: {$ref: '#/components/responses/Refusal'}
+    head:
+      operationId: headMediaFile
+      summary: Returns the headers of a file.
+      security: []
+      responses:
+        '200': {description: The file exists.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /media/{key}/thumbnail:
+    parameters:
+      - $ref: '#/components/parameters/MediaPathKey'
+      - $ref: '#/components/parameters/MediaExpires'
+      - $ref: '#/components/parameters/MediaSignature'
+    get:
+      operationId: getMediaThumbnail
+      summary: Returns the thumbnail of an image to the holder of a signed URL.
+      security: []
+      responses:
+        '200': {$ref: '#/components/responses/MediaFile'}
+        '206': {$ref: '#/components/responses/MediaFile'}
+        '304': {description: The cached copy is current.}
+        '416': {description: The range is outside the file.}
+        default: {$ref: '#/components/responses/Refusal'}
+    head:
+      operationId: headMediaThumbnail
+      summary: Returns the headers of a thumbnail.
+      security: []
+      responses:
+        '200': {description: The file exists.}
+        default: {$ref: '#/components/responses/Refusal'}
   /posts:
     post:
       operationId: createPost
@@ -959,10 +1003,22 @@ components:
     ID: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 1024}}
     Query: {name: query, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 200}}
+    MediaPathKey: {name: key, in: path, required: true, schema: {$ref: '#/components/schemas/MediaKey'}}
+    MediaExpires: {name: expires, in: query, schema: {type: integer, format: int64}}
+    MediaSignature:
+      name: signature
+      in: query
+      description: A missing, wrong or expired signature gets 403.
+      schema: {type: string}
   responses:
     Refusal:
       description: The request was refused or failed.
       content: {application/json: {schema: {$ref: '#/components/schemas/Error'}}}
+    MediaFile:
+      description: The content of the file, or the requested range.
+      content:
+        image/jpeg: {schema: {type: string, format: binary}}
+        video/mp4: {schema: {type: string, format: binary}}
   schemas:
     Health:
       type: object

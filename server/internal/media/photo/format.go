@@ -24,20 +24,27 @@ type imageFormat struct {
 	readMetadata func(content []byte) imageMetadata
 }
 
-// detectFormat replaces image.Decode, whose registry also holds imaging's TIFF, BMP and GIF decoders.
+// formatsByMIMEType replaces image.Decode, whose registry also holds imaging's TIFF, BMP and GIF decoders.
+var formatsByMIMEType = map[string]imageFormat{
+	"image/jpeg": {jpeg.DecodeConfig, jpeg.Decode, readJPEGMetadata},
+	"image/png":  {png.DecodeConfig, png.Decode, readPNGMetadata},
+	"image/webp": {webp.DecodeConfig, decodeWebP, readWebPMetadata},
+}
+
+// IsSupportedType reports whether Process can decode files of the sniffed mimeType.
+func IsSupportedType(mimeType string) bool {
+	_, isSupported := formatsByMIMEType[mimeType]
+	return isSupported
+}
+
 func detectFormat(source *io.SectionReader) (imageFormat, error) {
 	mimeType, err := mimetype.DetectReader(io.NewSectionReader(source, 0, source.Size()))
 	if err != nil {
 		return imageFormat{}, fmt.Errorf("detect image type: %w", err)
 	}
-	switch mimeType.Extension() {
-	case ".jpg":
-		return imageFormat{jpeg.DecodeConfig, jpeg.Decode, readJPEGMetadata}, nil
-	case ".png", ".apng":
-		return imageFormat{png.DecodeConfig, png.Decode, readPNGMetadata}, nil
-	case ".webp":
-		return imageFormat{webp.DecodeConfig, decodeWebP, readWebPMetadata}, nil
-	default:
+	format, isSupported := formatsByMIMEType[mimeType.String()]
+	if !isSupported {
 		return imageFormat{}, fmt.Errorf("%w: type %s", ErrUnsupported, mimeType)
 	}
+	return format, nil
 }

@@ -9,6 +9,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 )
 
 // MaxBytes is the size of the largest accepted file.
@@ -20,6 +21,9 @@ const (
 	// maxBoxBytes applies to every kept box except mdat, whose payload is never held in memory.
 	maxBoxBytes = 8 << 20
 )
+
+// Some cameras write a 3GPP or audio brand into an ordinary video.
+var mimeTypes = []string{"video/mp4", "video/quicktime", "video/x-m4v", "video/3gpp", "video/3gpp2", "audio/mp4"}
 
 // ErrUnsupported is wrapped by every error of Parse.
 var ErrUnsupported = errors.New("file is not a valid MP4 or QuickTime video")
@@ -33,6 +37,11 @@ type Movie struct {
 	source *io.SectionReader
 	root   *box
 	chunks []byteRange
+}
+
+// IsSupportedType reports whether a file of the sniffed mimeType can hold a video that Parse accepts.
+func IsSupportedType(mimeType string) bool {
+	return slices.Contains(mimeTypes, mimeType)
 }
 
 // Parse validates the structure of source without reading its samples.
