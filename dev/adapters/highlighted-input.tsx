@@ -1,4 +1,5 @@
 import { StyleSheet, Text, TextInput, View } from 'react-native';
+
 import { type HighlightedInputProps, TextRuns } from '@/adapters/highlighted-input';
 
 /** Lays a transparent textarea over the coloured text, because a textarea has a single colour. */

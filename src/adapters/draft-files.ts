@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+
 import type { DraftFile } from '@/utils/draft-media';
 
 /** Storage for unpublished media that survives a restart. Every path is relative to it. */

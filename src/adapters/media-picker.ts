@@ -5,6 +5,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+
 import { MAX_VIDEO_MINUTES } from '@/constants/media';
 import type { MediaType } from '@/dtos';
 

@@ -8,12 +8,13 @@ import {
   scrollTo,
   useAnimatedReaction,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useDerivedValue,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import { moveItem } from '@/utils/move-item';
 
 const LONG_PRESS_MS = 250;
@@ -31,7 +32,8 @@ interface DragReorderOptions {
 export function useDragReorder({ ids, stride, onMove }: DragReorderOptions) {
   const { width: windowWidth } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollX = useScrollOffset(scrollRef);
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollX.set(contentOffset.x));
   const orderedIds = useSharedValue(ids);
   const draggedId = useSharedValue<string | null>(null);
   const pointerX = useSharedValue(0);
@@ -82,7 +84,7 @@ export function useDragReorder({ ids, stride, onMove }: DragReorderOptions) {
       });
   }
 
-  return { scrollRef, createGesture, dragState: { orderedIds, draggedId, draggedX } };
+  return { scrollRef, handleScroll, createGesture, dragState: { orderedIds, draggedId, draggedX } };
 }
 
 export type DragState = ReturnType<typeof useDragReorder>['dragState'];

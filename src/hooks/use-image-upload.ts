@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { MediaSource } from '@/adapters/media-picker';
 import type { Media } from '@/dtos';
-import { getErrorMessage } from '@/services/api-error';
 import { deleteDraftMedia } from '@/services/draft-media.service';
+import { showErrorToast } from '@/services/error-toast';
 import { uploadMedia } from '@/services/media.service';
 import { type SheetAction, showActionSheet } from '@/stores/action-sheet.store';
 import { showToast } from '@/stores/toast.store';
@@ -23,7 +23,7 @@ export function useImageUpload({ isSquare, onUploaded }: ImageUploadOptions) {
   const upload = useMutation({
     mutationFn: (image: DraftMedia) => uploadMedia(image.file).finally(() => deleteDraftMedia([image])),
     onSuccess: (media) => onUploaded(media),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   async function pickAndUploadImage(source: MediaSource) {

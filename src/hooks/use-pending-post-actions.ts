@@ -6,6 +6,7 @@ import { confirm } from '@/stores/dialog.store';
 import { getPostDraft, hasDraftContent, updatePostDraft } from '@/stores/post-draft.store';
 
 import { useAppNavigation } from './use-app-navigation';
+import { useDiscardOutboxItem } from './use-discard-outbox-item';
 
 function confirmDraftReplacement(): Promise<boolean> {
   return confirm({
@@ -17,7 +18,9 @@ function confirmDraftReplacement(): Promise<boolean> {
 }
 
 /** Returns what a member can do with a post that is still in the outbox. */
-export function usePendingPostActions({ id, payload }: OutboxItem<'post'>) {
+export function usePendingPostActions(item: OutboxItem<'post'>) {
+  const { id, payload } = item;
+  const discardItem = useDiscardOutboxItem();
   const outbox = useOutbox();
   const navigation = useAppNavigation();
 
@@ -31,16 +34,5 @@ export function usePendingPostActions({ id, payload }: OutboxItem<'post'>) {
     await deleteDraftMedia(currentDraft.media.filter((media) => !payload.media.includes(media)));
   }
 
-  async function discardPost() {
-    const isConfirmed = await confirm({
-      title: 'Discard this post?',
-      message: 'It won’t be shared, and its caption will be lost.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep it',
-      destructive: true,
-    });
-    if (isConfirmed) await outbox.discard(id).catch(reportError);
-  }
-
-  return { retryPost: () => outbox.retry(id), editPost, discardPost };
+  return { retryPost: () => outbox.retry(id), editPost, discardPost: () => discardItem(item) };
 }

@@ -6,8 +6,8 @@ import { useRef, useState } from 'react';
 import type { MediaSource } from '@/adapters/media-picker';
 import { MAX_POST_MEDIA_COUNT } from '@/constants/composer';
 import { useOutbox } from '@/outbox/use-outbox';
-import { getErrorMessage } from '@/services/api-error';
 import { deleteDraftMedia } from '@/services/draft-media.service';
+import { showErrorToast } from '@/services/error-toast';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import {
   clearPostDraft,
@@ -16,7 +16,6 @@ import {
   updatePostDraft,
   usePostDraft,
 } from '@/stores/post-draft.store';
-import { showToast } from '@/stores/toast.store';
 
 import { useAppNavigation } from './use-app-navigation';
 import { useMediaPicker } from './use-media-picker';
@@ -69,7 +68,7 @@ export function usePostComposer() {
       await outbox.enqueue('post', { ...draft, caption: draft.caption.trim() });
     } catch (error) {
       isSharingRef.current = false;
-      return showToast(getErrorMessage(error), { tone: 'error' });
+      return showErrorToast(error);
     }
     clearPostDraft();
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));

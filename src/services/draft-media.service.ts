@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, type ImageResult, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
+
 import { getAdapters } from '@/adapters';
 import { reportError } from '@/adapters/report-error';
 import { MAX_UPLOAD_EDGE, UPLOAD_JPEG_QUALITY, VIDEO_EXTENSIONS } from '@/constants/media';

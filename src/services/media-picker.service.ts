@@ -3,6 +3,7 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 import { getAdapters } from '@/adapters';
 import type { PickOptions } from '@/adapters/media-picker';
 import type { DraftMedia } from '@/utils/draft-media';
+import { pluralise } from '@/utils/format';
 import { findMediaRefusal } from '@/utils/media-limits';
 
 import { createDraftMedia } from './draft-media.service';
@@ -32,7 +33,10 @@ async function prepareAssets(assets: ImagePickerAsset[], limit: number): Promise
       refusals.add(UNREADABLE_FILE_MESSAGE);
     }
   }
-  return { media, refusal: [...refusals].join(' ') || undefined };
+  const refusedCount = assets.length - media.length;
+  if (refusedCount === 0) return { media };
+  const summary = `${pluralise(refusedCount, 'file was', 'files were')} left out.`;
+  return { media, refusal: [summary, ...refusals].join(' ') };
 }
 
 /** Opens the library or camera and stores the acceptable files as drafts. A refused file does not stop the rest. */

@@ -1,4 +1,5 @@
 import type { ImagePickerAsset } from 'expo-image-picker';
+
 import {
   BYTES_PER_MEGABYTE,
   MAX_IMAGE_MEGABYTES,

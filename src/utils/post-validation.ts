@@ -1,4 +1,5 @@
 import { MAX_ALT_TEXT_LENGTH, MAX_CAPTION_LENGTH } from '@/constants/composer';
+
 import { pluralise } from './format';
 import { countCharacters } from './text';
 

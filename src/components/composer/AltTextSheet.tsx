@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+
 import { Button, Sheet, Text, TextField } from '@/components/ui';
 import { MAX_ALT_TEXT_LENGTH } from '@/constants/composer';
 import { findAltTextError } from '@/utils/post-validation';

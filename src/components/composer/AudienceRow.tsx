@@ -1,6 +1,8 @@
 import { useState } from 'react';
+
 import { ListRow } from '@/components/ui';
 import type { Audience } from '@/dtos';
+
 import { AUDIENCE_OPTIONS, AudienceSheet } from './AudienceSheet';
 
 interface AudienceRowProps {

@@ -1,6 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
+
 import { RadioRow, Sheet } from '@/components/ui';
 import type { Audience } from '@/dtos';
 

@@ -2,11 +2,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Trash from 'lucide-react-native/icons/trash';
+
 import { DraftImage } from '@/components/media/DraftImage';
 import { deleteDraftMedia } from '@/services/draft-media.service';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import type { DraftMedia } from '@/utils/draft-media';
 import { moveItem } from '@/utils/move-item';
+
 import { formatMediaName, MEDIA_TILE_GAP, MEDIA_TILE_SIZE, MediaTile } from './MediaTile';
 import { SortableRow } from './SortableRow';
 

@@ -6,7 +6,8 @@ import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useUpdatePost } from '@/queries/composer/use-update-post';
-import { getErrorMessage, isApiError } from '@/services/api-error';
+import { isApiError } from '@/services/api-error';
+import { showErrorToast } from '@/services/error-toast';
 import { showToast } from '@/stores/toast.store';
 import { layout } from '@/theme';
 import { isPostTextValid } from '@/utils/post-validation';
@@ -42,7 +43,7 @@ export function EditPostForm({ title, post }: { title: string; post: Post }) {
           allowLeave();
           navigation.goBack();
         },
-        onError: (saveError) => showToast(getErrorMessage(saveError), { tone: 'error' }),
+        onError: showErrorToast,
       },
     );
   }

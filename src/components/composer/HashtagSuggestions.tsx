@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+
 import { Chip } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useHashtagSuggestions } from '@/queries/composer/use-hashtag-suggestions';

@@ -3,10 +3,12 @@ import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
+
 import { Icon, Tag } from '@/components/ui';
 import type { MediaType } from '@/dtos';
 import { formatDuration } from '@/utils/format-time';
 import { findAltTextError } from '@/utils/post-validation';
+
 import { AltTextSheet } from './AltTextSheet';
 
 export const MEDIA_TILE_SIZE = { width: 150, height: 190 };

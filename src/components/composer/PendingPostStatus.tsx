@@ -1,7 +1,7 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { View } from 'react-native';
 
-import { ProgressBar, Tag, Text } from '@/components/ui';
+import { OutboxStatusTag } from '@/components/outbox/OutboxStatusTag';
+import { ProgressBar, Text } from '@/components/ui';
 import type { OutboxItem } from '@/outbox/registry';
 
 /** The upload progress of a pending post, its "Waiting" badge, or the reason for its failure. */
@@ -22,7 +22,7 @@ export function PendingPostStatus({ item }: { item: OutboxItem<'post'> }) {
   if (status === 'waiting') {
     return (
       <View className="flex-row">
-        <Tag label="Waiting" icon={Clock} tone="accent" />
+        <OutboxStatusTag status={status} />
       </View>
     );
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { type DragState, useDragReorder } from '@/hooks/use-drag-reorder';
 import { layout } from '@/theme';
 
@@ -51,11 +52,12 @@ export function SortableRow<Item extends { id: string }>(props: SortableRowProps
   const { items, itemSize, gap, renderItem, onMove } = props;
   const stride = itemSize.width + gap;
   const ids = items.map((item) => item.id);
-  const { scrollRef, createGesture, dragState } = useDragReorder({ ids, stride, onMove });
+  const { scrollRef, handleScroll, createGesture, dragState } = useDragReorder({ ids, stride, onMove });
 
   return (
     <Animated.ScrollView
       ref={scrollRef}
+      onScroll={handleScroll}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

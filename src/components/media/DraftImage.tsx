@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { View } from 'react-native';
+
 import { Icon } from '@/components/ui';
 import { useDraftFileUri } from '@/queries/composer/use-draft-file-uri';
 import { type DraftMedia, getPreviewFile } from '@/utils/draft-media';

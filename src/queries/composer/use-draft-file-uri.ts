@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { getAdapters } from '@/adapters';
 
 /** Resolves the relative `path` of a draft file; the data is null when the file is missing. */

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
 import { suggestHashtags } from '@/services/post.service';
 
 /** Returns the hashtags that start with `query`. Suggestions are optional, so a failure gives none. */

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+
 import type { PostUpdate } from '@/dtos';
 import { updateCachedPost } from '@/queries/post/post-cache';
 import { updatePost } from '@/services/post.service';
