@@ -20,6 +20,10 @@ export const browserDraftFiles: DraftFilesAdapter = {
     await cache.put(getCacheKey(path), new Response(await source.blob()));
   },
 
+  async deleteTemporaryFile(uri) {
+    URL.revokeObjectURL(uri);
+  },
+
   async getFileUri(path) {
     const blob = await readFile(path);
     return blob ? URL.createObjectURL(blob) : null;

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createUniqueName, expect, PHOTO_PATH, test, VIDEO_PATH } from '../support';
+import { createUniqueName, expect, test, VIDEO_PATH } from '../support';
 import { completeOnboarding, signUpThroughUi } from '../support/account-steps';
-import { sharePost } from '../support/composer-steps';
+import { DEMO_PHOTO_PATHS, sharePost } from '../support/composer-steps';
 
 async function registerMember(page: Page, displayName: string): Promise<void> {
   const handle = createUniqueName('user');
@@ -23,7 +23,7 @@ test('an adult signs up and posts photos and a video that a second member likes 
   await registerMember(readerPage, 'Jonas Weber');
 
   await test.step('the author posts', async () => {
-    await sharePost(authorPage, { files: [VIDEO_PATH, PHOTO_PATH, PHOTO_PATH], caption });
+    await sharePost(authorPage, { files: [VIDEO_PATH, ...DEMO_PHOTO_PATHS], caption });
     await expect(findPost(authorPage)).toContainText('1/3');
   });
 

@@ -10,7 +10,7 @@ import {
   test,
   VIDEO_PATH,
 } from '../support';
-import { chooseFiles, sharePost } from '../support/composer-steps';
+import { chooseFiles, DEMO_PHOTO_PATHS, sharePost } from '../support/composer-steps';
 import { API_URL } from '../support/environment';
 
 test('new post', async ({ openApp }) => {
@@ -20,14 +20,14 @@ test('new post', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Choose from library' })).toBeVisible();
   await captureScreen(page, 'composer-empty');
 
-  await chooseFiles(page, [PHOTO_PATH, VIDEO_PATH, PHOTO_PATH]);
+  await chooseFiles(page, [VIDEO_PATH, ...DEMO_PHOTO_PATHS]);
   await page
     .getByRole('textbox', { name: 'Caption' })
     .pressSequentially('From seed to sunlight in nine weeks. #home');
   await expect(page.getByRole('button', { name: '#homegrow' })).toBeVisible();
   await captureScreen(page, 'composer');
 
-  await page.getByRole('button', { name: 'Add alt text for photo 1' }).click();
+  await page.getByRole('button', { name: 'Add alt text for photo 2' }).click();
   await captureScreen(page, 'composer-alt-text');
   await page.getByRole('button', { name: 'Done' }).click();
 
@@ -54,7 +54,7 @@ test('pending posts', async ({ openApp }) => {
   await stallRequests(page, '/media');
   await page.route(`${API_URL}/media`, (route) => route.continue(), { times: 1 });
   await sharePost(page, {
-    files: [PHOTO_PATH, PHOTO_PATH, PHOTO_PATH],
+    files: [...DEMO_PHOTO_PATHS, PHOTO_PATH],
     caption: 'From seed to sunlight in nine weeks',
   });
   await expect(page.getByText('Uploading 2 of 3')).toBeVisible();

@@ -1,8 +1,15 @@
+import path from 'node:path';
+
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import type { Post } from '@/dtos';
 
 import type { Member } from './members';
+
+/** Two different photos from the demo data. */
+export const DEMO_PHOTO_PATHS = ['cannabis-plant-sunlight.jpg', 'cannabis-seedling.jpg'].map((fileName) =>
+  path.join(__dirname, '../../server/dev/demo/media', fileName),
+);
 
 /** Picks the first files of a post in the open composer, and waits until they are prepared. */
 export async function chooseFiles(page: Page, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
@@ -12,8 +19,7 @@ export async function chooseFiles(page: Page, files: Parameters<FileChooser['set
   await expect(page.getByRole('button', { name: 'Share post' })).toBeEnabled();
 }
 
-/** Opens the composer from the plus menu. */
-export async function openComposer(page: Page): Promise<void> {
+async function openComposer(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Create', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: /^Post/ }).click();
 }

@@ -4,8 +4,10 @@ import type { DraftFile } from '@/utils/draft-media';
 
 /** Storage for unpublished media that survives a restart. Every path is relative to it. */
 export interface DraftFilesAdapter {
-  /** Takes over the temporary file at `sourceUri`. */
+  /** Copies the file at `sourceUri` to `path`. */
   storeFile(sourceUri: string, path: string): Promise<void>;
+  /** Deletes a copy that the picker or the encoder made, which can still hold a location. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Returns null when the file is missing. */
   getFileUri(path: string): Promise<string | null>;
   /** Returns a multipart body with the part `file`, or null when the file is missing. */
@@ -27,15 +29,22 @@ function getFile(path: string): File {
   return new File(Paths.document, DRAFTS_DIRECTORY, path);
 }
 
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 /** Keeps draft files in the document directory, because the system may purge the cache directory. */
 export const nativeDraftFiles: DraftFilesAdapter = {
   async storeFile(sourceUri, path) {
     const destination = getFile(path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    const source = new File(sourceUri);
-    await source.copy(destination);
-    // The cached copy of a video still holds its location. Files elsewhere belong to the library.
-    if (source.uri.startsWith(Paths.cache.uri)) source.delete();
+    await new File(sourceUri).copy(destination);
+  },
+
+  async deleteTemporaryFile(uri) {
+    // A file outside the cache directory is the member's original.
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    deleteIfExists(new File(uri));
   },
 
   async getFileUri(path) {
@@ -52,12 +61,10 @@ export const nativeDraftFiles: DraftFilesAdapter = {
   },
 
   async deleteFile(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
+    deleteIfExists(getFile(path));
   },
 
   async deleteAllFiles() {
-    const directory = new Directory(Paths.document, DRAFTS_DIRECTORY);
-    if (directory.exists) directory.delete();
+    deleteIfExists(new Directory(Paths.document, DRAFTS_DIRECTORY));
   },
 };

@@ -1,34 +1,34 @@
-import type { ComponentType, Ref } from 'react';
-import { Text, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentType } from 'react';
+import { Text, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
-/** A part of an input's text with its own colour. */
-export interface TextRun {
+/** A part of an input's text. */
+interface TextRun {
   text: string;
-  color: string;
+  isHighlighted: boolean;
 }
 
 export interface HighlightedInputProps extends Omit<TextInputProps, 'value' | 'children'> {
   /** Their concatenation is the input's value. */
   runs: TextRun[];
-  ref?: Ref<TextInput>;
+  highlightStyle: TextStyle;
 }
 
-/** A text input that colours parts of its text. */
+/** A text input that highlights parts of its text. */
 export type HighlightedInput = ComponentType<HighlightedInputProps>;
 
 /** Passes the runs as nested text, which the platform edits as one attributed string. */
-export function NativeHighlightedInput({ runs, ...inputProps }: HighlightedInputProps) {
+export function NativeHighlightedInput({ runs, highlightStyle, ...inputProps }: HighlightedInputProps) {
   return (
     <TextInput {...inputProps}>
-      <TextRuns runs={runs} />
+      <TextRuns runs={runs} highlightStyle={highlightStyle} />
     </TextInput>
   );
 }
 
-/** Renders each run as nested text in its colour. */
-export function TextRuns({ runs }: { runs: TextRun[] }) {
-  return runs.map(({ text, color }, index) => (
-    <Text key={index} style={{ color }}>
+/** Renders each run as nested text. */
+export function TextRuns({ runs, highlightStyle }: Pick<HighlightedInputProps, 'runs' | 'highlightStyle'>) {
+  return runs.map(({ text, isHighlighted }, index) => (
+    <Text key={index} style={isHighlighted && highlightStyle}>
       {text}
     </Text>
   ));

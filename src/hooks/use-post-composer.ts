@@ -56,6 +56,8 @@ export function usePostComposer() {
     const limit = MAX_POST_MEDIA_COUNT - draft.media.length;
     setMediaError(undefined);
     const { media, refusal } = await pickMedia({ source, types: ['image', 'video'], limit });
+    // The member left while the files were being prepared.
+    if (!navigation.isFocused()) return deleteDraftMedia(media);
     if (media.length > 0) updatePostDraft({ media: [...getPostDraft().media, ...media] });
     setMediaError(refusal);
   }

@@ -24,16 +24,25 @@ async function encodeJpeg(uri: string): Promise<ImageResult> {
   return result;
 }
 
+/** Deletes the copies at `uris` that the picker or an encoder left in the cache directory. */
+export async function deleteTemporaryFiles(uris: string[]): Promise<void> {
+  const { draftFiles } = getAdapters();
+  await Promise.all(uris.map((uri) => draftFiles.deleteTemporaryFile(uri))).catch(reportError);
+}
+
 async function storeImage(sourceUri: string, baseName: string) {
   const { uri, width, height } = await encodeJpeg(sourceUri);
   const file = { path: `${baseName}.jpg`, mimeType: 'image/jpeg' };
   await getAdapters().draftFiles.storeFile(uri, file.path);
+  await deleteTemporaryFiles([uri]);
   return { file, width, height };
 }
 
 async function storeVideo({ uri, duration, mimeType = 'video/mp4' }: ImagePickerAsset, baseName: string) {
   const { draftFiles, videoPosters } = getAdapters();
-  const { file: poster, width, height } = await storeImage(await videoPosters.createPoster(uri), baseName);
+  const posterUri = await videoPosters.createPoster(uri);
+  const { file: poster, width, height } = await storeImage(posterUri, baseName);
+  await deleteTemporaryFiles([posterUri]);
   const file = { path: `${baseName}.${VIDEO_EXTENSIONS[mimeType]}`, mimeType };
   await draftFiles.storeFile(uri, file.path);
   return { file, poster, width, height, durationSec: (duration ?? 0) / 1000 };

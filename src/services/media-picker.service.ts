@@ -6,7 +6,7 @@ import type { DraftMedia } from '@/utils/draft-media';
 import { pluralise } from '@/utils/format';
 import { findMediaRefusal } from '@/utils/media-limits';
 
-import { createDraftMedia } from './draft-media.service';
+import { createDraftMedia, deleteTemporaryFiles } from './draft-media.service';
 
 const UNREADABLE_FILE_MESSAGE = 'We couldn’t open that file. It may be damaged, or your phone may be full.';
 
@@ -33,6 +33,8 @@ async function prepareAssets(assets: ImagePickerAsset[], limit: number): Promise
       refusals.add(UNREADABLE_FILE_MESSAGE);
     }
   }
+  await deleteTemporaryFiles(assets.map((asset) => asset.uri));
+
   const refusedCount = assets.length - media.length;
   if (refusedCount === 0) return { media };
   const summary = `${pluralise(refusedCount, 'file was', 'files were')} left out.`;

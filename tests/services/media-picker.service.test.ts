@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
 import { getAdapters } from '@/adapters';
@@ -34,6 +35,14 @@ describe('pickDraftMedia', () => {
     const { media } = await pickAssets([buildAsset({ type: 'video', duration: 6500 })]);
 
     expect(media).toMatchObject([{ poster: { mimeType: 'image/jpeg' }, durationSec: 6.5 }]);
+  });
+
+  it('deletes the copy that the picker left in the cache directory', async () => {
+    const asset = buildAsset();
+
+    await pickAssets([asset]);
+
+    expect(new File(asset.uri).exists).toBe(false);
   });
 
   it('keeps the other files when one is corrupt', async () => {

@@ -19,10 +19,7 @@ export function CaptionField({ value, error, onChange, onCaretChange }: CaptionF
   const { HighlightedInput } = getAdapters();
   const colors = useThemeColors();
   const colorScheme = useThemeScheme();
-  const runs = segmentText(value).map(({ kind, text }) => ({
-    text,
-    color: kind === 'plain' ? colors.foreground : colors.primary,
-  }));
+  const runs = segmentText(value).map(({ kind, text }) => ({ text, isHighlighted: kind !== 'plain' }));
 
   return (
     <Card className="gap-1">
@@ -37,6 +34,7 @@ export function CaptionField({ value, error, onChange, onCaretChange }: CaptionF
         scrollEnabled={false}
         textAlignVertical="top"
         runs={runs}
+        highlightStyle={{ color: colors.primary, fontFamily: fontFamilies.semibold }}
         onChangeText={onChange}
         onSelectionChange={({ nativeEvent }) => onCaretChange(nativeEvent.selection.end)}
         style={[INPUT_STYLE, { color: colors.foreground }]}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -53,11 +53,18 @@ export function SortableRow<Item extends { id: string }>(props: SortableRowProps
   const stride = itemSize.width + gap;
   const ids = items.map((item) => item.id);
   const { scrollRef, handleScroll, createGesture, dragState } = useDragReorder({ ids, stride, onMove });
+  const shownItemCount = useRef(items.length);
+
+  function revealAddedItems() {
+    if (items.length > shownItemCount.current) scrollRef.current?.scrollToEnd();
+    shownItemCount.current = items.length;
+  }
 
   return (
     <Animated.ScrollView
       ref={scrollRef}
       onScroll={handleScroll}
+      onContentSizeChange={revealAddedItems}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

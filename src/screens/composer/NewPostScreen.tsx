@@ -40,11 +40,7 @@ export function NewPostScreen() {
       <RowGroup>
         <AudienceRow value={draft.audience} onChange={selectAudience} />
       </RowGroup>
-      <Notice
-        tone="plain"
-        icon={ShieldCheck}
-        message="Location data is removed from your photos and videos."
-      />
+      <Notice tone="plain" icon={ShieldCheck} message="Location data is removed from your uploads." />
     </PostForm>
   );
 }
