@@ -47,9 +47,7 @@ export function CommentRow({ comment, postAuthorId, onReply }: CommentRowProps) 
           label="Comment options"
           onPress={() => showActionSheet({ title: `Comment by ${author.displayName}`, actions })}
         />
-        <View>
-          <ContentStatusTag status={comment.status} />
-        </View>
+        <ContentStatusTag status={comment.status} />
       </View>
     </CommentLayout>
   );

@@ -60,11 +60,7 @@ function Playback({ media, contentFit, renderControls }: PlaybackProps) {
           onFirstFrameRender={() => setHasFirstFrame(true)}
           style={{ position: 'absolute', width: '100%', height: '100%', opacity: hasFirstFrame ? 1 : 0 }}
         />
-        {status === 'error' && (
-          <View>
-            <Tag tone="overlay" icon={VideoOff} label="This video can’t play right now" />
-          </View>
-        )}
+        {status === 'error' && <Tag tone="overlay" icon={VideoOff} label="This video can’t play right now" />}
       </View>
       {renderControls(player)}
     </>
