@@ -1,7 +1,7 @@
 const MAX_HASHTAG_CODE_POINTS = 100;
 const HANDLE_PATTERN = /^[A-Za-z0-9_]{3,20}$/;
 // A sigil that starts a word, with the whole word after it. The server applies the same rule.
-const TOKEN_PATTERN = /(?<![\p{L}\p{M}\p{Nd}_])[#@][\p{L}\p{M}\p{Nd}_]*/gu;
+const TOKEN_PATTERN = /(?<![\p{L}\p{M}\p{N}_])[#@][\p{L}\p{M}\p{N}_]*/gu;
 
 /** A run of a caption, comment or message; `text` is exactly what the author typed. */
 export type TextSegment =
