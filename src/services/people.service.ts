@@ -6,9 +6,6 @@ export function searchPeople(query: string, cursor?: string, signal?: AbortSigna
 }
 
 /** Returns the member with a handle. */
-export async function getPersonByHandle(handle: string, signal?: AbortSignal) {
-  const { items } = await searchPeople(handle, undefined, signal);
-  const person = items.find(({ user }) => user.handle === handle);
-  if (!person) throw new Error('no member has the handle');
-  return person;
+export function getPersonByHandle(handle: string, signal?: AbortSignal) {
+  return api.get('/handles/{handle}', { path: { handle }, signal });
 }

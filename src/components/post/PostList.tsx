@@ -1,12 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { PagedList } from '@/components/containers';
 import { PostListSkeleton } from '@/components/skeleton/PostListSkeleton';
 import type { Post, PostPage } from '@/dtos';
-import { flattenPages } from '@/queries/paged';
 
 import { PostCard } from './PostCard';
 
@@ -19,16 +18,17 @@ export interface PostListProps {
   header?: ReactElement;
 }
 
+function findPlayingIndex(viewableItems: ViewToken<Post>[]): number | null {
+  const videoItem = viewableItems.find(({ item }) => item?.media.some(({ type }) => type === 'video'));
+  return (videoItem ?? viewableItems.at(0))?.index ?? null;
+}
+
 /** Paged post cards, of which only the first visible one with a video may play. */
 export function PostList({ query, empty, header }: PostListProps) {
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
 
-  const [visibleIndexes, setVisibleIndexes] = useState([0]);
-  const posts = flattenPages(query.data);
-  const playingIndex = visibleIndexes.find((index) =>
-    posts[index]?.media.some(({ type }) => type === 'video'),
-  );
+  const [playingIndex, setPlayingIndex] = useState<number | null>(0);
 
   return (
     <PagedList
@@ -39,9 +39,7 @@ export function PostList({ query, empty, header }: PostListProps) {
       skeleton={<PostListSkeleton />}
       renderItem={({ item, index }) => <PostCard post={item} isVisible={index === playingIndex} />}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems }) =>
-        setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? []))
-      }
+      onViewableItemsChanged={({ viewableItems }) => setPlayingIndex(findPlayingIndex(viewableItems))}
     />
   );
 }

@@ -39,9 +39,6 @@ async function startRefetch() {
   await act(async () => void getAccountServices().queryClient.refetchQueries({ queryKey: postKeys.lists }));
 }
 
-// FlashList updates its state from timers, which must run inside the test's act scope.
-beforeEach(() => jest.useFakeTimers());
-
 it.each([
   ['For you', 'Nothing here yet'],
   ['Buddies', 'No buddy posts yet'],

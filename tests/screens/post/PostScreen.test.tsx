@@ -21,9 +21,6 @@ async function renderPostWithComment({ isOwnPost = false } = {}) {
   await screen.findByText('Looks healthy');
 }
 
-// FlashList updates its state from timers, which must run inside the test's act scope.
-beforeEach(() => jest.useFakeTimers());
-
 it('says that a deleted or hidden post is not available', async () => {
   mockApi.get('/posts/{id}', createRefusal(404));
 
