@@ -2,6 +2,8 @@ package profile
 
 import (
 	"context"
+	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -19,6 +21,9 @@ import (
 // A term below this length has no trigram of its own, so the index finds it only at the start of a word.
 const minSubstringLength = 3
 
+// matchesPattern folds the pattern in a subquery, so that a generic plan does not fold it again for every row.
+const matchesPattern = "users.search_text LIKE (SELECT fold_text(?))"
+
 // searchPosition locates a match. Rank 0 is the exact handle, 1 the start of a word, and 2 any other part.
 type searchPosition struct {
 	Rank   int8   `json:"r"`
@@ -31,12 +36,12 @@ type searchRow struct {
 }
 
 // SearchPeople finds the members whose handle or name contains query, ignoring case, accents and a leading @.
-// An empty query finds nobody.
+// A query without a letter or digit finds nobody, because the index cannot narrow it.
 func (s *Service) SearchPeople(ctx context.Context, viewerID uuid.UUID, query, cursor *string) (person.Page, error) {
 	// NFKC turns full-width wildcards into the ones that EscapeLike knows, before fold_text would.
 	term := text.NormalizeHandle(norm.NFKC.String(text.CleanQuery(query)))
 	after, err := pagination.DecodeCursor[searchPosition](cursor)
-	if err != nil || term == "" {
+	if err != nil || !strings.ContainsFunc(term, isAlphanumeric) {
 		return person.Page{Items: []openapi.Person{}}, err
 	}
 	db := s.db.WithContext(ctx)
@@ -59,9 +64,9 @@ func queryMatches(db *gorm.DB, viewerID uuid.UUID, term string) *gorm.DB {
 		pattern = wordStartPattern
 	}
 	return visibility.QueryUsers(db, viewerID).
-		Select(`users.*, CASE WHEN users.handle = ? THEN 0 WHEN users.search_text LIKE fold_text(?) THEN 1 ELSE 2 END AS match_rank`,
+		Select("users.*, CASE WHEN users.handle = ? THEN 0 WHEN "+matchesPattern+" THEN 1 ELSE 2 END AS match_rank",
 			term, wordStartPattern).
-		Where("users.search_text LIKE fold_text(?)", pattern)
+		Where(matchesPattern, pattern)
 }
 
 func (s *Service) presentMatches(rows []searchRow) (page person.Page, err error) {
@@ -72,4 +77,8 @@ func (s *Service) presentMatches(rows []searchRow) (page person.Page, err error)
 		page.NextCursor, err = pagination.EncodeCursor(searchPosition{Rank: lastRow.MatchRank, Handle: lastRow.UserHandle})
 	}
 	return page, err
+}
+
+func isAlphanumeric(character rune) bool {
+	return unicode.In(character, unicode.Letter, unicode.Digit)
 }

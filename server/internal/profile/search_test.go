@@ -42,7 +42,7 @@ func TestSearchIgnoresCaseAccentsAndLeadingSign(t *testing.T) {
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	viewer := apptest.NewServer(t).CreateMember(t, withProfile("viewer", "Viewer"))
 
-	for _, query := range []string{"%", "vi_wer", "v%r", `\`, "％", "'"} {
+	for _, query := range []string{"%", "vi_wer", "v%r", `view\`, "v％r", "view'"} {
 		assert.Empty(t, searchHandles(t, viewer, query), "query %q", query)
 	}
 }
