@@ -26,6 +26,7 @@ type Services struct {
 	Consents      *consent.Service
 	Jobs          *jobs.Queue
 	Limiter       *ratelimit.Limiter
+	Media         *media.Service
 	Posts         *post.Service
 	Profiles      *profile.Service
 	Relationships *relationship.Service
@@ -41,6 +42,7 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Jobs = jobs.NewQueue(db, clock, dependencies.Logger)
 	s.Limiter = ratelimit.NewLimiter(dependencies.Redis, settings)
 	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret)
+	s.Media = media.NewService(db, clock, s.Jobs, signer, dependencies.Storage)
 	s.Cards = contentref.NewResolver(clock, signer)
 	s.Relationships = relationship.NewService(db, clock)
 	s.Posts = post.NewService(db, clock, s.Jobs, signer)
@@ -63,6 +65,7 @@ func newHandlers(s Services) httpapi.Handlers {
 		AuthHandlers:         httpapi.AuthHandlers{Auth: s.Auth},
 		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
 		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
+		MediaHandlers:        httpapi.MediaHandlers{Media: s.Media},
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},

@@ -9,6 +9,7 @@ type Handlers struct {
 	CommentHandlers
 	ConsentHandlers
 	HealthHandlers
+	MediaHandlers
 	PostHandlers
 	ProfileHandlers
 	RelationshipHandlers
