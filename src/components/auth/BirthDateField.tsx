@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 
 import { FieldError, Text, TextField } from '@/components/ui';
 import { isDatePartComplete, type DateParts } from '@/utils/birth-date';
@@ -20,10 +20,12 @@ interface BirthDateFieldProps {
 export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) {
   const inputsRef = useRef<(TextInput | null)[]>([]);
 
-  function changePart({ name, maxValue }: (typeof PARTS)[number], index: number, text: string) {
+  function changePart({ name, placeholder, maxValue }: (typeof PARTS)[number], index: number, text: string) {
     const digits = text.replace(/\D/g, '');
     onChange({ ...value, [name]: digits });
     if (maxValue && isDatePartComplete(digits, maxValue)) inputsRef.current[index + 1]?.focus();
+    // The iOS number pad has no key that closes it, and it covers the controls below this field.
+    if (name === 'year' && digits.length === placeholder.length) Keyboard.dismiss();
   }
 
   return (
@@ -43,7 +45,6 @@ export function BirthDateField({ value, error, onChange }: BirthDateFieldProps) 
               maxLength={part.placeholder.length}
               inputMode="numeric"
               autoComplete={`birthdate-${part.name}`}
-              selectTextOnFocus
               value={value[part.name]}
               onChangeText={(text) => changePart(part, index, text)}
               onKeyPress={({ nativeEvent }) => {

@@ -45,10 +45,14 @@ function SuggestionCards({ people }: { people: SuggestedPerson[] }) {
       />
     );
   }
-  return people.map((person) => (
-    <SuggestionCard key={person.user.id} person={person}>
-      <FollowButton person={person} className="flex-1" />
-      {person.user.role !== 'brand' && <BuddyButton person={person} className="flex-1" />}
-    </SuggestionCard>
-  ));
+  return people.map((person) =>
+    person.user.role === 'brand' ? (
+      <SuggestionCard key={person.user.id} person={person} trailing={<FollowButton person={person} />} />
+    ) : (
+      <SuggestionCard key={person.user.id} person={person}>
+        <FollowButton person={person} className="flex-1" />
+        <BuddyButton person={person} className="flex-1" />
+      </SuggestionCard>
+    ),
+  );
 }

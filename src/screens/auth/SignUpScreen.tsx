@@ -27,10 +27,7 @@ export function SignUpScreen() {
 
   return (
     <FormScreen header={<ScreenHeader />} footer={<SubmitButton label="Create account" request={request} />}>
-      <FormIntro
-        title="Join Sepal"
-        message="Your email address stays private. Next, you’ll choose the name that others see."
-      />
+      <FormIntro title="Join Sepal" message="Your email address stays private." />
       <FormTextField
         control={form.control}
         name="email"

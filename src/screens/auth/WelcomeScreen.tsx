@@ -29,8 +29,8 @@ export function WelcomeScreen() {
           {WelcomeAccessory && <WelcomeAccessory />}
         </View>
         {/* Keeps the text legible where a short screen or large text moves it over the artwork. */}
-        <LinearGradient colors={[`${picture}00`, `${picture}E6`, picture]} locations={[0, 0.28, 1]}>
-          <View className="gap-5 px-5 pb-4 pt-16" style={{ marginBottom: insets.bottom }}>
+        <LinearGradient colors={[`${picture}00`, `${picture}D9`, picture]} locations={[0, 0.26, 1]}>
+          <View className="gap-5 px-5 pb-4 pt-24" style={{ marginBottom: insets.bottom }}>
             <WelcomeHeadline />
             <WelcomeActions />
           </View>

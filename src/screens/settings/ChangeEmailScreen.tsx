@@ -19,8 +19,11 @@ export function ChangeEmailScreen() {
     schema: z.object({ email: emailSchema, password: hasPassword ? currentPasswordSchema : z.string() }),
     defaultValues: { email: '', password: '' },
     onSubmit: async (values) => {
-      updateMe(await changeEmail(values));
-      navigation.replace('VerifyEmail');
+      const me = await changeEmail(values);
+      updateMe(me);
+      // Entering the current address cancels a pending change, and no code is sent.
+      if (me.pendingEmail) navigation.replace('VerifyEmail');
+      else navigation.goBack();
     },
   });
   useDiscardGuard(request.hasUnsentInput);
