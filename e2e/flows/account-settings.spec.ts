@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createMember, createUniqueName, expect, goOffline, test } from '../support';
-import { expectHome, signInThroughUi, waitForMailedCode } from '../support/account-steps';
+import { expectHome, signInThroughUi, submitEligibility, waitForMailedCode } from '../support/account-steps';
 
 async function submitVerificationCode(page: Page, code: string) {
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
@@ -20,6 +20,15 @@ test('signs in with an address typed in capitals', async ({ openApp }) => {
   const page = await openApp(null);
 
   await signInThroughUi(page, { email: email.toUpperCase(), password });
+
+  await expectHome(page);
+});
+
+test('signs in with a demo login', async ({ openApp }) => {
+  const page = await openApp(null);
+
+  await page.getByRole('button', { name: 'Demo logins' }).click();
+  await page.getByRole('button', { name: '· moderator' }).click();
 
   await expectHome(page);
 });
@@ -72,4 +81,15 @@ test('stays signed out after signing out offline and relaunching', async ({ open
   await page.reload();
 
   await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
+});
+
+test('asks a returning Google identity for no birth date', async ({ openApp }) => {
+  const page = await openApp(null);
+  await page.getByRole('button', { name: 'Google' }).click();
+  await submitEligibility(page);
+  await signOutThroughUi(page);
+
+  await page.getByRole('button', { name: 'Google' }).click();
+
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
 });

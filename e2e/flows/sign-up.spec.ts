@@ -49,6 +49,14 @@ for (const provider of ['Google', 'Apple']) {
   });
 }
 
+test('names the operator below the privacy text', async ({ openApp }) => {
+  const page = await openApp(null);
+
+  await page.getByRole('link', { name: 'Privacy' }).click();
+
+  await expect(page.getByText('Example Operator GmbH')).toBeVisible();
+});
+
 test('shows the community rules while signed out and offline', async ({ openApp }) => {
   const page = await openApp(null);
   await goOffline(page);

@@ -638,6 +638,16 @@ paths:
       responses:
         '200': {description: The file exists.}
         default: {$ref: '#/components/responses/Refusal'}
+  /operator:
+    get:
+      operationId: getOperator
+      summary: Names who runs the service, for the legal texts.
+      security: []
+      responses:
+        '200':
+          description: The operator's name and contact details.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Operator'}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /posts:
     post:
       operationId: createPost
@@ -1528,6 +1538,13 @@ components:
         key: {$ref: '#/components/schemas/MediaKey'}
         posterKey: {$ref: '#/components/schemas/MediaKey'}
         altText: {type: string, description: At most 500 characters.}
+    Operator:
+      type: object
+      required: [name, address, email]
+      properties:
+        name: {type: string}
+        address: {type: string}
+        email: {type: string}
     Feed: {type: string, enum: [personalised, buddies, creators]}
     Post:
       type: object

@@ -45,7 +45,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	router, err := httpapi.NewRouter(newHandlers(services), httpapi.Options{
+	router, err := httpapi.NewRouter(newHandlers(services, settings.Operator), httpapi.Options{
 		Logger: dependencies.Logger, Sessions: services.Sessions, Limiter: services.Limiter,
 		TrustedProxies: settings.TrustedProxies,
 	})

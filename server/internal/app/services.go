@@ -60,12 +60,13 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	return s, nil
 }
 
-func newHandlers(s Services) httpapi.Handlers {
+func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 	return httpapi.Handlers{
 		AuthHandlers:         httpapi.AuthHandlers{Auth: s.Auth},
 		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
 		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
 		MediaHandlers:        httpapi.MediaHandlers{Media: s.Media},
+		OperatorHandlers:     httpapi.OperatorHandlers{Operator: operator},
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},

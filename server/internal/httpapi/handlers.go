@@ -10,6 +10,7 @@ type Handlers struct {
 	ConsentHandlers
 	HealthHandlers
 	MediaHandlers
+	OperatorHandlers
 	PostHandlers
 	ProfileHandlers
 	RelationshipHandlers

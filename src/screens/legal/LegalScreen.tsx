@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
+import { OperatorCard } from '@/components/legal/OperatorCard';
 import { Markdown } from '@/components/ui/Markdown';
 import { LEGAL_PAGES } from '@/constants/legal.gen';
 
@@ -11,6 +12,7 @@ export function LegalScreen({ route }: StaticScreenProps<{ page: keyof typeof LE
   return (
     <ScrollScreen header={<ScreenHeader title={title} />}>
       <Markdown>{body}</Markdown>
+      <OperatorCard />
     </ScrollScreen>
   );
 }
