@@ -1,0 +1,21 @@
+package contentref
+
+import (
+	"gorm.io/gorm"
+
+	"sepal/server/internal/visibility"
+)
+
+const workPreviewColumns = "works.id, work_revisions.title, false AS promoted, work_revisions.cover->>'key' AS image_key, "
+
+func queryArticlePreviews(db *gorm.DB, reader reader) *gorm.DB {
+	return visibility.QueryArticles(db, reader.id).Select(workPreviewColumns + `CASE work_revisions.section
+		WHEN 'myth' THEN 'Myth check'
+		WHEN 'video' THEN 'Episode ' || work_revisions.episode_number
+		ELSE work_revisions.reading_minutes || ' min read' END AS detail`)
+}
+
+func queryRecipePreviews(db *gorm.DB, reader reader) *gorm.DB {
+	return visibility.QueryRecipes(db, reader.id).
+		Select(workPreviewColumns + "(work_revisions.content->>'totalMinutes') || ' min' AS detail")
+}
