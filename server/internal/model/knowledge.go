@@ -81,3 +81,9 @@ type SafetyAlert struct {
 	CreatedAt   time.Time
 	ExpiresAt   time.Time
 }
+
+// ContentImport records that an entry of the starter content was loaded.
+type ContentImport struct {
+	Kind string
+	Slug string
+}

@@ -1,0 +1,16 @@
+package app
+
+import (
+	"context"
+
+	"sepal/server/content"
+)
+
+// ImportContent loads the starter content that this database has never had.
+func (s Services) ImportContent(ctx context.Context) error {
+	library, err := content.LoadLibrary()
+	if err != nil {
+		return err
+	}
+	return s.Editorial.ImportLibrary(ctx, library, s.Media)
+}
