@@ -1,14 +1,17 @@
 package app
 
 import (
+	"sepal/server/internal/audit"
 	"sepal/server/internal/auth"
 	"sepal/server/internal/clock"
 	"sepal/server/internal/comment"
 	"sepal/server/internal/config"
 	"sepal/server/internal/consent"
 	"sepal/server/internal/contentref"
+	"sepal/server/internal/editorial"
 	"sepal/server/internal/httpapi"
 	"sepal/server/internal/jobs"
+	"sepal/server/internal/knowledge"
 	"sepal/server/internal/media"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/post"
@@ -20,11 +23,14 @@ import (
 
 // Services holds every service, for the transports and for commands that work without HTTP.
 type Services struct {
+	Audit         *audit.Service
 	Auth          *auth.Service
 	Cards         *contentref.Resolver
 	Comments      *comment.Service
 	Consents      *consent.Service
+	Editorial     *editorial.Service
 	Jobs          *jobs.Queue
+	Knowledge     *knowledge.Service
 	Limiter       *ratelimit.Limiter
 	Media         *media.Service
 	Posts         *post.Service
@@ -47,6 +53,9 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Relationships = relationship.NewService(db, clock)
 	s.Posts = post.NewService(db, clock, s.Jobs, signer)
 	s.Comments = comment.NewService(db, clock, signer)
+	s.Audit = audit.NewService(db, signer)
+	s.Knowledge = knowledge.NewService(db, clock, signer)
+	s.Editorial = editorial.NewService(db, clock, signer, s.Knowledge)
 	s.Consents = consent.NewService(db, clock, map[openapi.ConsentKind]consent.Eraser{})
 	s.Profiles = profile.NewService(db, signer)
 	authService, err := auth.NewService(settings, auth.Dependencies{
@@ -62,13 +71,17 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 
 func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 	return httpapi.Handlers{
+		AuditHandlers:        httpapi.AuditHandlers{Audit: s.Audit},
 		AuthHandlers:         httpapi.AuthHandlers{Auth: s.Auth},
 		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
 		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
+		EditorialHandlers:    httpapi.EditorialHandlers{Editorial: s.Editorial},
+		KnowledgeHandlers:    httpapi.KnowledgeHandlers{Knowledge: s.Knowledge},
 		MediaHandlers:        httpapi.MediaHandlers{Media: s.Media},
 		OperatorHandlers:     httpapi.OperatorHandlers{Operator: operator},
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},
+		WritingHandlers:      httpapi.WritingHandlers{Editorial: s.Editorial},
 	}
 }

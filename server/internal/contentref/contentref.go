@@ -39,7 +39,9 @@ type previewRow struct {
 
 // previewQueries selects, for each kind, id, title, detail, promoted and image_key of all that a reader may see.
 var previewQueries = map[openapi.ContentKind]func(db *gorm.DB, reader reader) *gorm.DB{
-	openapi.ContentKindPost: queryPostPreviews,
+	openapi.ContentKindArticle: queryArticlePreviews,
+	openapi.ContentKindPost:    queryPostPreviews,
+	openapi.ContentKindRecipe:  queryRecipePreviews,
 }
 
 // Previews holds the previews that one reader may see.

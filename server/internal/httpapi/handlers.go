@@ -5,15 +5,19 @@ import "sepal/server/internal/openapi"
 // Handlers implements the generated server interface with one embedded type per feature.
 type Handlers struct {
 	unimplementedHandlers
+	AuditHandlers
 	AuthHandlers
 	CommentHandlers
 	ConsentHandlers
+	EditorialHandlers
 	HealthHandlers
+	KnowledgeHandlers
 	MediaHandlers
 	OperatorHandlers
 	PostHandlers
 	ProfileHandlers
 	RelationshipHandlers
+	WritingHandlers
 }
 
 // unimplementedHandlers lets the contract compile ahead of its handlers. Its operations answer 500.
