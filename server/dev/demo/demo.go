@@ -18,7 +18,9 @@ import (
 // steps run in order; each feature has one.
 var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedMembers,
+	(*seeder).seedProfilePictures,
 	(*seeder).seedRelationships,
+	(*seeder).seedPosts,
 }
 
 type seeder struct {

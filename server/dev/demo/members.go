@@ -85,3 +85,24 @@ func (s *seeder) seedMembers(context.Context) error {
 	}
 	return nil
 }
+
+func (s *seeder) seedProfilePictures(ctx context.Context) (err error) {
+	for _, member := range members {
+		var avatarKey, coverKey string
+		if member.avatar != "" {
+			if avatarKey, err = s.uploadFile(ctx, member.handle, member.avatar); err != nil {
+				return err
+			}
+		}
+		if member.cover != "" {
+			if coverKey, err = s.uploadFile(ctx, member.handle, member.cover); err != nil {
+				return err
+			}
+		}
+		update := openapi.ProfileUpdate{AvatarKey: &avatarKey, CoverKey: &coverKey}
+		if _, err := s.Profiles.UpdateProfile(ctx, s.userIDs[member.handle], update); err != nil {
+			return fmt.Errorf("set pictures of %s: %w", member.handle, err)
+		}
+	}
+	return nil
+}
