@@ -53,6 +53,9 @@ concentrates-overview:
 consumption-methods:
   title: What’s With Weed, Methods of consumption and effects
   url: https://www.whatswithweed.ca/methods
+digisucht:
+  title: PTA-Forum 2022, Digitale Beratung zum Thema Sucht
+  url: https://ptaforum.pharmazeutische-zeitung.de/digitale-beratung-zum-thema-sucht-136225/
 driving-penalties:
   title: THC beeinträchtigt das Fahrverhalten (quoting TÜV SÜD)
   url: https://portal-mw.my-content.online/thc-beeintraechtigt-das-fahrverhalten/cnt-id-ps-79f4fd13-bcc9-4204-b294-d67309feb994

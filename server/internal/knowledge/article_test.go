@@ -45,7 +45,7 @@ func TestArticlePagesHoldEachArticleOnceNewestFirst(t *testing.T) {
 	f := newFixture(t)
 	var expectedTitles []string
 	for index := range pagination.PageSize + 1 {
-		expectedTitles = slices.Insert(expectedTitles, 0, f.publishArticle(t, strconv.Itoa(index)).Title)
+		expectedTitles = slices.Insert(expectedTitles, 0, f.publishArticle(t, strconv.Itoa(index)).Content.Title)
 	}
 
 	assert.Equal(t, expectedTitles, collectTitles(f.listArticles(t, "/articles?section=basics")))
