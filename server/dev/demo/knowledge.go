@@ -1,11 +1,9 @@
 package demo
 
 import (
-	"bytes"
 	"context"
 	"time"
 
-	"sepal/server/content"
 	"sepal/server/internal/editorial"
 	"sepal/server/internal/model"
 	"sepal/server/internal/openapi"
@@ -15,17 +13,17 @@ var demoWorks = []struct {
 	status    openapi.WorkStatus
 	kind      openapi.WorkKind
 	age       time.Duration
-	coverPath string
+	coverName string
 	content   openapi.WorkContent
 }{
-	{openapi.WorkStatusReturned, openapi.WorkKindArticle, 50 * time.Hour, "covers/hop-cones.jpg", openapi.WorkContent{
+	{openapi.WorkStatusReturned, openapi.WorkKindArticle, 50 * time.Hour, "hop-cones.jpg", openapi.WorkContent{
 		Title: "Why hops smell so familiar", Section: new(openapi.ArticleSectionBasics),
 		Summary: "A walk past a hop garden, and the terpenes that it shares with cannabis.",
 		Body: "Last September I cycled past a hop garden and turned my head twice.\n\n## Two shared notes\n\n" +
 			"Hops contain **myrcene**, which smells of earth and ripe fruit, and **humulene**, which is dry and woody. " +
 			"Cannabis has both.\n\n## Try it\n\nRub a dried hop cone between your palms, then smell a slice of mango.",
 	}},
-	{openapi.WorkStatusReview, openapi.WorkKindRecipe, 5 * time.Hour, "covers/kitchen-herbs.jpg", openapi.WorkContent{
+	{openapi.WorkStatusReview, openapi.WorkKindRecipe, 5 * time.Hour, "kitchen-herbs.jpg", openapi.WorkContent{
 		Title: "Rosemary and lemon salt", Summary: "Pinene and limonene in a jar, for potatoes and bread. Free of THC.",
 		Body: "It keeps for a month in a closed jar.", TotalMinutes: new(45), Servings: new(20),
 		Ingredients: &[]openapi.Ingredient{
@@ -37,7 +35,7 @@ var demoWorks = []struct {
 			{Text: "Let it cool, crumble it and fill it into a jar."},
 		},
 	}},
-	{openapi.WorkStatusDraft, openapi.WorkKindArticle, time.Hour, "covers/lavender-bee.jpg", openapi.WorkContent{
+	{openapi.WorkStatusDraft, openapi.WorkKindArticle, time.Hour, "lavender-bee.jpg", openapi.WorkContent{
 		Title: "A balcony for your nose", Section: new(openapi.ArticleSectionBasics),
 		Body: "Three pots are enough to learn half of the aroma wheel.\n\n## What to plant\n\n- Lavender, for linalool\n- Rosemary, for pinene",
 	}},
@@ -66,19 +64,14 @@ func (s *seeder) seedKnowledge(ctx context.Context) error {
 }
 
 func (s *seeder) seedWriting(ctx context.Context) error {
-	authorID := s.userIDs["aylin"]
 	for _, demoWork := range demoWorks {
 		s.setAge(demoWork.age)
-		coverData, err := content.Files.ReadFile(demoWork.coverPath)
-		if err != nil {
-			return err
-		}
-		cover, err := s.Media.Upload(ctx, &authorID, bytes.NewReader(coverData))
+		cover, err := s.uploadItem(ctx, "aylin", demoWork.coverName)
 		if err != nil {
 			return err
 		}
 		input := openapi.WorkCreation{ClientID: string(demoWork.status), Kind: demoWork.kind, Content: demoWork.content}
-		input.Content.Cover = &openapi.MediaInput{Key: cover.Key}
+		input.Content.Cover = &cover
 		if err := s.createWork(ctx, input, demoWork.status); err != nil {
 			return err
 		}
