@@ -21,6 +21,8 @@ var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedProfilePictures,
 	(*seeder).seedRelationships,
 	(*seeder).seedPosts,
+	(*seeder).seedKnowledge,
+	(*seeder).seedWriting,
 }
 
 type seeder struct {
