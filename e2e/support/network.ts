@@ -32,6 +32,8 @@ export async function goOffline(page: Page): Promise<void> {
     const body = Buffer.from(await response.arrayBuffer());
     await route.fulfill({ body, contentType: response.headers.get('content-type') ?? undefined });
   });
+  // Chromium counts a fulfilled page as a public site, which needs this permission to call the local server.
+  await page.context().grantPermissions(['local-network-access'], { origin: APP_URL });
   await page.context().setOffline(true);
 }
 
