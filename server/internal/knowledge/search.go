@@ -23,8 +23,8 @@ const (
 	headlineOptions    = "MinWords=14, MaxWords=26, StartSel=" + highlightDelimiter + ", StopSel=" + highlightDelimiter
 )
 
-// A term is a decimal number or a word, so it never holds an operator of tsquery.
-var termPattern = regexp.MustCompile(`\d+\.\d+|[\pL\pN][\pL\pM\pN]*`)
+// A term is a number or a word, so "25g" is two terms and none holds an operator of tsquery.
+var termPattern = regexp.MustCompile(`\d+(\.\d+)?|\pL[\pL\pM\d]*`)
 
 // tsquerySQL builds a tsquery that needs every term: as a prefix, by its stem or, if no published word
 // starts with it, as one of the two most similar words. Stop words count only when there is no other term.

@@ -48,7 +48,7 @@ func TestSearchAcceptsQueriesAsPeopleTypeThem(t *testing.T) {
 
 	for _, query := range []string{
 		"  LAVENDER ", "lav", "drivi", "drive", "wurttemberg", "WÜRTT", "café", "lavendar", "terpnes", "lavedner",
-		"what are terpenes?", "first aid", "3.5", "lavender & !(terpenes:*'",
+		"what are terpenes?", "first aid", "3.5", "3.5nanograms", "lavender & !(terpenes:*'",
 	} {
 		assert.Len(t, f.searchContent(t, query), 1, "query %q", query)
 	}
