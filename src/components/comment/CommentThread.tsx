@@ -18,7 +18,7 @@ import { QueuedCommentRow } from './QueuedCommentRow';
 const POST_FOOTER_HEIGHT = 120;
 
 /** A post above its comments, with the comment field above the keyboard. */
-export function CommentThread({ post }: { post: Post }) {
+export function CommentThread({ post, startsAtComments }: { post: Post; startsAtComments: boolean }) {
   const { query, rows } = useCommentRows(post.id);
   const listRef = useRef<FlashListRef<CommentRowItem>>(null);
   const inputRef = useRef<TextInput>(null);
@@ -45,7 +45,7 @@ export function CommentThread({ post }: { post: Post }) {
         query={query}
         items={rows}
         gap={4}
-        maintainVisibleContentPosition={{ disabled: true }}
+        onLoad={startsAtComments ? scrollToNewestComment : undefined}
         onScroll={({ nativeEvent }) => setIsMediaVisible(nativeEvent.contentOffset.y <= getMediaEndOffset())}
         header={
           <View className="gap-3 pb-2">

@@ -22,7 +22,7 @@ export function QueuedCommentRow({ item }: { item: OutboxItem<'comment'> }) {
           {item.errorMessage}
         </Text>
       )}
-      <View className="min-h-[38px] flex-row flex-wrap items-center">
+      <View className="min-h-[38px] flex-row flex-wrap items-center gap-x-4">
         <OutboxStatusTag status={item.status} />
         {item.status === 'failed' && (
           <Button compact variant="text" label="Retry" onPress={() => outbox.retry(item.id)} />

@@ -24,7 +24,7 @@ export const PostCard = memo(function PostCard({ post, isVisible, onCommentPress
   const navigation = useAppNavigation();
   const [mediaIndex, setMediaIndex] = useRecyclingState(0, [post.id]);
   const openViewer = () => navigation.push('PostViewer', { postId: post.id, mediaIndex });
-  const openComments = () => navigation.push('Post', { postId: post.id });
+  const openComments = () => navigation.push('Post', { postId: post.id, startsAtComments: true });
 
   return (
     <Card role="article" className="pb-1 pt-2.5">

@@ -33,7 +33,7 @@ export function PostCarouselItem({ media, isVisible, children }: PostCarouselIte
         isVisible={isVisible}
         contentFit="cover"
         renderControls={(player) => (
-          <View className="absolute bottom-2.5 right-2.5">
+          <View className="absolute bottom-0.5 right-0.5">
             <SoundToggle player={player} />
           </View>
         )}

@@ -31,7 +31,7 @@ export function PostViewer({ post, initialMediaIndex }: { post: Post; initialMed
   function openComments() {
     const wasOpenedFromComments = navigation.getState().routes.at(-2)?.name === 'Post';
     if (wasOpenedFromComments) navigation.goBack();
-    else navigation.replace('Post', { postId: post.id });
+    else navigation.replace('Post', { postId: post.id, startsAtComments: true });
   }
 
   return (

@@ -4,6 +4,11 @@ import { CommentThread } from '@/components/comment/CommentThread';
 import { PostLoader } from '@/components/post/PostLoader';
 
 /** One post with its comments. */
-export function PostScreen({ route }: StaticScreenProps<{ postId: string }>) {
-  return <PostLoader postId={route.params.postId}>{(post) => <CommentThread post={post} />}</PostLoader>;
+export function PostScreen({ route }: StaticScreenProps<{ postId: string; startsAtComments?: boolean }>) {
+  const { postId, startsAtComments = false } = route.params;
+  return (
+    <PostLoader postId={postId}>
+      {(post) => <CommentThread post={post} startsAtComments={startsAtComments} />}
+    </PostLoader>
+  );
 }
