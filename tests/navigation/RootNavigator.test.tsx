@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
+import { Animated } from 'react-native';
 
 import type { Me } from '@/dtos';
 import { navigationRef } from '@/navigation/navigation-ref';
@@ -14,6 +15,11 @@ function launchApp(user: Me | null, url: string | null = null) {
 }
 
 const listOpenRoutes = () => navigationRef.getRootState()?.routes.map((route) => route.name);
+
+beforeEach(() => {
+  // A finished tab transition sets state from a timer, outside any act() of the test.
+  jest.spyOn(Animated, 'parallel').mockReturnValue({ start: jest.fn(), stop: jest.fn(), reset: jest.fn() });
+});
 
 it('opens a deep link above the tabs', async () => {
   await launchApp(buildMe(), 'sepal://settings');
