@@ -13,3 +13,9 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-video', () => require('./expo-video-mock'));
 jest.mock('zustand', () => require('./zustand-mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  // The entry that Metro bundles. The CommonJS build's worklets would capture whole modules.
+  ...jest.requireActual('@gorhom/bottom-sheet/src'),
+  // The real one needs a native view handle, which jest's ScrollView lacks.
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));
