@@ -106,6 +106,7 @@ func createDependencies(settings config.Config, mailer *standin.Mailer) (app.Dep
 		Logger:  slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Storage: storage,
 		Mailer:  mailer,
+		Pusher:  standin.NewPusher(os.Stdout),
 		Google:  &standin.IdentityProvider{},
 		Apple:   &standin.IdentityProvider{},
 	}, nil

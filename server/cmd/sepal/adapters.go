@@ -14,6 +14,7 @@ import (
 
 	"sepal/server/internal/adapter/apple"
 	"sepal/server/internal/adapter/disk"
+	"sepal/server/internal/adapter/expo"
 	"sepal/server/internal/adapter/google"
 	"sepal/server/internal/adapter/s3"
 	"sepal/server/internal/adapter/smtp"
@@ -46,6 +47,7 @@ func createAdapters(ctx context.Context) (app.Dependencies, error) {
 
 	storage, storageErr := createStorage()
 	mailer, mailerErr := createMailer()
+	pushSettings, pushErr := env.ParseAs[expo.Config]()
 	googleVerifier, googleErr := createGoogleVerifier(ctx)
 	appleClient, appleErr := createAppleClient(ctx, clock)
 	return app.Dependencies{
@@ -53,9 +55,10 @@ func createAdapters(ctx context.Context) (app.Dependencies, error) {
 		Logger:  logger,
 		Storage: storage,
 		Mailer:  mailer,
+		Pusher:  expo.NewPusher(pushSettings, outboundClient),
 		Google:  googleVerifier,
 		Apple:   appleClient,
-	}, errors.Join(storageErr, mailerErr, googleErr, appleErr)
+	}, errors.Join(storageErr, mailerErr, pushErr, googleErr, appleErr)
 }
 
 func createStorage() (media.Storage, error) {

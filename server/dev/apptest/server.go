@@ -40,6 +40,7 @@ type Server struct {
 	Logs           *LogBuffer
 	MediaDirectory string
 
+	pusher     *standin.Pusher
 	statements *statementCounter
 }
 
@@ -57,7 +58,7 @@ func NewServer(t *testing.T, options ...Option) *Server {
 	t.Parallel()
 	s := &Server{
 		Settings: createSettings(t), Clock: clockwork.NewFakeClockAt(StartTime), Mailer: standin.NewMailer(io.Discard),
-		Logs: &LogBuffer{}, MediaDirectory: t.TempDir(), statements: newStatementCounter(),
+		Logs: &LogBuffer{}, MediaDirectory: t.TempDir(), pusher: standin.NewPusher(io.Discard), statements: newStatementCounter(),
 	}
 	s.Client = Client{server: s}
 	s.DB = createDatabase(t).Session(&gorm.Session{Logger: s.statements})
@@ -74,6 +75,7 @@ func NewServer(t *testing.T, options ...Option) *Server {
 		Logger:  createLogger(t, s.Logs),
 		Storage: storage,
 		Mailer:  s.Mailer,
+		Pusher:  s.pusher,
 	}
 	for _, apply := range options {
 		apply(&s.Settings, &s.Dependencies)

@@ -14,6 +14,7 @@ import (
 	"sepal/server/internal/httpapi"
 	"sepal/server/internal/mail"
 	"sepal/server/internal/media"
+	"sepal/server/internal/notification"
 )
 
 // Dependencies holds everything that reaches outside the process. Each entry point hands in its own.
@@ -24,6 +25,7 @@ type Dependencies struct {
 	Logger  *slog.Logger
 	Storage media.Storage
 	Mailer  mail.Sender
+	Pusher  notification.Pusher
 	// Google and Apple are nil where that sign-in is not configured.
 	Google auth.IdentityVerifier
 	Apple  auth.AppleClient

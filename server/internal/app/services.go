@@ -13,6 +13,7 @@ import (
 	"sepal/server/internal/jobs"
 	"sepal/server/internal/knowledge"
 	"sepal/server/internal/media"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/post"
 	"sepal/server/internal/profile"
@@ -33,6 +34,7 @@ type Services struct {
 	Knowledge     *knowledge.Service
 	Limiter       *ratelimit.Limiter
 	Media         *media.Service
+	Notifications *notification.Service
 	Posts         *post.Service
 	Profiles      *profile.Service
 	Relationships *relationship.Service
@@ -50,13 +52,18 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret)
 	s.Media = media.NewService(db, clock, s.Jobs, signer, dependencies.Storage)
 	s.Cards = contentref.NewResolver(clock, signer)
-	s.Relationships = relationship.NewService(db, clock)
-	s.Posts = post.NewService(db, clock, s.Jobs, signer)
-	s.Comments = comment.NewService(db, clock, signer)
+	s.Notifications = notification.NewService(notification.Dependencies{
+		DB: db, Clock: clock, Logger: dependencies.Logger, Queue: s.Jobs, Signer: signer, Cards: s.Cards, Pusher: dependencies.Pusher,
+	})
+	s.Relationships = relationship.NewService(db, clock, s.Notifications)
+	s.Posts = post.NewService(db, clock, s.Jobs, signer, s.Notifications)
+	s.Comments = comment.NewService(db, clock, signer, s.Notifications)
 	s.Audit = audit.NewService(db, signer)
 	s.Knowledge = knowledge.NewService(db, clock, signer)
 	s.Editorial = editorial.NewService(db, clock, signer, s.Knowledge)
-	s.Consents = consent.NewService(db, clock, map[openapi.ConsentKind]consent.Eraser{})
+	s.Consents = consent.NewService(db, clock, map[openapi.ConsentKind]consent.Eraser{
+		openapi.ConsentKindPush: notification.EraseTokens,
+	})
 	s.Profiles = profile.NewService(db, signer)
 	authService, err := auth.NewService(settings, auth.Dependencies{
 		DB: db, Clock: clock, Queue: s.Jobs, Limiter: s.Limiter, Sessions: s.Sessions, Signer: signer,
@@ -78,6 +85,7 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 		EditorialHandlers:    httpapi.EditorialHandlers{Editorial: s.Editorial},
 		KnowledgeHandlers:    httpapi.KnowledgeHandlers{Knowledge: s.Knowledge},
 		MediaHandlers:        httpapi.MediaHandlers{Media: s.Media},
+		NotificationHandlers: httpapi.NotificationHandlers{Notifications: s.Notifications},
 		OperatorHandlers:     httpapi.OperatorHandlers{Operator: operator},
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},

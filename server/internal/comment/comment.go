@@ -13,6 +13,7 @@ import (
 	"sepal/server/internal/database"
 	"sepal/server/internal/media"
 	"sepal/server/internal/model"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/pagination"
 	"sepal/server/internal/person"
@@ -31,14 +32,15 @@ type Page = pagination.Page[openapi.Comment]
 
 // Service reads and writes comments.
 type Service struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	signer *media.Signer
+	db            *gorm.DB
+	clock         clock.Clock
+	signer        *media.Signer
+	notifications *notification.Service
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer) *Service {
-	return &Service{db: db, clock: clock, signer: signer}
+func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, notifications *notification.Service) *Service {
+	return &Service{db: db, clock: clock, signer: signer, notifications: notifications}
 }
 
 // ListComments returns the visible comments of a visible post, newest first.
@@ -72,7 +74,8 @@ func (s *Service) CreateComment(ctx context.Context, authorID, postID uuid.UUID,
 }
 
 func (s *Service) insertComment(tx *gorm.DB, comment model.Comment) error {
-	if _, err := post.LockVisiblePost(tx, comment.AuthorID, comment.PostID); err != nil {
+	parent, err := post.LockVisiblePost(tx, comment.AuthorID, comment.PostID)
+	if err != nil {
 		return err
 	}
 	if isNew, err := database.InsertOnce(tx, &comment); err != nil || !isNew {
@@ -81,7 +84,10 @@ func (s *Service) insertComment(tx *gorm.DB, comment model.Comment) error {
 	if err := addToCommentCount(tx, comment.PostID, 1); err != nil {
 		return err
 	}
-	_, err := xp.GrantAward(tx, xp.Award{UserID: comment.AuthorID, Source: xp.Comment, SourceID: comment.ID.String(), Day: s.clock.Today()})
+	if err := s.notifications.RecordComment(tx, comment, parent.AuthorID); err != nil {
+		return err
+	}
+	_, err = xp.GrantAward(tx, xp.Award{UserID: comment.AuthorID, Source: xp.Comment, SourceID: comment.ID.String(), Day: s.clock.Today()})
 	return err
 }
 

@@ -13,6 +13,7 @@ type Handlers struct {
 	HealthHandlers
 	KnowledgeHandlers
 	MediaHandlers
+	NotificationHandlers
 	OperatorHandlers
 	PostHandlers
 	ProfileHandlers

@@ -9,6 +9,7 @@ import (
 
 	"sepal/server/internal/database"
 	"sepal/server/internal/model"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/pagination"
 	"sepal/server/internal/person"
@@ -34,7 +35,10 @@ func (s *Service) LikePost(ctx context.Context, viewerID, postID uuid.UUID) (sta
 			return fmt.Errorf("insert like of post %s: %w", postID, result.Error)
 		}
 		state = openapi.LikeState{Liked: true, LikeCount: post.LikeCount + int(result.RowsAffected)}
-		return nil
+		if result.RowsAffected == 0 {
+			return nil
+		}
+		return s.notifications.RecordEvent(tx, buildLikeEvent(viewerID, post))
 	})
 	return state, err
 }
@@ -54,9 +58,16 @@ func (s *Service) UnlikePost(ctx context.Context, viewerID, postID uuid.UUID) (s
 			return fmt.Errorf("delete like of post %s: %w", postID, result.Error)
 		}
 		state = openapi.LikeState{LikeCount: post.LikeCount - int(result.RowsAffected)}
-		return nil
+		return notification.RetractEvent(tx, buildLikeEvent(viewerID, post))
 	})
 	return state, err
+}
+
+func buildLikeEvent(likerID uuid.UUID, post model.Post) notification.Event {
+	return notification.Event{
+		Kind: openapi.NotificationKindLike, ActorID: likerID, RecipientID: post.AuthorID,
+		Target: openapi.ContentRef{Kind: openapi.ContentKindPost, ID: post.ID},
+	}
 }
 
 // ListLikers returns the visible members who like a visible post, newest first.

@@ -12,6 +12,7 @@ import (
 	"sepal/server/internal/jobs"
 	"sepal/server/internal/media"
 	"sepal/server/internal/model"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/pagination"
 	"sepal/server/internal/person"
@@ -23,14 +24,15 @@ type Page = pagination.Page[openapi.Post]
 
 // Service reads and writes posts.
 type Service struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	signer *media.Signer
+	db            *gorm.DB
+	clock         clock.Clock
+	signer        *media.Signer
+	notifications *notification.Service
 }
 
 // NewService returns a Service and schedules its timed work.
-func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, signer *media.Signer) *Service {
-	service := &Service{db: db, clock: clock, signer: signer}
+func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, signer *media.Signer, notifications *notification.Service) *Service {
+	service := &Service{db: db, clock: clock, signer: signer, notifications: notifications}
 	queue.Schedule("20 4 * * *", "post:deleteUnusedHashtags", service.deleteUnusedHashtags)
 	return service
 }

@@ -60,6 +60,9 @@ func (s *Service) insertPost(tx *gorm.DB, post model.Post, input openapi.PostInp
 	if err := insertHashtags(tx, post); err != nil {
 		return err
 	}
+	if err := s.notifications.RecordPostMentions(tx, post); err != nil {
+		return err
+	}
 	_, err = xp.GrantAward(tx, xp.Award{UserID: post.AuthorID, Source: xp.Post, SourceID: post.ID.String(), Day: s.clock.Today()})
 	return err
 }
@@ -77,6 +80,9 @@ func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, up
 		post.EditedAt = new(s.clock.Now())
 		if err := tx.Select("caption", "hashtags", "audience", "media", "edited_at").Updates(&post).Error; err != nil {
 			return fmt.Errorf("update post %s: %w", postID, err)
+		}
+		if err := s.notifications.RecordPostMentions(tx, post); err != nil {
+			return err
 		}
 		return replaceHashtags(tx, post)
 	})

@@ -9,6 +9,7 @@ import (
 
 	"sepal/server/internal/database"
 	"sepal/server/internal/model"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 )
 
@@ -26,9 +27,11 @@ func (s *Service) AddBuddy(ctx context.Context, viewerID, otherID uuid.UUID, sou
 		if incoming.RowsAffected > 0 {
 			return s.insertBuddies(tx, viewerID, otherID)
 		}
-		_, err = database.InsertOnce(tx,
-			&model.BuddyRequest{RequesterID: viewerID, AddresseeID: otherID, Source: source, CreatedAt: s.clock.Now()})
-		return err
+		request := model.BuddyRequest{RequesterID: viewerID, AddresseeID: otherID, Source: source, CreatedAt: s.clock.Now()}
+		if isNew, err := database.InsertOnce(tx, &request); err != nil || !isNew {
+			return err
+		}
+		return s.notifications.RecordEvent(tx, buildRequestEvent(viewerID, otherID))
 	})
 }
 
@@ -37,6 +40,9 @@ func (s *Service) RemoveBuddy(ctx context.Context, viewerID, otherID uuid.UUID) 
 	return s.changeRelationship(ctx, viewerID, otherID, func(tx *gorm.DB) error {
 		if err := queryRequest(tx, otherID, viewerID).Update("declined", true).Error; err != nil {
 			return fmt.Errorf("decline buddy request: %w", err)
+		}
+		if err := notification.RetractEvent(tx, buildRequestEvent(otherID, viewerID)); err != nil {
+			return err
 		}
 		if err := deleteRequest(tx, viewerID, otherID); err != nil {
 			return err
@@ -54,7 +60,7 @@ func (s *Service) insertBuddies(tx *gorm.DB, viewerID, otherID uuid.UUID) error 
 	if err := tx.Create(&rows).Error; err != nil {
 		return fmt.Errorf("insert buddies: %w", err)
 	}
-	return nil
+	return s.notifications.RecordEvent(tx, buildAcceptanceEvent(viewerID, otherID))
 }
 
 func deleteBuddies(tx *gorm.DB, viewerID, otherID uuid.UUID) error {
@@ -62,14 +68,25 @@ func deleteBuddies(tx *gorm.DB, viewerID, otherID uuid.UUID) error {
 	if err := pair.Delete(&model.Buddy{}).Error; err != nil {
 		return fmt.Errorf("delete buddies: %w", err)
 	}
-	return nil
+	if err := notification.RetractEvent(tx, buildAcceptanceEvent(viewerID, otherID)); err != nil {
+		return err
+	}
+	return notification.RetractEvent(tx, buildAcceptanceEvent(otherID, viewerID))
 }
 
 func deleteRequest(tx *gorm.DB, requesterID, addresseeID uuid.UUID) error {
 	if err := queryRequest(tx, requesterID, addresseeID).Delete(&model.BuddyRequest{}).Error; err != nil {
 		return fmt.Errorf("delete buddy request: %w", err)
 	}
-	return nil
+	return notification.RetractEvent(tx, buildRequestEvent(requesterID, addresseeID))
+}
+
+func buildRequestEvent(requesterID, addresseeID uuid.UUID) notification.Event {
+	return notification.Event{Kind: openapi.NotificationKindBuddyRequest, ActorID: requesterID, RecipientID: addresseeID}
+}
+
+func buildAcceptanceEvent(addresseeID, requesterID uuid.UUID) notification.Event {
+	return notification.Event{Kind: openapi.NotificationKindBuddyAccepted, ActorID: addresseeID, RecipientID: requesterID}
 }
 
 func queryRequest(tx *gorm.DB, requesterID, addresseeID uuid.UUID) *gorm.DB {

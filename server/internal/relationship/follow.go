@@ -9,6 +9,7 @@ import (
 
 	"sepal/server/internal/database"
 	"sepal/server/internal/model"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 )
 
@@ -17,6 +18,9 @@ func (s *Service) FollowUser(ctx context.Context, followerID, followeeID uuid.UU
 	return s.changeRelationship(ctx, followerID, followeeID, func(tx *gorm.DB) error {
 		follow := model.Follow{FollowerID: followerID, FolloweeID: followeeID, CreatedAt: s.clock.Now()}
 		if isNew, err := database.InsertOnce(tx, &follow); err != nil || !isNew {
+			return err
+		}
+		if err := s.notifications.RecordEvent(tx, buildFollowEvent(followerID, followeeID)); err != nil {
 			return err
 		}
 		return addToFollowCounts(tx, followerID, followeeID, 1)
@@ -38,7 +42,14 @@ func deleteFollow(tx *gorm.DB, followerID, followeeID uuid.UUID) error {
 	if result.RowsAffected == 0 {
 		return nil
 	}
+	if err := notification.RetractEvent(tx, buildFollowEvent(followerID, followeeID)); err != nil {
+		return err
+	}
 	return addToFollowCounts(tx, followerID, followeeID, -1)
+}
+
+func buildFollowEvent(followerID, followeeID uuid.UUID) notification.Event {
+	return notification.Event{Kind: openapi.NotificationKindFollow, ActorID: followerID, RecipientID: followeeID}
 }
 
 func addToFollowCounts(tx *gorm.DB, followerID, followeeID uuid.UUID, delta int) error {

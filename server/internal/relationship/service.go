@@ -10,6 +10,7 @@ import (
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/clock"
 	"sepal/server/internal/database"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/person"
 	"sepal/server/internal/visibility"
@@ -19,13 +20,14 @@ var errOwnAccount = apperror.New(apperror.Invalid, "own_account", "That’s your
 
 // Service changes how two members relate.
 type Service struct {
-	db    *gorm.DB
-	clock clock.Clock
+	db            *gorm.DB
+	clock         clock.Clock
+	notifications *notification.Service
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, clock clock.Clock, notifications *notification.Service) *Service {
+	return &Service{db: db, clock: clock, notifications: notifications}
 }
 
 // changeRelationship runs change with both members locked, if viewerID may see otherID, and returns the result.

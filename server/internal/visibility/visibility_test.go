@@ -32,6 +32,7 @@ type surface struct {
 
 // surfaces has one list per feature.
 var surfaces = slices.Concat(
+	notificationSurfaces,
 	postSurfaces,
 )
 

@@ -1,0 +1,52 @@
+package notification
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/database"
+	"sepal/server/internal/model"
+	"sepal/server/internal/openapi"
+	"sepal/server/internal/text"
+	"sepal/server/internal/visibility"
+)
+
+const maxMentionCount = 10
+
+// RecordPostMentions notifies the members that the caption of post mentions, each once however often it is edited.
+func (s *Service) RecordPostMentions(tx *gorm.DB, post model.Post) error {
+	event := Event{ActorID: post.AuthorID, Target: openapi.ContentRef{Kind: openapi.ContentKindPost, ID: post.ID}}
+	return s.recordMentions(tx, event, post.Caption, post.AuthorID)
+}
+
+// RecordComment notifies the author of the post, and the other members that comment mentions.
+func (s *Service) RecordComment(tx *gorm.DB, comment model.Comment, postAuthorID uuid.UUID) error {
+	event := Event{
+		Kind: openapi.NotificationKindComment, ActorID: comment.AuthorID, RecipientID: postAuthorID,
+		Target: openapi.ContentRef{Kind: openapi.ContentKindPost, ID: comment.PostID}, CommentID: &comment.ID,
+	}
+	if err := s.RecordEvent(tx, event); err != nil {
+		return err
+	}
+	return s.recordMentions(tx, event, comment.Text, postAuthorID)
+}
+
+// recordMentions records event as a tag for the first maxMentionCount handles in body, except the post's author.
+func (s *Service) recordMentions(tx *gorm.DB, event Event, body string, postAuthorID uuid.UUID) error {
+	handles := model.Array[string](text.ExtractMentions(body))
+	if len(handles) == 0 {
+		return nil
+	}
+	members, err := database.FindRows[model.User](visibility.QueryUsers(tx, event.ActorID).Select("users.id").
+		Where("users.handle = ANY(?) AND users.id <> ?", handles[:min(len(handles), maxMentionCount)], postAuthorID))
+	if err != nil {
+		return err
+	}
+	for _, member := range members {
+		event.Kind, event.RecipientID = openapi.NotificationKindTag, member.ID
+		if err := s.RecordEvent(tx, event); err != nil {
+			return err
+		}
+	}
+	return nil
+}
