@@ -59,7 +59,7 @@ export function ZoomableImage({ media, label, viewport, isZoomed, onZoomChange }
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture, doubleTapGesture)}>
       <View accessible role="img" aria-label={label} style={viewport}>
-        <Animated.View style={[viewport, imageStyle]}>
+        <Animated.View pointerEvents="none" style={[viewport, imageStyle]}>
           <RemoteImage url={media.url} contentFit="contain" allowDownscaling={false} className="flex-1" />
         </Animated.View>
       </View>
