@@ -17,14 +17,16 @@ export function PendingPostCard({ item }: { item: OutboxItem<'post'> }) {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <View className="h-16 w-16 overflow-hidden rounded-media bg-surface-muted">
+        <View className="h-14 w-14 overflow-hidden rounded-media bg-surface-muted">
           {media[0] && <DraftImage media={media[0]} />}
         </View>
         <View className="flex-1 gap-1">
           <Text numberOfLines={1}>{caption || 'New post'}</Text>
           <PendingPostStatus item={item} />
         </View>
-        {!hasFailed && <IconButton icon={X} label="Discard post" compact onPress={discardPost} />}
+        {!hasFailed && (
+          <IconButton icon={X} label="Discard post" compact className="-mx-1.5" onPress={discardPost} />
+        )}
       </View>
       {hasFailed && (
         <View className="flex-row flex-wrap gap-2">
