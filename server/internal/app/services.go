@@ -60,7 +60,7 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Comments = comment.NewService(db, clock, signer, s.Notifications)
 	s.Audit = audit.NewService(db, signer)
 	s.Knowledge = knowledge.NewService(db, clock, signer)
-	s.Editorial = editorial.NewService(db, clock, signer, s.Knowledge)
+	s.Editorial = editorial.NewService(db, clock, signer, s.Knowledge, s.Notifications)
 	s.Consents = consent.NewService(db, clock, map[openapi.ConsentKind]consent.Eraser{
 		openapi.ConsentKindPush: notification.EraseTokens,
 	})

@@ -10,6 +10,7 @@ import (
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/audit"
 	"sepal/server/internal/database"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 )
 
@@ -22,7 +23,10 @@ func (s *Service) PublishWork(ctx context.Context, staffID, workID uuid.UUID, de
 		if err := work.checkDecidable(tx, decision.Version); err != nil {
 			return err
 		}
-		return work.publishPending(tx, s.clock.Now())
+		if err := work.publishPending(tx, s.clock.Now()); err != nil {
+			return err
+		}
+		return s.notifyAuthor(tx, work, openapi.NotificationKindWorkPublished)
 	})
 }
 
@@ -37,7 +41,7 @@ func (s *Service) ReturnWork(ctx context.Context, staffID, workID uuid.UUID, dec
 			return err
 		}
 		setStatus(work.pending, openapi.WorkStatusReturned, new(strings.TrimSpace(decision.Reason)), s.clock.Now())
-		return nil
+		return s.notifyAuthor(tx, work, openapi.NotificationKindWorkReturned)
 	})
 }
 
@@ -54,8 +58,21 @@ func (s *Service) UnpublishWork(ctx context.Context, staffID, workID uuid.UUID, 
 		}
 		work.pending.EditorNote, work.pending.ChangedAt = new(strings.TrimSpace(reason)), s.clock.Now()
 		work.published, work.Featured = nil, false
-		return nil
+		return s.notifyAuthor(tx, work, openapi.NotificationKindWorkUnpublished)
 	})
+}
+
+func (s *Service) notifyAuthor(tx *gorm.DB, work *workState, kind openapi.NotificationKind) error {
+	if work.AuthorID == nil {
+		return nil
+	}
+	decision := notification.Decision{
+		Kind: kind, RecipientID: *work.AuthorID, SubjectID: work.ID, Title: work.getNewestRevision().Content.Title,
+	}
+	if kind == openapi.NotificationKindWorkPublished {
+		decision.Target = openapi.ContentRef{Kind: openapi.ContentKind(work.Kind), ID: work.ID}
+	}
+	return s.notifications.RecordDecision(tx, decision)
 }
 
 // checkDecidable refuses a decision on a revision that has changed, was withdrawn or belongs to a deleted account.

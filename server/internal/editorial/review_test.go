@@ -167,3 +167,20 @@ func TestEpisodeNumberIsPublishedOnce(t *testing.T) {
 
 	assert.Equal(t, []string{"content.episodeNumber"}, listInvalidFields(t, response))
 }
+
+func TestAuthorIsNotifiedOfEachDecision(t *testing.T) {
+	f := newFixture(t)
+	work := f.createSubmission(t)
+	getNewestKind := func() openapi.NotificationKind {
+		return apptest.ListAll[openapi.Notification](t, f.author.Client, "/notifications")[0].Kind
+	}
+
+	f.moderator.Post(t, buildStaffPath(work)+"/return", buildDecision(work)).RequireSuccess(t)
+	assert.Equal(t, openapi.NotificationKindWorkReturned, getNewestKind())
+
+	f.moderator.PublishWork(t, f.author.SubmitWork(t, work))
+	assert.Equal(t, openapi.NotificationKindWorkPublished, getNewestKind())
+
+	f.moderator.UnpublishWork(t, work.ID)
+	assert.Equal(t, openapi.NotificationKindWorkUnpublished, getNewestKind())
+}

@@ -11,6 +11,7 @@ import (
 	"sepal/server/internal/database"
 	"sepal/server/internal/knowledge"
 	"sepal/server/internal/media"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/pagination"
 )
@@ -24,15 +25,16 @@ type WorkPage = pagination.Page[openapi.Work]
 
 // Service changes knowledge content. The transport checks the caller's role.
 type Service struct {
-	db        *gorm.DB
-	clock     clock.Clock
-	signer    *media.Signer
-	knowledge *knowledge.Service
+	db            *gorm.DB
+	clock         clock.Clock
+	signer        *media.Signer
+	knowledge     *knowledge.Service
+	notifications *notification.Service
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, knowledge *knowledge.Service) *Service {
-	return &Service{db: db, clock: clock, signer: signer, knowledge: knowledge}
+func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, knowledge *knowledge.Service, notifications *notification.Service) *Service {
+	return &Service{db: db, clock: clock, signer: signer, knowledge: knowledge, notifications: notifications}
 }
 
 type revisionRow struct {
