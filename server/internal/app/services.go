@@ -11,6 +11,7 @@ import (
 	"sepal/server/internal/editorial"
 	"sepal/server/internal/httpapi"
 	"sepal/server/internal/jobs"
+	"sepal/server/internal/journal"
 	"sepal/server/internal/knowledge"
 	"sepal/server/internal/media"
 	"sepal/server/internal/notification"
@@ -31,6 +32,7 @@ type Services struct {
 	Consents      *consent.Service
 	Editorial     *editorial.Service
 	Jobs          *jobs.Queue
+	Journal       *journal.Service
 	Knowledge     *knowledge.Service
 	Limiter       *ratelimit.Limiter
 	Media         *media.Service
@@ -62,7 +64,8 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Knowledge = knowledge.NewService(db, clock, signer)
 	s.Editorial = editorial.NewService(db, clock, signer, s.Knowledge, s.Notifications)
 	s.Consents = consent.NewService(db, clock, map[openapi.ConsentKind]consent.Eraser{
-		openapi.ConsentKindPush: notification.EraseTokens,
+		openapi.ConsentKindJournal: journal.EraseJournal,
+		openapi.ConsentKindPush:    notification.EraseTokens,
 	})
 	s.Profiles = profile.NewService(db, signer)
 	authService, err := auth.NewService(settings, auth.Dependencies{
@@ -73,6 +76,9 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 		return Services{}, err
 	}
 	s.Auth = authService
+	if s.Journal, err = journal.NewService(db, clock, s.Jobs, settings.EncryptionSecret); err != nil {
+		return Services{}, err
+	}
 	return s, nil
 }
 
@@ -83,6 +89,7 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
 		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
 		EditorialHandlers:    httpapi.EditorialHandlers{Editorial: s.Editorial},
+		JournalHandlers:      httpapi.JournalHandlers{Journal: s.Journal},
 		KnowledgeHandlers:    httpapi.KnowledgeHandlers{Knowledge: s.Knowledge},
 		MediaHandlers:        httpapi.MediaHandlers{Media: s.Media},
 		NotificationHandlers: httpapi.NotificationHandlers{Notifications: s.Notifications},

@@ -11,6 +11,7 @@ type Handlers struct {
 	ConsentHandlers
 	EditorialHandlers
 	HealthHandlers
+	JournalHandlers
 	KnowledgeHandlers
 	MediaHandlers
 	NotificationHandlers
