@@ -28,8 +28,9 @@ import (
 )
 
 var (
-	shouldReset = flag.Bool("reset", false, "drop the database first")
-	shouldSeed  = flag.Bool("seed", true, "fill a new database with demo data")
+	shouldReset  = flag.Bool("reset", false, "drop the database first")
+	shouldSeed   = flag.Bool("seed", true, "fill a new database with demo data")
+	redisAddress = flag.String("redis-address", "127.0.0.1:0", "where the in-memory Redis listens, so that a second instance can share it")
 )
 
 func main() {
@@ -82,8 +83,8 @@ func loadSettings() (config.Config, error) {
 	// Instances share jobs and events exactly when they share a database.
 	defaults["REDIS_PREFIX"] = fmt.Sprintf("sepal_%x", crc32.ChecksumIEEE([]byte(os.Getenv("DATABASE_URL"))))
 	if os.Getenv("REDIS_URL") == "" {
-		redis, err := miniredis.Run()
-		if err != nil {
+		redis := miniredis.NewMiniRedis()
+		if err := redis.StartAddr(*redisAddress); err != nil {
 			return config.Config{}, fmt.Errorf("start miniredis: %w", err)
 		}
 		defaults["REDIS_URL"] = "redis://" + redis.Addr()

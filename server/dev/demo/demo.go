@@ -23,6 +23,7 @@ var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedPosts,
 	(*seeder).seedKnowledge,
 	(*seeder).seedWriting,
+	(*seeder).seedChats,
 	(*seeder).seedJournals,
 }
 

@@ -5,6 +5,7 @@ import (
 	"log/slog"
 	"net/http"
 
+	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
@@ -15,6 +16,7 @@ import (
 	"sepal/server/internal/mail"
 	"sepal/server/internal/media"
 	"sepal/server/internal/notification"
+	"sepal/server/internal/realtime"
 )
 
 // Dependencies holds everything that reaches outside the process. Each entry point hands in its own.
@@ -39,6 +41,7 @@ type App struct {
 
 	settings     config.Config
 	dependencies Dependencies
+	gateway      *realtime.Gateway
 }
 
 // New constructs the server. It starts nothing.
@@ -54,5 +57,13 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &App{Services: services, Handler: router, settings: settings, dependencies: dependencies}, nil
+	gateway, err := realtime.NewGateway(realtime.Options{
+		Hub: services.Hub, Chats: services.Chats, Sessions: services.Sessions, Limiter: services.Limiter,
+		Logger: dependencies.Logger, RateLimitFactor: settings.RateLimitFactor,
+	})
+	if err != nil {
+		return nil, err
+	}
+	router.Any(realtime.Route, gin.WrapH(gateway))
+	return &App{Services: services, Handler: router, settings: settings, dependencies: dependencies, gateway: gateway}, nil
 }

@@ -18,7 +18,7 @@ const (
 	shutdownTimeout   = 20 * time.Second
 )
 
-// Serve answers requests and runs jobs until ctx ends, then lets the running ones finish.
+// Serve answers requests and socket events and runs jobs until ctx ends, then lets the running ones finish.
 func (a *App) Serve(ctx context.Context) error {
 	address := net.JoinHostPort(a.settings.Host, strconv.Itoa(a.settings.Port))
 	listener, err := net.Listen("tcp", address)
@@ -36,8 +36,16 @@ func (a *App) Serve(ctx context.Context) error {
 		}
 		return nil
 	})
+	// The relay outlives ctx, so that the last requests' events still reach the other instances.
+	relayCtx, stopRelay := context.WithCancel(context.WithoutCancel(ctx))
+	group.Go(func() error {
+		a.Hub.RelayCommands(relayCtx)
+		return nil
+	})
 	group.Go(func() error {
 		<-ctx.Done()
+		defer stopRelay()
+		defer a.gateway.Close()
 		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 		defer cancel()
 		return server.Shutdown(shutdownCtx)

@@ -3,6 +3,7 @@ package app
 import (
 	"sepal/server/internal/audit"
 	"sepal/server/internal/auth"
+	"sepal/server/internal/chat"
 	"sepal/server/internal/clock"
 	"sepal/server/internal/comment"
 	"sepal/server/internal/config"
@@ -19,6 +20,7 @@ import (
 	"sepal/server/internal/post"
 	"sepal/server/internal/profile"
 	"sepal/server/internal/ratelimit"
+	"sepal/server/internal/realtime"
 	"sepal/server/internal/relationship"
 	"sepal/server/internal/session"
 )
@@ -28,9 +30,11 @@ type Services struct {
 	Audit         *audit.Service
 	Auth          *auth.Service
 	Cards         *contentref.Resolver
+	Chats         *chat.Service
 	Comments      *comment.Service
 	Consents      *consent.Service
 	Editorial     *editorial.Service
+	Hub           *realtime.Hub
 	Jobs          *jobs.Queue
 	Journal       *journal.Service
 	Knowledge     *knowledge.Service
@@ -51,11 +55,15 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	var s Services
 	s.Jobs = jobs.NewQueue(db, clock, dependencies.Logger)
 	s.Limiter = ratelimit.NewLimiter(dependencies.Redis, settings)
-	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret)
+	s.Hub = realtime.NewHub(dependencies.Redis, settings.RedisPrefix, dependencies.Logger)
+	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret, s.Hub)
 	s.Media = media.NewService(db, clock, s.Jobs, signer, dependencies.Storage)
 	s.Cards = contentref.NewResolver(clock, signer)
 	s.Notifications = notification.NewService(notification.Dependencies{
 		DB: db, Clock: clock, Logger: dependencies.Logger, Queue: s.Jobs, Signer: signer, Cards: s.Cards, Pusher: dependencies.Pusher,
+	})
+	s.Chats = chat.NewService(chat.Dependencies{
+		DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Emitter: s.Hub,
 	})
 	s.Relationships = relationship.NewService(db, clock, s.Notifications)
 	s.Posts = post.NewService(db, clock, s.Jobs, signer, s.Notifications)
@@ -86,6 +94,7 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 	return httpapi.Handlers{
 		AuditHandlers:        httpapi.AuditHandlers{Audit: s.Audit},
 		AuthHandlers:         httpapi.AuthHandlers{Auth: s.Auth},
+		ChatHandlers:         httpapi.ChatHandlers{Chats: s.Chats},
 		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
 		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
 		EditorialHandlers:    httpapi.EditorialHandlers{Editorial: s.Editorial},

@@ -7,6 +7,7 @@ type Handlers struct {
 	unimplementedHandlers
 	AuditHandlers
 	AuthHandlers
+	ChatHandlers
 	CommentHandlers
 	ConsentHandlers
 	EditorialHandlers

@@ -10,6 +10,7 @@ import (
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/clock"
@@ -30,19 +31,25 @@ type Principal struct {
 	Suspended  bool
 }
 
+// SocketCloser closes the sockets of revoked sessions, on every instance.
+type SocketCloser interface {
+	CloseSessionSockets(sessionIDs []uuid.UUID)
+}
+
 // Service manages sessions.
 type Service struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	secret []byte
-	parser *jwt.Parser
+	db      *gorm.DB
+	clock   clock.Clock
+	secret  []byte
+	parser  *jwt.Parser
+	sockets SocketCloser
 }
 
 // NewService returns a Service that signs tokens with secret.
-func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, secret string) *Service {
+func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, secret string, sockets SocketCloser) *Service {
 	parser := jwt.NewParser(
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(clock.Now))
-	service := &Service{db: db, clock: clock, secret: []byte(secret), parser: parser}
+	service := &Service{db: db, clock: clock, secret: []byte(secret), parser: parser, sockets: sockets}
 	queue.Schedule("10 4 * * *", "session:deleteExpired", service.deleteExpiredSessions)
 	return service
 }
@@ -75,29 +82,45 @@ func (s *Service) AuthenticateToken(ctx context.Context, token string) (Principa
 	return principal, err
 }
 
-// RevokeSession ends one session.
+// RevokeSession ends one session and closes its sockets.
 func (s *Service) RevokeSession(ctx context.Context, sessionID uuid.UUID) error {
-	return deleteSessions(s.db.WithContext(ctx).Where("id = ?", sessionID))
+	return s.revokeSessions(s.db.WithContext(ctx).Where("id = ?", sessionID))
 }
 
 // RevokeAllSessions ends every session of userID, then runs change in the same transaction.
-// A session that change creates stays valid, and an error from change revokes nothing.
+// A session that change creates stays valid, and an error from change revokes nothing. Sockets close after the commit.
 func (s *Service) RevokeAllSessions(ctx context.Context, userID uuid.UUID, change func(tx *gorm.DB) error) error {
-	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := deleteSessions(tx.Where("user_id = ?", userID)); err != nil {
+	var sessionIDs []uuid.UUID
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if sessionIDs, err = deleteSessions(tx.Where("user_id = ?", userID)); err != nil {
 			return err
 		}
 		return change(tx)
 	})
+	if err == nil {
+		s.sockets.CloseSessionSockets(sessionIDs)
+	}
+	return err
 }
 
 func (s *Service) deleteExpiredSessions(ctx context.Context) error {
-	return deleteSessions(s.db.WithContext(ctx).Where("expires_at <= ?", s.clock.Now()))
+	return s.revokeSessions(s.db.WithContext(ctx).Where("expires_at <= ?", s.clock.Now()))
 }
 
-func deleteSessions(query *gorm.DB) error {
-	if err := query.Delete(&model.Session{}).Error; err != nil {
-		return fmt.Errorf("delete sessions: %w", err)
+func (s *Service) revokeSessions(query *gorm.DB) error {
+	sessionIDs, err := deleteSessions(query)
+	s.sockets.CloseSessionSockets(sessionIDs)
+	return err
+}
+
+func deleteSessions(query *gorm.DB) ([]uuid.UUID, error) {
+	var rows []model.Session
+	if err := query.Clauses(clause.Returning{}).Delete(&rows).Error; err != nil {
+		return nil, fmt.Errorf("delete sessions: %w", err)
 	}
-	return nil
+	sessionIDs := make([]uuid.UUID, len(rows))
+	for index, row := range rows {
+		sessionIDs[index] = row.ID
+	}
+	return sessionIDs, nil
 }

@@ -33,6 +33,7 @@ type surface struct {
 // surfaces has one list per feature.
 var surfaces = slices.Concat(
 	notificationSurfaces,
+	chatSurfaces,
 	postSurfaces,
 )
 

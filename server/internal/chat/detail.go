@@ -1,0 +1,118 @@
+package chat
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/database"
+	"sepal/server/internal/model"
+	"sepal/server/internal/openapi"
+	"sepal/server/internal/pagination"
+	"sepal/server/internal/person"
+	"sepal/server/internal/visibility"
+)
+
+const (
+	maxUnreadCount       = 100
+	maxListedMemberCount = 3
+)
+
+type chatRow struct {
+	model.Chat
+	State          model.ChatMemberState
+	Muted          bool
+	LastActivityAt time.Time
+	UnreadCount    int
+	LastMessageID  *uuid.UUID
+}
+
+func (r chatRow) Position() pagination.Position {
+	return pagination.Position{Time: r.LastActivityAt, ID: r.ID}
+}
+
+func selectChatRows(db, chats *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return chats.Select(`chats.*, membership.state, membership.muted, membership.last_activity_at,
+			(SELECT count(*) FROM (?) AS unread) AS unread_count, (?) AS last_message_id`,
+		queryUnreadMessages(db, viewerID).Select("1").Limit(maxUnreadCount),
+		visibility.QueryMembershipMessages(db, viewerID).Select("messages.id").Order(newestFirst).Limit(1))
+}
+
+// GetChat returns a chat with the members and seen marks that viewerID may see.
+func (s *Service) GetChat(ctx context.Context, viewerID, chatID uuid.UUID) (openapi.ChatDetail, error) {
+	db := s.DB.WithContext(ctx)
+	row, err := database.FindRow[chatRow](selectChatRows(db, visibility.QueryChat(db, viewerID, chatID), viewerID))
+	if err != nil {
+		return openapi.ChatDetail{}, err
+	}
+	members, err := database.FindRows[memberRow](
+		queryMembers(db, viewerID, chatID).Select(memberColumns+person.Columns, person.BindViewer(viewerID)))
+	if err != nil {
+		return openapi.ChatDetail{}, err
+	}
+	chats, err := s.presentChats(db, viewerID, members, row)
+	if err != nil {
+		return openapi.ChatDetail{}, err
+	}
+	detail := openapi.ChatDetail{
+		Chat: chats[0], Members: make([]openapi.ChatMember, len(members)), SeenMarks: presentSeenMarks(viewerID, members),
+	}
+	for index, member := range members {
+		detail.Members[index] = openapi.ChatMember{
+			User: member.PresentUser(s.Signer), Relationship: member.PresentRelationship(), IsAdmin: member.IsAdmin,
+		}
+	}
+	return detail, nil
+}
+
+func (s *Service) presentChats(db *gorm.DB, viewerID uuid.UUID, members []memberRow, rows ...chatRow) ([]openapi.Chat, error) {
+	lastMessages, err := s.loadLastMessages(db, viewerID, rows)
+	if err != nil {
+		return nil, err
+	}
+	othersByChat := map[uuid.UUID][]memberRow{}
+	for _, member := range members {
+		if member.UserID != viewerID {
+			othersByChat[member.ChatID] = append(othersByChat[member.ChatID], member)
+		}
+	}
+	chats := make([]openapi.Chat, len(rows))
+	for index, row := range rows {
+		chats[index] = s.presentChat(row, othersByChat[row.ID], lastMessages[row.ID])
+	}
+	return chats, nil
+}
+
+// loadLastMessages returns the newest visible message of each row, keyed by chat id.
+func (s *Service) loadLastMessages(db *gorm.DB, viewerID uuid.UUID, rows []chatRow) (map[uuid.UUID]*openapi.Message, error) {
+	var messageIDs model.Array[uuid.UUID]
+	for _, row := range rows {
+		if row.LastMessageID != nil {
+			messageIDs = append(messageIDs, *row.LastMessageID)
+		}
+	}
+	messages, err := s.loadMessages(db, viewerID, db.Table("messages").Where("messages.id = ANY(?)", messageIDs))
+	messagesByChat := map[uuid.UUID]*openapi.Message{}
+	for _, message := range messages {
+		messagesByChat[message.ChatID] = &message
+	}
+	return messagesByChat, err
+}
+
+func (s *Service) presentChat(row chatRow, others []memberRow, lastMessage *openapi.Message) openapi.Chat {
+	chat := openapi.Chat{
+		ID: row.ID, Type: row.Type, Name: row.Name, ImageURL: s.Signer.SignThumbnailURL(row.ImageKey),
+		OtherMembers: []openapi.UserSummary{}, MemberCount: len(others) + 1, LastMessage: lastMessage,
+		UnreadCount: row.UnreadCount, Muted: row.Muted, IsRequest: row.State == model.ChatMemberRequested,
+		LastActivityAt: row.LastActivityAt,
+	}
+	for _, member := range others[:min(len(others), maxListedMemberCount)] {
+		chat.OtherMembers = append(chat.OtherMembers, member.PresentUser(s.Signer))
+	}
+	if row.Type == openapi.ChatTypeDirect && len(others) == 1 {
+		chat.Name, chat.ImageURL = chat.OtherMembers[0].DisplayName, chat.OtherMembers[0].AvatarURL
+	}
+	return chat
+}
