@@ -54,6 +54,9 @@ func (s *Service) recordMessage(tx *transaction, chat chatView, message model.Me
 	if err := recordTags(tx.db, chat, message); err != nil {
 		return err
 	}
+	if message.IsStoryTag {
+		return nil // The tag's notification is pushed already.
+	}
 	return s.Notifications.EnqueueMessagePush(tx.db, notification.MessagePush{
 		ChatID: chat.ID, SenderID: message.AuthorID,
 		RecipientIDs: chat.listOtherIDs(func(member memberRow) bool { return member.hasAccepted() && !member.Muted }),

@@ -64,15 +64,6 @@ func (s *Service) openDirectChat(tx *gorm.DB, viewerID, peerID uuid.UUID) (uuid.
 		gorm.Expr("CASE state WHEN 'pending' THEN 'accepted' WHEN 'declined' THEN 'requested' ELSE state END"))
 }
 
-// lockDirectChats locks the existing chats with peerIDs in id order, so that opening several cannot deadlock with a share.
-func lockDirectChats(tx *gorm.DB, viewerID uuid.UUID, peerIDs model.Array[uuid.UUID]) error {
-	chats := tx.Table("chats").Select("1").Order("id").
-		Where("first_user_id = ? AND second_user_id = ANY(?)", viewerID, peerIDs).
-		Or("second_user_id = ? AND first_user_id = ANY(?)", viewerID, peerIDs)
-	_, err := database.FindRows[int](database.LockRows(chats, "chats"))
-	return err
-}
-
 // AcceptRequest turns a request into an ordinary chat. It does nothing to one that is accepted.
 func (s *Service) AcceptRequest(ctx context.Context, viewerID, chatID uuid.UUID) error {
 	return s.changeChat(ctx, viewerID, chatID, acceptRequest)

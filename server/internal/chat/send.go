@@ -2,10 +2,8 @@ package chat
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/model"
@@ -43,33 +41,6 @@ func (s *Service) ShareCard(ctx context.Context, senderID uuid.UUID, input opena
 		return err
 	})
 	return messages, err
-}
-
-// SendStoryTags puts the card of a story into its author's direct chat with each tagged member who may see it.
-// It works within the caller's transaction, after the story's insert; pass the result to EmitEvents after the commit.
-func (s *Service) SendStoryTags(db *gorm.DB, authorID, storyID uuid.UUID, taggedIDs []uuid.UUID) (PendingEvents, error) {
-	if err := lockDirectChats(db, authorID, taggedIDs); err != nil {
-		return nil, err
-	}
-	story := openapi.ContentRef{Kind: openapi.ContentKindStory, ID: storyID}
-	var chatIDs []uuid.UUID
-	for _, taggedID := range subtractIDs(taggedIDs, authorID) {
-		if err := s.Cards.RequireVisible(db, taggedID, story); errors.Is(err, apperror.ErrNotFound) {
-			continue
-		} else if err != nil {
-			return nil, err
-		}
-		chatID, err := s.openDirectChat(db, authorID, taggedID)
-		if err != nil {
-			return nil, err
-		}
-		chatIDs = append(chatIDs, chatID)
-	}
-	tx := transaction{db: db}
-	_, err := s.deliverToChats(&tx, chatIDs, model.Message{
-		AuthorID: authorID, ClientID: "story:" + storyID.String(), CardKind: &story.Kind, CardID: &story.ID, IsStoryTag: true,
-	})
-	return tx.events, err
 }
 
 // buildDraft returns the parts of a message that are the same in every chat.
