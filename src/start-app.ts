@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 
 import { setAdapters, type Adapters } from '@/adapters';
 import { setApiUrl } from '@/services/api-url';
+import { unregisterPushAfterSignOut } from '@/services/push.service';
 import { useCrashReportStore } from '@/stores/crash-report.store';
 import { restoreSession } from '@/stores/session.store';
 import '@/theme/global.css';
@@ -28,6 +29,7 @@ export function startApp({ apiUrl, adapters }: { apiUrl: string; adapters: Adapt
   watchConnection();
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   useCrashReportStore.subscribe(({ isEnabled }) => adapters.crashReport.setEnabled(isEnabled));
+  unregisterPushAfterSignOut();
   void restoreSession();
   registerRootComponent(App);
 }

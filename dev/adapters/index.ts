@@ -14,6 +14,7 @@ import { browserDraftFiles } from './draft-files';
 import { BrowserHighlightedInput } from './highlighted-input';
 import { devIdentity } from './identity';
 import { browserMediaPicker } from './media-picker';
+import { devPush } from './push';
 import { browserSecretStorage } from './secret-storage';
 import { browserSystem } from './system';
 import { browserVideoPosters } from './video-posters';
@@ -29,6 +30,7 @@ export function createDevAdapters(): Adapters {
     draftFiles: isBrowser ? browserDraftFiles : nativeDraftFiles,
     identity: devIdentity,
     mediaPicker: isBrowser ? browserMediaPicker : nativeMediaPicker,
+    push: devPush,
     secretStorage: isBrowser ? browserSecretStorage : nativeSecretStorage,
     system: isBrowser ? browserSystem : nativeSystem,
     WelcomeAccessory: DemoLogins,

@@ -5,6 +5,7 @@ import type { DraftFilesAdapter } from './draft-files';
 import type { HighlightedInput } from './highlighted-input';
 import type { IdentityAdapter } from './identity';
 import type { MediaPickerAdapter } from './media-picker';
+import type { PushAdapter } from './push';
 import type { SecretStorageAdapter } from './secret-storage';
 import type { SystemAdapter } from './system';
 import type { VideoPostersAdapter } from './video-posters';
@@ -15,6 +16,7 @@ export interface Adapters {
   draftFiles: DraftFilesAdapter;
   identity: IdentityAdapter;
   mediaPicker: MediaPickerAdapter;
+  push: PushAdapter;
   secretStorage: SecretStorageAdapter;
   system: SystemAdapter;
   videoPosters: VideoPostersAdapter;

@@ -6,6 +6,7 @@ import { NativeHighlightedInput } from './highlighted-input';
 import type { Adapters } from './index';
 import { nativeMediaPicker } from './media-picker';
 import { nativeIdentity } from './native-identity';
+import { nativePush } from './native-push';
 import { nativeSecretStorage } from './secret-storage';
 import { nativeSystem } from './system';
 import { nativeVideoPosters } from './video-posters';
@@ -20,6 +21,7 @@ export function createNativeAdapters(): Adapters {
     draftFiles: nativeDraftFiles,
     identity: nativeIdentity,
     mediaPicker: nativeMediaPicker,
+    push: nativePush,
     secretStorage: nativeSecretStorage,
     system: nativeSystem,
     videoPosters: nativeVideoPosters,

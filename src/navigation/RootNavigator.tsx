@@ -1,6 +1,7 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
 import { getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useState } from 'react';
 
 import { palettes, useThemeScheme, type ColorScheme } from '@/theme';
 
@@ -8,6 +9,7 @@ import { navigationRef } from './navigation-ref';
 import { rootStack } from './root-stack';
 import { onboardingRoutes, signedOutRoutes } from './routes/accounts';
 import { useAccountStage, type AccountStage } from './use-account-stage';
+import { usePushTaps } from './use-push-taps';
 
 const Navigation = createStaticNavigation(rootStack);
 
@@ -30,7 +32,15 @@ function createNavigationTheme(colorScheme: ColorScheme): Theme {
 /** The app's navigation; mount it once the session is restored. */
 export function RootNavigator() {
   const theme = createNavigationTheme(useThemeScheme());
-  const initialRouteName = initialRouteNames[useAccountStage()];
+  const accountStage = useAccountStage();
+  const initialRouteName = initialRouteNames[accountStage];
+  const [isReady, setIsReady] = useState(false);
+  usePushTaps({ canNavigate: isReady && accountStage === 'member' });
+
+  function handleReady() {
+    hideSplashScreen();
+    setIsReady(true);
+  }
 
   return (
     <Navigation
@@ -43,7 +53,7 @@ export function RootNavigator() {
         getInitialURL: getLinkingURL,
       }}
       documentTitle={{ enabled: false }}
-      onReady={hideSplashScreen}
+      onReady={handleReady}
     />
   );
 }

@@ -20,6 +20,14 @@ export function createTestAdapters(): Adapters {
     draftFiles: nativeDraftFiles,
     identity: { listProviders: jest.fn(async () => []), requestCredential: jest.fn(async () => null) },
     mediaPicker: { requestCameraPermission: jest.fn(async () => true), pickAssets: jest.fn(async () => []) },
+    push: {
+      getPermission: jest.fn(async () => 'undetermined'),
+      requestPermission: jest.fn(async () => 'granted'),
+      registerDevice: jest.fn(async () => 'ExponentPushToken[test]'),
+      unregisterDevice: jest.fn(async () => {}),
+      subscribeToMessages: jest.fn(() => () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
     secretStorage: createMemorySecretStorage(),
     system: {
       openSettings: jest.fn(async () => {}),

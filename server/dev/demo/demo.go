@@ -61,7 +61,7 @@ func SeedOnce(ctx context.Context, settings config.Config, dependencies app.Depe
 			return fmt.Errorf("seed demo data, step %d: %w", index+1, err)
 		}
 	}
-	return nil
+	return s.seedNotificationStates()
 }
 
 // setAge makes the following writes happen age before the seeding started.

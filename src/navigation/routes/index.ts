@@ -1,12 +1,14 @@
 import { settingsRoutes } from './accounts';
 import { composerRoutes } from './composer';
 import { feedRoutes } from './feed';
+import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
 
 /** Every route that an onboarded member can open above the tabs. */
 export const memberRoutes = {
   ...composerRoutes,
   ...feedRoutes,
+  ...notificationRoutes,
   ...outboxRoutes,
   ...settingsRoutes,
 };

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Person, Relationship } from '@/dtos';
+import { updateCachedActors } from '@/queries/notification/notification-cache';
 import { updateCachedItems } from '@/queries/paged';
 
 import { personKeys } from './person-keys';
@@ -15,6 +16,7 @@ export function updateCachedRelationship(
     person.user.id === userId ? { ...person, relationship: { ...person.relationship, ...change } } : person;
 
   updateCachedItems(queryClient, personKeys.lists, updatePerson);
+  updateCachedActors(queryClient, updatePerson);
   queryClient.setQueriesData<Person>(
     { queryKey: personKeys.details },
     (person) => person && updatePerson(person),

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Comment, Person, UserSummary } from '@/dtos';
 import { commentKeys } from '@/queries/comment/comment-keys';
+import { removeCachedActor } from '@/queries/notification/notification-cache';
 import { removeCachedItems } from '@/queries/paged';
 import { removeCachedPosts } from '@/queries/post/post-cache';
 
@@ -15,5 +16,6 @@ export function removeCachedMember(
   removeCachedPosts(queryClient, (post) => post.author.id === id);
   removeCachedItems<Comment>(queryClient, commentKeys.lists, (comment) => comment.author.id === id);
   removeCachedItems<Person>(queryClient, personKeys.lists, (person) => person.user.id === id);
+  removeCachedActor(queryClient, id);
   queryClient.removeQueries({ queryKey: personKeys.detail(handle), type: 'inactive' });
 }

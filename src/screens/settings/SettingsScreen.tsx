@@ -4,6 +4,7 @@ import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { NotificationsSection } from '@/components/settings/NotificationsSection';
 import { SignOutSection } from '@/components/settings/SignOutSection';
 import { Text } from '@/components/ui';
 
@@ -12,6 +13,7 @@ export function SettingsScreen() {
   return (
     <ScrollScreen header={<ScreenHeader title="Settings" />}>
       <AccountSection />
+      <NotificationsSection />
       <AppearanceSection />
       <AboutSection />
       <SignOutSection />

@@ -1,0 +1,63 @@
+import { Pressable, View } from 'react-native';
+
+import { FollowButton } from '@/components/people/FollowButton';
+import { Card, RemoteImage, Text } from '@/components/ui';
+import type { Notification } from '@/dtos';
+import { openNotificationLink } from '@/hooks/open-notification-link';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { formatRelativeTime } from '@/utils/format';
+import { describeNotification } from '@/utils/notification-text';
+
+import { BuddyRequestActions } from './BuddyRequestActions';
+import { NotificationAvatar } from './NotificationAvatar';
+
+/** One notification, which opens its target and offers the answer that it calls for. */
+export function NotificationTile({ notification, isNew }: { notification: Notification; isNew: boolean }) {
+  const navigation = useAppNavigation();
+  const { kind, link, target } = notification;
+  const actor = notification.actors.at(0);
+  const thumbnailUrl = target?.preview?.imageUrl;
+  const sentenceParts = describeNotification(notification);
+  const sentence = sentenceParts.map((part) => part.text).join('');
+  const age = formatRelativeTime(notification.createdAt);
+
+  function openTarget() {
+    const isAboutComment = link.kind === 'post' && notification.text !== '';
+    if (isAboutComment) navigation.navigate('Post', { postId: link.id, startsAtComments: true });
+    else if (link.id === actor?.user.id) navigation.navigate('Profile', { handle: actor.user.handle });
+    else openNotificationLink(navigation, link);
+  }
+
+  return (
+    <Card className="p-0">
+      <View className="flex-row items-center gap-2.5 pr-3">
+        <Pressable
+          role="button"
+          aria-label={`${isNew ? 'New: ' : ''}${sentence}, ${age}`}
+          className="flex-1 flex-row items-center gap-2.5 py-3 pl-3 active:opacity-60"
+          onPress={openTarget}
+        >
+          <NotificationAvatar kind={kind} user={actor?.user} />
+          <View className="flex-1 pl-1">
+            <Text variant="small">
+              {sentenceParts.map(({ text, isStrong }, index) => (
+                <Text key={index} variant={isStrong ? 'smallStrong' : 'small'}>
+                  {text}
+                </Text>
+              ))}
+            </Text>
+            <Text variant="caption" color="foreground-muted">
+              {age}
+            </Text>
+          </View>
+          {!!thumbnailUrl && <RemoteImage url={thumbnailUrl} className="h-11 w-11 rounded-media" />}
+        </Pressable>
+        {kind === 'follow' && actor && <FollowButton person={actor} />}
+        {isNew && <View className="h-2 w-2 rounded-full bg-accent" />}
+      </View>
+      {kind === 'buddyRequest' && actor?.relationship.buddy === 'incoming' && (
+        <BuddyRequestActions requester={actor} />
+      )}
+    </Card>
+  );
+}

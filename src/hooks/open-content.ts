@@ -1,0 +1,14 @@
+import type { ContentRef } from '@/dtos';
+
+import type { AppNavigation } from './use-app-navigation';
+
+/** A screen's navigation object, or the root's ref. */
+export type RouteOpener = Pick<AppNavigation, 'navigate'>;
+
+/** Opens the screen that shows the target of a content reference. */
+export function openContent(navigation: RouteOpener, { kind, id }: ContentRef): void {
+  switch (kind) {
+    case 'post':
+      return navigation.navigate('Post', { postId: id });
+  }
+}

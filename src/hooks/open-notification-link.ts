@@ -1,0 +1,18 @@
+import type { NotificationLink } from '@/dtos';
+
+import { openContent, type RouteOpener } from './open-content';
+
+/** Opens the screen that a notification or a push leads to. */
+export function openNotificationLink(navigation: RouteOpener, { kind, id }: NotificationLink): void {
+  switch (kind) {
+    // A profile opens by handle, which a push must not carry. The list names the member and leads on.
+    case 'profile':
+    case 'buddyRequest':
+    case 'chat':
+    case 'ownWork':
+    case 'moderationNotice':
+      return navigation.navigate('Notifications');
+    default:
+      return openContent(navigation, { kind, id });
+  }
+}
