@@ -39,11 +39,13 @@ async function sendRequest<Result>(config: AxiosRequestConfig): Promise<Result> 
   return data;
 }
 
-const publicApi = createApi(sendRequest);
+function createPublicApi(baseURL = API_URL) {
+  return createApi((config) => sendRequest({ ...config, baseURL }));
+}
 
-function buildMember({ token, user }: Session, credentials: Credentials): Member {
+function buildMember({ token, user }: Session, credentials: Credentials, baseURL = API_URL): Member {
   const api = createApi((config) =>
-    sendRequest({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
+    sendRequest({ ...config, baseURL, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
   );
   return {
     ...credentials,
@@ -61,15 +63,17 @@ export function createUniqueName(prefix: string): string {
 }
 
 /** Signs up a member who has finished onboarding, unless `onboardingStep` says otherwise. */
-export async function createMember({
-  role,
-  ...profile
-}: ProfileUpdate & { role?: Role } = {}): Promise<Member> {
+export async function createMember(
+  { role, ...profile }: ProfileUpdate & { role?: Role } = {},
+  baseURL = API_URL,
+): Promise<Member> {
   const handle = createUniqueName('user');
   const credentials = { email: `${handle}@example.com`, password: randomUUID() };
-  const session = await publicApi.post('/auth/signup', { body: { ...credentials, birthDate: '1990-04-20' } });
-  const { id, api } = buildMember(session, credentials);
-  if (role) await sendRequest({ method: 'post', url: `/dev/users/${id}/role`, data: { role } });
+  const session = await createPublicApi(baseURL).post('/auth/signup', {
+    body: { ...credentials, birthDate: '1990-04-20' },
+  });
+  const { id, api } = buildMember(session, credentials, baseURL);
+  if (role) await sendRequest({ baseURL, method: 'post', url: `/dev/users/${id}/role`, data: { role } });
 
   const { items } = await api.get('/interests');
   const interests = items.slice(0, INTEREST_COUNT).map((interest) => interest.id);
@@ -82,7 +86,7 @@ export async function createMember({
       ...profile,
     },
   });
-  return buildMember({ token: session.token, user }, credentials);
+  return buildMember({ token: session.token, user }, credentials, baseURL);
 }
 
 /** Signs in the demo account of `role`, whose screens are full of demo data. Other tests share it: only read. */
@@ -91,7 +95,7 @@ export async function logInDemoMember(role: Role = 'member'): Promise<Member> {
   const login = logins.find((candidate) => candidate.role === role);
   if (!login) throw new Error(`no demo login has role "${role}"`);
   const credentials = { email: login.email, password: login.password };
-  return buildMember(await publicApi.post('/auth/login', { body: credentials }), credentials);
+  return buildMember(await createPublicApi().post('/auth/login', { body: credentials }), credentials);
 }
 
 /** Makes two members buddies. */
