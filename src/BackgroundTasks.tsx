@@ -1,9 +1,13 @@
 import { usePushSync } from '@/hooks/use-push-sync';
+import { useStepTimerAlerts } from '@/hooks/use-step-timer';
+import { useBookmarkDownload } from '@/queries/knowledge/use-bookmarks';
 import { useSessionRefresh } from '@/queries/use-session-refresh';
 
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
   useSessionRefresh();
+  useBookmarkDownload();
+  useStepTimerAlerts();
   usePushSync();
   return null;
 }

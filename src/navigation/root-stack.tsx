@@ -6,6 +6,7 @@ import { setPlusButtonHidden } from '@/stores/plus-button.store';
 
 import { memberRoutes } from './routes';
 import { onboardingRoutes, publicRoutes, signedOutRoutes } from './routes/accounts';
+import { firstAidRoutes } from './routes/learn';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
 import { useAccountStage } from './use-account-stage';
@@ -30,7 +31,7 @@ export const rootStack = createNativeStackNavigator({
     SignedOut: { if: useIsSignedOut, screens: signedOutRoutes },
     Onboarding: { if: useIsOnboarding, screens: onboardingRoutes },
     Member: { if: useIsMember, screens: { Tabs: tabNavigator, ...memberRoutes } },
-    Public: { screens: publicRoutes },
+    Public: { screens: { ...publicRoutes, ...firstAidRoutes } },
   },
 });
 

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
 
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { LearnScreen } from '@/screens/learn/LearnScreen';
 import { OwnProfileScreen } from '@/screens/profile/OwnProfileScreen';
 
 export interface TabDefinition {
@@ -17,5 +19,6 @@ export interface TabDefinition {
 /** The tabs by route name, in display order. */
 export const tabs = {
   Home: { screen: HomeScreen, linking: 'home', label: 'Home', icon: House },
+  Learn: { screen: LearnScreen, linking: 'learn', label: 'Learn', icon: BookOpen },
   OwnProfile: { screen: OwnProfileScreen, linking: 'profile', label: 'Profile', icon: UserRound },
 } satisfies Record<string, TabDefinition>;

@@ -1,4 +1,5 @@
 import { blockHandler } from './handlers/block';
+import { bookmarkHandler } from './handlers/bookmark';
 import { commentHandler } from './handlers/comment';
 import { likeHandler } from './handlers/like';
 import { postHandler } from './handlers/post';
@@ -7,6 +8,7 @@ import type { HandlerMap, OutboxHandler, QueuedItem } from './types';
 // A key is stored with each queued item, so renaming one needs a new outbox format version.
 const handlers = {
   block: blockHandler,
+  bookmark: bookmarkHandler,
   comment: commentHandler,
   like: likeHandler,
   post: postHandler,

@@ -1,6 +1,7 @@
 import { settingsRoutes } from './accounts';
 import { composerRoutes } from './composer';
 import { feedRoutes } from './feed';
+import { learnRoutes } from './learn';
 import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
 
@@ -9,6 +10,7 @@ export const memberRoutes = {
   ...composerRoutes,
   ...feedRoutes,
   ...notificationRoutes,
+  ...learnRoutes,
   ...outboxRoutes,
   ...settingsRoutes,
 };

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +17,7 @@ import welcomeImage from '../../../assets/welcome.jpg';
 
 /** The first screen of a signed-out member. */
 export function WelcomeScreen() {
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const { picture } = useThemeColors();
   const { WelcomeAccessory } = getAdapters();
@@ -25,7 +27,17 @@ export function WelcomeScreen() {
       <LightStatusBar />
       <Image source={welcomeImage} alt="" contentPosition="top" className="absolute inset-0" />
       <ScrollView bounces={false} contentContainerClassName="grow justify-between">
-        <View className="items-end px-4 pt-2" style={{ marginTop: insets.top }}>
+        <View
+          className="flex-row flex-wrap justify-between gap-2 px-4 pt-2"
+          style={{ marginTop: insets.top }}
+        >
+          <Button
+            compact
+            variant="accent"
+            icon={LifeBuoy}
+            label="Someone feels unwell"
+            onPress={() => navigation.navigate('FirstAid')}
+          />
           {WelcomeAccessory && <WelcomeAccessory />}
         </View>
         {/* Keeps the text legible where a short screen or large text moves it over the artwork. */}

@@ -1,0 +1,22 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui';
+import { useOpenWork } from '@/hooks/use-open-work';
+import type { WorkListing } from '@/utils/work-listing';
+
+import { CoverRow } from './CoverRow';
+
+/** The icon of each kind of work. */
+export const WORK_ICONS = { article: BookOpen, recipe: ChefHat };
+
+/** A list card that opens an article or recipe. */
+export function WorkCard({ work, trailing }: { work: WorkListing; trailing?: ReactNode }) {
+  const openWork = useOpenWork();
+  return (
+    <Card className="p-2.5">
+      <CoverRow {...work} icon={WORK_ICONS[work.kind]} trailing={trailing} onPress={() => openWork(work)} />
+    </Card>
+  );
+}

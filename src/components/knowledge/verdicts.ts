@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Contrast from 'lucide-react-native/icons/contrast';
+
+import type { Tone } from '@/components/ui';
+import type { MythVerdict } from '@/dtos';
+
+/** How each verdict is named and drawn. */
+export const VERDICT_STYLES: {
+  [Value in MythVerdict]: { value: Value; label: string; icon: LucideIcon; tone: Tone };
+} = {
+  untrue: { value: 'untrue', label: 'Not true', icon: CircleX, tone: 'danger' },
+  mostly_untrue: { value: 'mostly_untrue', label: 'Mostly untrue', icon: CircleMinus, tone: 'accent' },
+  unsupported: { value: 'unsupported', label: 'Not proven', icon: CircleQuestionMark, tone: 'muted' },
+  partly_true: { value: 'partly_true', label: 'Partly true', icon: Contrast, tone: 'primary' },
+  confirmed: { value: 'confirmed', label: 'True', icon: CircleCheck, tone: 'primary' },
+};
