@@ -3,6 +3,8 @@ import { bookmarkHandler } from './handlers/bookmark';
 import { commentHandler } from './handlers/comment';
 import { likeHandler } from './handlers/like';
 import { postHandler } from './handlers/post';
+import { storyHandler } from './handlers/story';
+import { storyHeartHandler } from './handlers/story-heart';
 import type { HandlerMap, OutboxHandler, QueuedItem } from './types';
 
 // A key is stored with each queued item, so renaming one needs a new outbox format version.
@@ -12,6 +14,8 @@ const handlers = {
   comment: commentHandler,
   like: likeHandler,
   post: postHandler,
+  story: storyHandler,
+  storyHeart: storyHeartHandler,
 };
 
 /** A kind of queued write. */

@@ -23,6 +23,7 @@ import (
 	"sepal/server/internal/realtime"
 	"sepal/server/internal/relationship"
 	"sepal/server/internal/session"
+	"sepal/server/internal/story"
 )
 
 // Services holds every service, for the transports and for commands that work without HTTP.
@@ -45,6 +46,7 @@ type Services struct {
 	Profiles      *profile.Service
 	Relationships *relationship.Service
 	Sessions      *session.Service
+	Stories       *story.Service
 }
 
 func newServices(settings config.Config, dependencies Dependencies) (Services, error) {
@@ -76,6 +78,7 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 		openapi.ConsentKindPush:    notification.EraseTokens,
 	})
 	s.Profiles = profile.NewService(db, signer)
+	s.Stories = &story.Service{DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications}
 	authService, err := auth.NewService(settings, auth.Dependencies{
 		DB: db, Clock: clock, Queue: s.Jobs, Limiter: s.Limiter, Sessions: s.Sessions, Signer: signer,
 		Mailer: dependencies.Mailer, Google: dependencies.Google, Apple: dependencies.Apple,
@@ -106,6 +109,7 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},
+		StoryHandlers:        httpapi.StoryHandlers{Stories: s.Stories},
 		WritingHandlers:      httpapi.WritingHandlers{Editorial: s.Editorial},
 	}
 }

@@ -42,6 +42,7 @@ var previewQueries = map[openapi.ContentKind]func(db *gorm.DB, reader reader) *g
 	openapi.ContentKindArticle: queryArticlePreviews,
 	openapi.ContentKindPost:    queryPostPreviews,
 	openapi.ContentKindRecipe:  queryRecipePreviews,
+	openapi.ContentKindStory:   queryStoryPreviews,
 }
 
 // Previews holds the previews that one reader may see.

@@ -20,6 +20,7 @@ type Handlers struct {
 	PostHandlers
 	ProfileHandlers
 	RelationshipHandlers
+	StoryHandlers
 	WritingHandlers
 }
 

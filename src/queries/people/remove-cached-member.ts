@@ -5,6 +5,7 @@ import { commentKeys } from '@/queries/comment/comment-keys';
 import { removeCachedActor } from '@/queries/notification/notification-cache';
 import { removeCachedItems } from '@/queries/paged';
 import { removeCachedPosts } from '@/queries/post/post-cache';
+import { removeCachedStoryMember } from '@/queries/story/story-cache';
 
 import { personKeys } from './person-keys';
 
@@ -14,6 +15,7 @@ export function removeCachedMember(
   { id, handle }: Pick<UserSummary, 'id' | 'handle'>,
 ) {
   removeCachedPosts(queryClient, (post) => post.author.id === id);
+  removeCachedStoryMember(queryClient, id);
   removeCachedItems<Comment>(queryClient, commentKeys.lists, (comment) => comment.author.id === id);
   removeCachedItems<Person>(queryClient, personKeys.lists, (person) => person.user.id === id);
   removeCachedActor(queryClient, id);

@@ -1,0 +1,42 @@
+// Package story handles stories with their tags, views and hearts, the rail and the archive.
+package story
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/clock"
+	"sepal/server/internal/contentref"
+	"sepal/server/internal/database"
+	"sepal/server/internal/media"
+	"sepal/server/internal/model"
+	"sepal/server/internal/notification"
+	"sepal/server/internal/openapi"
+	"sepal/server/internal/visibility"
+)
+
+// Service reads and writes stories.
+type Service struct {
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Signer        *media.Signer
+	Cards         *contentref.Resolver
+	Notifications *notification.Service
+}
+
+func (s *Service) queryStory(db *gorm.DB, viewerID, storyID uuid.UUID) *gorm.DB {
+	return visibility.QueryStories(db, viewerID, s.Clock.Now()).Where("stories.id = ?", storyID)
+}
+
+func (s *Service) queryOwnStory(db *gorm.DB, authorID, storyID uuid.UUID) *gorm.DB {
+	return s.queryStory(db, authorID, storyID).Where("stories.author_id = ?", authorID)
+}
+
+// lockStory loads the story of query and keeps it from being deleted until the transaction ends.
+func lockStory(query *gorm.DB) (model.Story, error) {
+	return database.FindRow[model.Story](database.LockRows(query, "stories"))
+}
+
+func buildRef(story model.Story) openapi.ContentRef {
+	return openapi.ContentRef{Kind: openapi.ContentKindStory, ID: story.ID}
+}
