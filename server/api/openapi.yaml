@@ -639,6 +639,50 @@ paths:
       responses:
         '204': {description: Done.}
         default: {$ref: '#/components/responses/Refusal'}
+  /me/invite:
+    put:
+      operationId: issueInvite
+      summary: Returns the own invite code, and creates one unless the newest has over 24 hours left.
+      responses:
+        '200':
+          description: The invite.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Invite'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: revokeInvites
+      summary: Makes every own invite code expire now.
+      x-rate-limit: {count: 30, periodSeconds: 3600}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /invites/{code}:
+    get:
+      operationId: getInviteOwner
+      summary: Returns the owner of an invite code.
+      description: Refuses with `invite_own`, `invite_expired` or `invite_unknown`. The code of a hidden member is unknown.
+      x-rate-limit: {count: 300, periodSeconds: 3600}
+      parameters:
+        - $ref: '#/components/parameters/InviteCode'
+      responses:
+        '200':
+          description: The owner.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Person'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /invites/{code}/redemption:
+    put:
+      operationId: redeemInvite
+      summary: Sends a buddy request to the owner of an invite code, or accepts the owner's request.
+      x-rate-limit: {count: 300, periodSeconds: 3600}
+      parameters:
+        - $ref: '#/components/parameters/InviteCode'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/InviteRedemption'}}}
+      responses:
+        '200':
+          description: The relationship afterwards.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Relationship'}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /journal/entries:
     get:
       operationId: listJournalEntries
@@ -946,6 +990,53 @@ paths:
           description: The operator's name and contact details.
           content: {application/json: {schema: {$ref: '#/components/schemas/Operator'}}}
         default: {$ref: '#/components/responses/Refusal'}
+  /users/{id}/followers:
+    get:
+      operationId: listFollowers
+      summary: Lists a member's followers, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PersonPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /users/{id}/following:
+    get:
+      operationId: listFollowees
+      summary: Lists whom a member follows, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PersonPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/buddies/{state}:
+    get:
+      operationId: listBuddies
+      summary: Lists the own buddies or open requests, newest first.
+      parameters:
+        - {name: state, in: path, required: true, schema: {$ref: '#/components/schemas/BuddyList'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PersonPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/blocks:
+    get:
+      operationId: listBlockedUsers
+      summary: Lists the members whom the signed-in account has blocked, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PersonPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /posts:
     post:
       operationId: createPost
@@ -1072,6 +1163,93 @@ paths:
           description: A page of posts.
           content: {application/json: {schema: {$ref: '#/components/schemas/PostPage'}}}
         default: {$ref: '#/components/responses/Refusal'}
+  /users/{id}/products:
+    get:
+      operationId: listBrandProducts
+      summary: Lists a brand's products, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of products.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ProductPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /products:
+    post:
+      operationId: createProduct
+      summary: Adds a product to the own brand. A repeated clientId returns the stored product.
+      x-roles: [brand]
+      x-rate-limit: {count: 120, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProductInput'}}}
+      responses:
+        '201':
+          description: The product.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /products/{id}:
+    get:
+      operationId: getProduct
+      summary: Returns a product.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The product.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    patch:
+      operationId: updateProduct
+      summary: Changes the given fields of an own product.
+      x-roles: [brand]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProductUpdate'}}}
+      responses:
+        '200':
+          description: The product.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deleteProduct
+      summary: Deletes an own product.
+      x-roles: [brand]
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/products:
+    get:
+      operationId: searchProducts
+      summary: Lists the products of all brands, newest first. The query matches the product's or the brand's name.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - {name: promoted, in: query, schema: {type: boolean}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of products.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ProductPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/products/{id}/promotion:
+    put:
+      operationId: setProductPromotion
+      summary: Starts or ends a product's promotion.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProductPromotion'}}}
+      responses:
+        '200':
+          description: The product.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /me:
     get:
       operationId: getMe
@@ -1129,14 +1307,14 @@ paths:
         default: {$ref: '#/components/responses/Refusal'}
   /handles/{handle}:
     get:
-      operationId: getPersonByHandle
-      summary: Returns the member whom a mention names.
+      operationId: getProfile
+      summary: Returns a member's profile.
       parameters:
         - {name: handle, in: path, required: true, schema: {type: string, maxLength: 100}}
       responses:
         '200':
-          description: The member.
-          content: {application/json: {schema: {$ref: '#/components/schemas/Person'}}}
+          description: The profile.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Profile'}}}
         default: {$ref: '#/components/responses/Refusal'}
   /suggestions:
     get:
@@ -1421,6 +1599,7 @@ components:
     ID: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
     Cursor: {name: cursor, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 1024}}
     Query: {name: query, in: query, allowEmptyValue: true, schema: {type: string, maxLength: 200}}
+    InviteCode: {name: code, in: path, required: true, schema: {type: string, maxLength: 100}}
     MediaPathKey: {name: key, in: path, required: true, schema: {$ref: '#/components/schemas/MediaKey'}}
     MediaExpires: {name: expires, in: query, schema: {type: integer, format: int64}}
     MediaSignature:
@@ -1945,6 +2124,21 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/SafetyAlert'}}
         nextCursor: {type: string, nullable: true}
+    Invite:
+      type: object
+      required: [code, url, expiresAt, uses]
+      properties:
+        code: {type: string, description: 128 random bits as 32 hexadecimal digits.}
+        url: {type: string, description: 'The invite link, which is also the QR payload.'}
+        expiresAt: {type: string, format: date-time}
+        uses: {type: integer, description: The number of buddy requests made with the code.}
+    InviteSource: {type: string, enum: [qr, invite]}
+    InviteRedemption:
+      type: object
+      additionalProperties: false
+      required: [source]
+      properties:
+        source: {$ref: '#/components/schemas/InviteSource'}
     JournalMethod: {type: string, enum: [vaporised, smoked, edible, oil, topical, other]}
     JournalUnit: {type: string, enum: [g, mg, ml, drops, puffs]}
     JournalAmount:
@@ -2350,6 +2544,26 @@ components:
         name: {type: string}
         address: {type: string}
         email: {type: string}
+    BuddyList: {type: string, enum: [accepted, incoming, outgoing]}
+    Profile:
+      type: object
+      description: A member as the viewer sees them. Each count covers only what the viewer may see.
+      required: [user, relationship, bio, interests, level, counts]
+      properties:
+        user: {$ref: '#/components/schemas/UserSummary'}
+        relationship: {$ref: '#/components/schemas/Relationship'}
+        bio: {type: string}
+        coverUrl: {type: string}
+        interests: {type: array, items: {type: string}, description: Interest ids.}
+        level: {type: integer}
+        counts: {$ref: '#/components/schemas/ProfileCounts'}
+    ProfileCounts:
+      type: object
+      required: [posts, followers, following]
+      properties:
+        posts: {type: integer}
+        followers: {type: integer}
+        following: {type: integer}
     Feed: {type: string, enum: [personalised, buddies, creators]}
     Post:
       type: object
@@ -2407,6 +2621,53 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Hashtag'}}
         nextCursor: {type: string, nullable: true}
+    ProductCategory: {type: string, enum: [garden, kitchen, stationery, accessories, clothing, books, other]}
+    Product:
+      type: object
+      required: [id, brand, name, category, description, imageUrl, thumbnailUrl, promoted, status, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        brand: {$ref: '#/components/schemas/UserSummary'}
+        name: {type: string}
+        category: {$ref: '#/components/schemas/ProductCategory'}
+        description: {type: string}
+        imageUrl: {type: string}
+        thumbnailUrl: {type: string}
+        promoted: {type: boolean, description: A client must label a promoted product as an ad.}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        createdAt: {type: string, format: date-time}
+    ProductPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Product'}}
+        nextCursor: {type: string, nullable: true}
+    ProductInput:
+      type: object
+      additionalProperties: false
+      required: [clientId, name, category, imageKey]
+      properties:
+        clientId: {$ref: '#/components/schemas/ClientID'}
+        name: {type: string, description: '1 to 60 characters, without a link or a price.'}
+        category: {$ref: '#/components/schemas/ProductCategory'}
+        description: {type: string, description: 'At most 1,000 characters, without a link or a price.'}
+        imageKey: {type: string, minLength: 1, maxLength: 64}
+    ProductUpdate:
+      type: object
+      additionalProperties: false
+      description: The limits of ProductInput apply.
+      properties:
+        name: {type: string}
+        category: {$ref: '#/components/schemas/ProductCategory'}
+        description: {type: string}
+        imageKey: {type: string, minLength: 1, maxLength: 64}
+    ProductPromotion:
+      type: object
+      additionalProperties: false
+      required: [promoted, reason]
+      properties:
+        promoted: {type: boolean}
+        reason: {$ref: '#/components/schemas/AuditReason'}
     OnboardingStep: {type: string, enum: [profile, interests, buddies, tour, done]}
     Me:
       type: object

@@ -56,14 +56,14 @@ paths:
         default: { $ref: '#/components/responses/Refusal' }
   /handles/{handle}:
     get:
-      operationId: getPersonByHandle
-      summary: Returns the member whom a mention names.
+      operationId: getProfile
+      summary: Returns a member's profile.
       parameters:
         - { name: handle, in: path, required: true, schema: { type: string, maxLength: 100 } }
       responses:
         '200':
-          description: The member.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Person' } } }
+          description: The profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
         default: { $ref: '#/components/responses/Refusal' }
   /suggestions:
     get:

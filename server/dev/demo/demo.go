@@ -21,6 +21,7 @@ var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedProfilePictures,
 	(*seeder).seedRelationships,
 	(*seeder).seedPosts,
+	(*seeder).seedProducts,
 	(*seeder).seedKnowledge,
 	(*seeder).seedWriting,
 	(*seeder).seedChats,

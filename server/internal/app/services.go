@@ -18,6 +18,7 @@ import (
 	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/post"
+	"sepal/server/internal/product"
 	"sepal/server/internal/profile"
 	"sepal/server/internal/ratelimit"
 	"sepal/server/internal/realtime"
@@ -36,6 +37,7 @@ type Services struct {
 	Consents      *consent.Service
 	Editorial     *editorial.Service
 	Hub           *realtime.Hub
+	Invites       *relationship.InviteService
 	Jobs          *jobs.Queue
 	Journal       *journal.Service
 	Knowledge     *knowledge.Service
@@ -43,6 +45,7 @@ type Services struct {
 	Media         *media.Service
 	Notifications *notification.Service
 	Posts         *post.Service
+	Products      *product.Service
 	Profiles      *profile.Service
 	Relationships *relationship.Service
 	Sessions      *session.Service
@@ -60,7 +63,7 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Hub = realtime.NewHub(dependencies.Redis, settings.RedisPrefix, dependencies.Logger)
 	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret, s.Hub)
 	s.Media = media.NewService(db, clock, s.Jobs, signer, dependencies.Storage)
-	s.Cards = contentref.NewResolver(clock, signer)
+	s.Cards = contentref.NewResolver(clock, signer, settings.PromotedProductsEnabled)
 	s.Notifications = notification.NewService(notification.Dependencies{
 		DB: db, Clock: clock, Logger: dependencies.Logger, Queue: s.Jobs, Signer: signer, Cards: s.Cards, Pusher: dependencies.Pusher,
 	})
@@ -68,6 +71,8 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 		DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Emitter: s.Hub,
 	})
 	s.Relationships = relationship.NewService(db, clock, s.Notifications)
+	s.Invites = relationship.NewInviteService(db, s.Relationships, signer, settings.PublicURL)
+	s.Products = product.NewService(db, clock, signer, settings.PromotedProductsEnabled)
 	s.Posts = post.NewService(db, clock, s.Jobs, signer, s.Notifications)
 	s.Comments = comment.NewService(db, clock, signer, s.Notifications)
 	s.Audit = audit.NewService(db, signer)
@@ -101,12 +106,15 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 		CommentHandlers:      httpapi.CommentHandlers{Comments: s.Comments},
 		ConsentHandlers:      httpapi.ConsentHandlers{Consents: s.Consents},
 		EditorialHandlers:    httpapi.EditorialHandlers{Editorial: s.Editorial},
+		InviteHandlers:       httpapi.InviteHandlers{Invites: s.Invites},
 		JournalHandlers:      httpapi.JournalHandlers{Journal: s.Journal},
 		KnowledgeHandlers:    httpapi.KnowledgeHandlers{Knowledge: s.Knowledge},
 		MediaHandlers:        httpapi.MediaHandlers{Media: s.Media},
 		NotificationHandlers: httpapi.NotificationHandlers{Notifications: s.Notifications},
 		OperatorHandlers:     httpapi.OperatorHandlers{Operator: operator},
+		PeopleHandlers:       httpapi.PeopleHandlers{Profiles: s.Profiles},
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
+		ProductHandlers:      httpapi.ProductHandlers{Products: s.Products},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},
 		StoryHandlers:        httpapi.StoryHandlers{Stories: s.Stories},

@@ -31,7 +31,9 @@ type Config struct {
 	// RateLimitFactor multiplies every rate limit.
 	RateLimitFactor int `env:"RATE_LIMIT_FACTOR" envDefault:"1"`
 	PasswordCost    int `env:"PASSWORD_COST" envDefault:"12"`
-	Operator        Operator
+	// Without PromotedProductsEnabled, promoted products are hidden and staff cannot promote any.
+	PromotedProductsEnabled bool `env:"PROMOTED_PRODUCTS_ENABLED" envDefault:"true"`
+	Operator                Operator
 }
 
 // Operator names who runs the service, for the legal texts and the contact page.

@@ -24,8 +24,9 @@ const maxTitleLength = 120
 
 // reader is who looks at a card, and when.
 type reader struct {
-	id  uuid.UUID
-	now time.Time
+	id                   uuid.UUID
+	now                  time.Time
+	seesPromotedProducts bool
 }
 
 type previewRow struct {
@@ -41,6 +42,7 @@ type previewRow struct {
 var previewQueries = map[openapi.ContentKind]func(db *gorm.DB, reader reader) *gorm.DB{
 	openapi.ContentKindArticle: queryArticlePreviews,
 	openapi.ContentKindPost:    queryPostPreviews,
+	openapi.ContentKindProduct: queryProductPreviews,
 	openapi.ContentKindRecipe:  queryRecipePreviews,
 	openapi.ContentKindStory:   queryStoryPreviews,
 }
@@ -55,13 +57,18 @@ func (p Previews) BuildCard(ref openapi.ContentRef) openapi.ContentCard {
 
 // Resolver looks up previews.
 type Resolver struct {
-	clock  clock.Clock
-	signer *media.Signer
+	clock              clock.Clock
+	signer             *media.Signer
+	isPromotionEnabled bool
 }
 
 // NewResolver returns a Resolver.
-func NewResolver(clock clock.Clock, signer *media.Signer) *Resolver {
-	return &Resolver{clock: clock, signer: signer}
+func NewResolver(clock clock.Clock, signer *media.Signer, isPromotionEnabled bool) *Resolver {
+	return &Resolver{clock: clock, signer: signer, isPromotionEnabled: isPromotionEnabled}
+}
+
+func (r *Resolver) buildReader(readerID uuid.UUID) reader {
+	return reader{id: readerID, now: r.clock.Now(), seesPromotedProducts: r.isPromotionEnabled}
 }
 
 // ResolvePreviews loads, in one statement, the previews of those refs that readerID may see.
@@ -103,7 +110,7 @@ func (r *Resolver) buildQueries(db *gorm.DB, readerID uuid.UUID, refs []openapi.
 	var queries []any
 	for _, kind := range slices.Sorted(maps.Keys(previewQueries)) {
 		if ids := idsByKind[kind]; len(ids) > 0 {
-			visible := previewQueries[kind](db, reader{id: readerID, now: r.clock.Now()})
+			visible := previewQueries[kind](db, r.buildReader(readerID))
 			queries = append(queries, db.Table("(?) AS previews", visible).
 				Select("CAST(? AS text) AS kind, id, title, detail, promoted, image_key", kind).Where("id = ANY(?)", ids))
 		}

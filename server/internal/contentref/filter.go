@@ -13,7 +13,7 @@ import (
 func (r *Resolver) ExcludeHiddenTargets(query *gorm.DB, readerID uuid.UUID, kindColumn, idColumn string) *gorm.DB {
 	db := query.Session(&gorm.Session{NewDB: true})
 	for _, kind := range slices.Sorted(maps.Keys(previewQueries)) {
-		visible := previewQueries[kind](db, reader{id: readerID, now: r.clock.Now()})
+		visible := previewQueries[kind](db, r.buildReader(readerID))
 		target := db.Table("(?) AS previews", visible).Select("1").Where("previews.id = " + idColumn)
 		query = query.Where(kindColumn+" <> ? OR EXISTS (?)", kind, target)
 	}

@@ -12,12 +12,15 @@ type Handlers struct {
 	ConsentHandlers
 	EditorialHandlers
 	HealthHandlers
+	InviteHandlers
 	JournalHandlers
 	KnowledgeHandlers
 	MediaHandlers
 	NotificationHandlers
 	OperatorHandlers
+	PeopleHandlers
 	PostHandlers
+	ProductHandlers
 	ProfileHandlers
 	RelationshipHandlers
 	StoryHandlers

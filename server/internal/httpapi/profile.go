@@ -41,7 +41,7 @@ func (h ProfileHandlers) ListSuggestions(ctx context.Context, _ openapi.ListSugg
 	return openapi.ListSuggestions200JSONResponse(page), err
 }
 
-func (h ProfileHandlers) GetPersonByHandle(ctx context.Context, request openapi.GetPersonByHandleRequestObject) (openapi.GetPersonByHandleResponseObject, error) {
-	member, err := h.Profiles.GetPersonByHandle(ctx, getViewerID(ctx), request.Handle)
-	return openapi.GetPersonByHandle200JSONResponse(member), err
+func (h ProfileHandlers) GetProfile(ctx context.Context, request openapi.GetProfileRequestObject) (openapi.GetProfileResponseObject, error) {
+	member, err := h.Profiles.GetProfile(ctx, getViewerID(ctx), request.Handle)
+	return openapi.GetProfile200JSONResponse(member), err
 }

@@ -38,6 +38,7 @@ func NewRouter(handlers Handlers, options Options) (*gin.Engine, error) {
 	}
 	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanic), setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.ErrNotFound) })
+	registerPages(router)
 
 	writeMalformed := func(c *gin.Context, _ error) { writeError(c, apperror.ErrMalformed) }
 	strictHandlers := openapi.NewStrictHandlerWithOptions(handlers,

@@ -10,10 +10,7 @@ import (
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/database"
 	"sepal/server/internal/model"
-	"sepal/server/internal/openapi"
-	"sepal/server/internal/person"
 	"sepal/server/internal/text"
-	"sepal/server/internal/visibility"
 )
 
 // reservedHandles could be mistaken for staff or for the app itself. They are compared without underscores.
@@ -42,14 +39,6 @@ func (s *Service) IsHandleAvailable(ctx context.Context, userID uuid.UUID, input
 		return holders[0].ID == userID, nil
 	}
 	return !isReservedHandle(handle), nil
-}
-
-// GetPersonByHandle returns the visible member who holds handle.
-func (s *Service) GetPersonByHandle(ctx context.Context, viewerID uuid.UUID, handle string) (openapi.Person, error) {
-	row, err := database.FindRow[person.Row](visibility.QueryUsers(s.db.WithContext(ctx), viewerID).
-		Select(person.Columns, person.BindViewer(viewerID)).
-		Where("users.handle = ?", text.NormalizeHandle(handle)))
-	return row.PresentPerson(s.signer), err
 }
 
 // parseHandle returns the handle to store. An account that was given a reserved handle may keep it.

@@ -16,23 +16,29 @@ import (
 // AddBuddy accepts the request of otherID if there is one, and otherwise sends one.
 func (s *Service) AddBuddy(ctx context.Context, viewerID, otherID uuid.UUID, source model.BuddySource) (openapi.Relationship, error) {
 	return s.changeRelationship(ctx, viewerID, otherID, func(tx *gorm.DB) error {
-		areBuddies, err := database.HasRow(tx.Table("buddies").Where("user_id = ? AND buddy_id = ?", viewerID, otherID))
-		if err != nil || areBuddies {
-			return err
-		}
-		incoming := queryRequest(tx, otherID, viewerID).Delete(&model.BuddyRequest{})
-		if incoming.Error != nil {
-			return fmt.Errorf("delete incoming buddy request: %w", incoming.Error)
-		}
-		if incoming.RowsAffected > 0 {
-			return s.insertBuddies(tx, viewerID, otherID)
-		}
-		request := model.BuddyRequest{RequesterID: viewerID, AddresseeID: otherID, Source: source, CreatedAt: s.clock.Now()}
-		if isNew, err := database.InsertOnce(tx, &request); err != nil || !isNew {
-			return err
-		}
-		return s.notifications.RecordEvent(tx, buildRequestEvent(viewerID, otherID))
+		_, err := s.requestOrAccept(tx, viewerID, otherID, source)
+		return err
 	})
+}
+
+// requestOrAccept reports whether it changed the relation. tx must hold the lock of lockPair.
+func (s *Service) requestOrAccept(tx *gorm.DB, viewerID, otherID uuid.UUID, source model.BuddySource) (bool, error) {
+	areBuddies, err := database.HasRow(tx.Table("buddies").Where("user_id = ? AND buddy_id = ?", viewerID, otherID))
+	if err != nil || areBuddies {
+		return false, err
+	}
+	incoming := queryRequest(tx, otherID, viewerID).Delete(&model.BuddyRequest{})
+	if incoming.Error != nil {
+		return false, fmt.Errorf("delete incoming buddy request: %w", incoming.Error)
+	}
+	if incoming.RowsAffected > 0 {
+		return true, s.insertBuddies(tx, viewerID, otherID)
+	}
+	request := model.BuddyRequest{RequesterID: viewerID, AddresseeID: otherID, Source: source, CreatedAt: s.clock.Now()}
+	if isNew, err := database.InsertOnce(tx, &request); err != nil || !isNew {
+		return false, err
+	}
+	return true, s.notifications.RecordEvent(tx, buildRequestEvent(viewerID, otherID))
 }
 
 // RemoveBuddy ends the relation, cancels the viewer's request, or silently declines the request of otherID.

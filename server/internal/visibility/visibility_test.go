@@ -34,7 +34,9 @@ type surface struct {
 var surfaces = slices.Concat(
 	notificationSurfaces,
 	chatSurfaces,
+	peopleSurfaces,
 	postSurfaces,
+	productSurfaces,
 )
 
 var restrictions = []struct {

@@ -1,0 +1,49 @@
+package profile
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/database"
+	"sepal/server/internal/model"
+	"sepal/server/internal/openapi"
+	"sepal/server/internal/person"
+	"sepal/server/internal/text"
+	"sepal/server/internal/visibility"
+	"sepal/server/internal/xp"
+)
+
+type profileRow struct {
+	person.Row
+	Bio       string
+	CoverKey  *string
+	Interests model.Array[string]
+	XP        int
+}
+
+// GetProfile returns the member who has handle, as viewerID sees them.
+func (s *Service) GetProfile(ctx context.Context, viewerID uuid.UUID, handle string) (openapi.Profile, error) {
+	db := s.db.WithContext(ctx)
+	row, err := database.FindRow[profileRow](visibility.QueryUsers(db, viewerID).
+		Select(person.Columns+", users.bio, users.cover_key, users.interests, users.xp", person.BindViewer(viewerID)).
+		Where("users.handle = ?", text.NormalizeHandle(handle)))
+	if err != nil {
+		return openapi.Profile{}, err
+	}
+	counts, err := countVisibleRows(db, viewerID, row.UserID)
+	return openapi.Profile{
+		User: row.PresentUser(s.signer), Relationship: row.PresentRelationship(), Bio: row.Bio,
+		CoverURL: s.signer.SignURL(row.CoverKey), Interests: append([]string{}, row.Interests...),
+		Level: xp.CalculateLevel(row.XP), Counts: counts,
+	}, err
+}
+
+// countVisibleRows counts the rows of the profile's lists. The stored totals would reveal hidden posts and blocks.
+func countVisibleRows(db *gorm.DB, viewerID, userID uuid.UUID) (openapi.ProfileCounts, error) {
+	return database.FindRow[openapi.ProfileCounts](db.Raw("SELECT (?) AS posts, (?) AS followers, (?) AS following",
+		visibility.QueryPosts(db, viewerID).Where("posts.author_id = ?", userID).Select("count(*)"),
+		followers.queryCount(db, viewerID, userID),
+		followees.queryCount(db, viewerID, userID)))
+}
