@@ -1,5 +1,6 @@
 import { usePushSync } from '@/hooks/use-push-sync';
 import { useStepTimerAlerts } from '@/hooks/use-step-timer';
+import { useWorkAutosave } from '@/hooks/use-work-autosave';
 import { useBookmarkDownload } from '@/queries/knowledge/use-bookmarks';
 import { useSessionRefresh } from '@/queries/use-session-refresh';
 
@@ -8,6 +9,7 @@ export function BackgroundTasks() {
   useSessionRefresh();
   useBookmarkDownload();
   useStepTimerAlerts();
+  useWorkAutosave();
   usePushSync();
   return null;
 }

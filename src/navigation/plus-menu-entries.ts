@@ -1,6 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
+import { WRITER_ROLES } from '@/constants/writing';
 import type { Role } from '@/dtos';
+import { openWorkEditor } from '@/hooks/open-work-editor';
 import type { AppNavigation } from '@/hooks/use-app-navigation';
 
 export interface PlusMenuEntry {
@@ -19,5 +23,19 @@ export const plusMenuEntries: PlusMenuEntry[] = [
     subtitle: 'Photos and videos',
     icon: ImageIcon,
     openScreen: (navigation) => navigation.navigate('NewPost'),
+  },
+  {
+    title: 'Article',
+    subtitle: 'Goes to review',
+    icon: FileText,
+    roles: WRITER_ROLES,
+    openScreen: (navigation) => openWorkEditor(navigation, 'article'),
+  },
+  {
+    title: 'Recipe',
+    subtitle: 'Goes to review',
+    icon: ChefHat,
+    roles: WRITER_ROLES,
+    openScreen: (navigation) => openWorkEditor(navigation, 'recipe'),
   },
 ];

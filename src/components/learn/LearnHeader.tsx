@@ -1,15 +1,19 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Search from 'lucide-react-native/icons/search';
 import { Pressable } from 'react-native';
 
 import { ScreenHeader } from '@/components/containers';
 import { Icon, IconButton, Text } from '@/components/ui';
+import { WRITER_ROLES } from '@/constants/writing';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useMe } from '@/stores/session.store';
 
 /** The Learn tab's title with the ways to first aid, bookmarks and search. */
 export function LearnHeader() {
   const navigation = useAppNavigation();
+  const isWriter = WRITER_ROLES.includes(useMe().role);
   return (
     <>
       <ScreenHeader
@@ -17,6 +21,13 @@ export function LearnHeader() {
         title="Learn"
         actions={
           <>
+            {isWriter && (
+              <IconButton
+                icon={PenLine}
+                label="My writing"
+                onPress={() => navigation.navigate('MyWriting')}
+              />
+            )}
             <IconButton
               icon={LifeBuoy}
               variant="accent"

@@ -4,6 +4,7 @@ import { feedRoutes } from './feed';
 import { learnRoutes } from './learn';
 import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
+import { writingRoutes } from './writing';
 
 /** Every route that an onboarded member can open above the tabs. */
 export const memberRoutes = {
@@ -13,4 +14,5 @@ export const memberRoutes = {
   ...learnRoutes,
   ...outboxRoutes,
   ...settingsRoutes,
+  ...writingRoutes,
 };

@@ -1,0 +1,8 @@
+import type { WorkFieldErrors, WorkForm } from '@/utils/work-form';
+
+/** What each group of the editor's fields receives. */
+export interface WorkFieldProps {
+  form: WorkForm;
+  errors: WorkFieldErrors;
+  onChange: (changes: Partial<WorkForm>) => void;
+}
