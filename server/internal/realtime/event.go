@@ -16,8 +16,6 @@ import (
 	"sepal/server/internal/validation"
 )
 
-var errShuttingDown = apperror.New(apperror.Unavailable, "shutting_down", "One moment, we’re reconnecting.")
-
 // eventHandler receives a payload that matches its schema. The message is nil where the ack has none.
 type eventHandler func(ctx context.Context, userID uuid.UUID, payload any) (*openapi.Message, error)
 
@@ -42,6 +40,9 @@ func buildEventRoutes(chats *chat.Service) map[string]eventRoute {
 func (g *Gateway) answerEvent(client *socket.Socket, userID uuid.UUID, arguments []any) {
 	g.runningEvents.RLock()
 	defer g.runningEvents.RUnlock()
+	if g.isClosed {
+		return // Without an ack, the client resends the event after reconnecting.
+	}
 
 	sendAck, hasAck := arguments[len(arguments)-1].(socket.Ack)
 	if hasAck {
@@ -58,9 +59,6 @@ func (g *Gateway) answerEvent(client *socket.Socket, userID uuid.UUID, arguments
 }
 
 func (g *Gateway) handleEvent(client *socket.Socket, userID uuid.UUID, arguments []any) (*openapi.Message, error) {
-	if g.isClosed {
-		return nil, errShuttingDown
-	}
 	if len(arguments) != 2 {
 		return nil, apperror.ErrMalformed
 	}
