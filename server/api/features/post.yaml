@@ -142,6 +142,9 @@ components:
         hashtags: { type: array, items: { type: string } }
         audience: { $ref: '#/components/schemas/Audience' }
         status: { $ref: '#/components/schemas/ContentStatus' }
+        spotId: { type: string, format: uuid, description: Only a reader who may see the spot receives it. }
+        spotName: { type: string, description: Comes with spotId. }
+        spotUnavailable: { type: boolean, description: The post has a spot that the reader may not see. }
         likeCount: { type: integer }
         commentCount: { type: integer }
         liked: { type: boolean }
@@ -162,12 +165,21 @@ components:
         media: { type: array, minItems: 1, maxItems: 10, items: { $ref: '#/components/schemas/MediaInput' } }
         caption: { type: string, description: 'At most 2,200 characters.' }
         audience: { $ref: '#/components/schemas/Audience' }
+        spotId: { type: string, format: uuid }
     PostUpdate:
       type: object
       additionalProperties: false
       properties:
         caption: { type: string, description: 'At most 2,200 characters.' }
         audience: { $ref: '#/components/schemas/Audience' }
+        spotId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null removes the spot.
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         altTexts:
           {
             type: array,

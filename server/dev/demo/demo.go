@@ -22,6 +22,7 @@ var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedRelationships,
 	(*seeder).seedPosts,
 	(*seeder).seedProducts,
+	(*seeder).seedSpots,
 	(*seeder).seedKnowledge,
 	(*seeder).seedWriting,
 	(*seeder).seedChats,

@@ -24,6 +24,7 @@ import (
 	"sepal/server/internal/realtime"
 	"sepal/server/internal/relationship"
 	"sepal/server/internal/session"
+	"sepal/server/internal/spot"
 	"sepal/server/internal/story"
 )
 
@@ -49,6 +50,7 @@ type Services struct {
 	Profiles      *profile.Service
 	Relationships *relationship.Service
 	Sessions      *session.Service
+	Spots         *spot.Service
 	Stories       *story.Service
 }
 
@@ -75,6 +77,7 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Products = product.NewService(db, clock, signer, settings.PromotedProductsEnabled)
 	s.Posts = post.NewService(db, clock, s.Jobs, signer, s.Notifications)
 	s.Comments = comment.NewService(db, clock, signer, s.Notifications)
+	s.Spots = spot.NewService(db, clock, signer)
 	s.Audit = audit.NewService(db, signer)
 	s.Knowledge = knowledge.NewService(db, clock, signer)
 	s.Editorial = editorial.NewService(db, clock, signer, s.Knowledge, s.Notifications)
@@ -117,6 +120,7 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 		ProductHandlers:      httpapi.ProductHandlers{Products: s.Products},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},
+		SpotHandlers:         httpapi.SpotHandlers{Spots: s.Spots, Posts: s.Posts},
 		StoryHandlers:        httpapi.StoryHandlers{Stories: s.Stories},
 		WritingHandlers:      httpapi.WritingHandlers{Editorial: s.Editorial},
 	}

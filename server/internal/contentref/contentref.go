@@ -44,6 +44,7 @@ var previewQueries = map[openapi.ContentKind]func(db *gorm.DB, reader reader) *g
 	openapi.ContentKindPost:    queryPostPreviews,
 	openapi.ContentKindProduct: queryProductPreviews,
 	openapi.ContentKindRecipe:  queryRecipePreviews,
+	openapi.ContentKindSpot:    querySpotPreviews,
 	openapi.ContentKindStory:   queryStoryPreviews,
 }
 

@@ -23,6 +23,7 @@ type Handlers struct {
 	ProductHandlers
 	ProfileHandlers
 	RelationshipHandlers
+	SpotHandlers
 	StoryHandlers
 	WritingHandlers
 }

@@ -16,6 +16,7 @@ type Post struct {
 	Media        []MediaItem `gorm:"serializer:json"`
 	Caption      string
 	Hashtags     Array[string]
+	SpotID       *uuid.UUID
 	Audience     openapi.Audience
 	Status       openapi.ContentStatus
 	InterestMask int64

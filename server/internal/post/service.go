@@ -51,6 +51,8 @@ type postRow struct {
 	person.Summary
 	Liked bool
 	IsOwn bool
+	// SpotName is nil unless the viewer may see the post's spot.
+	SpotName *string
 }
 
 func (r postRow) Position() pagination.Position {
@@ -61,8 +63,8 @@ func (r postRow) Position() pagination.Position {
 func selectPostRows(posts *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return posts.Joins("JOIN users ON users.id = posts.author_id").Select(
 		"posts.*, "+person.SummaryColumns+`, posts.author_id = ? AS is_own,
-		EXISTS (SELECT FROM likes WHERE likes.user_id = ? AND likes.post_id = posts.id) AS liked`,
-		viewerID, viewerID)
+		EXISTS (SELECT FROM likes WHERE likes.user_id = ? AND likes.post_id = posts.id) AS liked, (?) AS spot_name`,
+		viewerID, viewerID, querySpotName(posts, viewerID))
 }
 
 func (s *Service) presentPost(row postRow) openapi.Post {
@@ -73,6 +75,11 @@ func (s *Service) presentPost(row postRow) openapi.Post {
 	}
 	for _, item := range row.Media {
 		presented.Media = append(presented.Media, s.signer.PresentItem(item))
+	}
+	if row.SpotName != nil {
+		presented.SpotID, presented.SpotName = row.SpotID, row.SpotName
+	} else if row.SpotID != nil {
+		presented.SpotUnavailable = new(true)
 	}
 	if row.IsOwn {
 		presented.ClientID = new(row.ClientID)

@@ -27,7 +27,7 @@ func (s *Service) CreatePost(ctx context.Context, authorID uuid.UUID, input open
 	}
 	post := model.Post{
 		ID: model.NewID(), AuthorID: authorID, ClientID: input.ClientID, Caption: caption,
-		Hashtags: text.ExtractHashtags(caption), Audience: openapi.AudienceMembers,
+		Hashtags: text.ExtractHashtags(caption), Audience: openapi.AudienceMembers, SpotID: input.SpotID,
 		Status: openapi.ContentStatusVisible, CreatedAt: s.clock.Now(),
 	}
 	if input.Audience != nil {
@@ -50,6 +50,9 @@ func (s *Service) insertPost(tx *gorm.DB, post model.Post, input openapi.PostInp
 	if isRepeat, err := database.HasRow(queryByClientID(tx, post)); err != nil || isRepeat {
 		return err
 	}
+	if err := lockSpot(tx, post); err != nil {
+		return err
+	}
 	post.InterestMask = model.BuildInterestMask(author.Interests) | model.BuildInterestMask(post.Hashtags)
 	if post.Media, err = media.AttachItems(tx, post.AuthorID, "media", input.Media...); err != nil {
 		return err
@@ -67,7 +70,7 @@ func (s *Service) insertPost(tx *gorm.DB, post model.Post, input openapi.PostInp
 	return err
 }
 
-// UpdatePost changes the caption, audience or alt texts of a post by authorID.
+// UpdatePost changes the caption, audience, spot or alt texts of a post by authorID.
 func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, update openapi.PostUpdate) (openapi.Post, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		post, err := lockOwnPost(tx, authorID, postID)
@@ -77,8 +80,11 @@ func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, up
 		if err := applyUpdate(&post, update); err != nil {
 			return err
 		}
+		if err := applySpotUpdate(tx, &post, update); err != nil {
+			return err
+		}
 		post.EditedAt = new(s.clock.Now())
-		if err := tx.Select("caption", "hashtags", "audience", "media", "edited_at").Updates(&post).Error; err != nil {
+		if err := tx.Select("caption", "hashtags", "audience", "media", "spot_id", "edited_at").Updates(&post).Error; err != nil {
 			return fmt.Errorf("update post %s: %w", postID, err)
 		}
 		if err := s.notifications.RecordPostMentions(tx, post); err != nil {

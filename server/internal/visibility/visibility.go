@@ -30,7 +30,11 @@ func ExcludeHiddenUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *
 // queryContent selects from a table with id, author_id and status, without hidden authors,
 // moderated rows and what the viewer reported. Authors still see their own rows under review.
 func queryContent(db *gorm.DB, viewerID uuid.UUID, table string) *gorm.DB {
-	return ExcludeHiddenUsers(db.Table(table), viewerID, table+".author_id").
+	return excludeModerated(ExcludeHiddenUsers(db.Table(table), viewerID, table+".author_id"), viewerID, table)
+}
+
+func excludeModerated(query *gorm.DB, viewerID uuid.UUID, table string) *gorm.DB {
+	return query.
 		Where(table+".status = 'visible' OR ("+table+".status = 'hidden' AND "+table+".author_id = ?)", viewerID).
 		Where(table+".id NOT IN ("+reportedTargetIDs+")", viewerID)
 }

@@ -37,6 +37,7 @@ var surfaces = slices.Concat(
 	peopleSurfaces,
 	postSurfaces,
 	productSurfaces,
+	spotSurfaces,
 )
 
 var restrictions = []struct {
