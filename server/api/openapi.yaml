@@ -1386,6 +1386,162 @@ paths:
       responses:
         '204': {description: Done.}
         default: {$ref: '#/components/responses/Refusal'}
+  /spots:
+    get:
+      operationId: listSpots
+      summary: Lists spots by distance from lat and lon, or from the middle of Germany. The query matches name, city and address.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/SpotType'}}
+        - {name: lat, in: query, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: lon, in: query, schema: {$ref: '#/components/schemas/Longitude'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of spots.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SpotPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    post:
+      operationId: createSpot
+      summary: Adds a spot. Only brands and staff add pharmacies and shops. A repeated clientId returns the stored spot.
+      x-rate-limit: {count: 60, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SpotInput'}}}
+      responses:
+        '201':
+          description: The spot.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Spot'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /spots/{id}:
+    get:
+      operationId: getSpot
+      summary: Returns one spot.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The spot.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Spot'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    patch:
+      operationId: updateSpot
+      summary: Changes the given fields of an own spot.
+      x-rate-limit: {count: 120, periodSeconds: 3600}
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SpotUpdate'}}}
+      responses:
+        '200':
+          description: The spot.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Spot'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deleteSpot
+      summary: Deletes an own spot. Its posts stay, without a spot.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /spots/{id}/posts:
+    get:
+      operationId: listSpotPosts
+      summary: Lists the posts at a spot, newest first.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of posts.
+          content: {application/json: {schema: {$ref: '#/components/schemas/PostPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /map/markers:
+    get:
+      operationId: getMapMarkers
+      summary: Returns every spot inside the bounds once, as a pin or as part of a cluster.
+      parameters:
+        - {name: south, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: west, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - {name: north, in: query, required: true, schema: {$ref: '#/components/schemas/Latitude'}}
+        - {name: east, in: query, required: true, schema: {$ref: '#/components/schemas/Longitude'}}
+        - name: zoom
+          in: query
+          required: true
+          description: The world is 512 px wide at zoom 0 and doubles with each step.
+          schema: {type: integer, minimum: 0, maximum: 22}
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/SpotType'}}
+      responses:
+        '200':
+          description: The pins and clusters.
+          content: {application/json: {schema: {$ref: '#/components/schemas/MapMarkers'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/spots:
+    get:
+      operationId: listStaffSpots
+      summary: Lists pharmacies and shops, newest first. The query matches name, city and address.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/StaffSpotType'}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of pharmacies and shops.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffSpotPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/spots/{id}:
+    put:
+      operationId: saveStaffSpot
+      summary: Creates or replaces a pharmacy or shop. The console chooses the id of a new one.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffSpotInput'}}}
+      responses:
+        '200':
+          description: The pharmacy or shop.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffSpot'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deleteStaffSpot
+      summary: Deletes a pharmacy or shop. Its posts stay, without a spot.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffReason'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/spot-imports/preview:
+    post:
+      operationId: previewSpotImport
+      summary: Shows what importing a file would do. A refusal (invalid_file) has one message per bad row, in the fields rows.<number>.
+      x-max-body-bytes: 6291456
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SpotImportPreviewInput'}}}
+      responses:
+        '200':
+          description: The rows as they were read.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SpotImport'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/spot-imports:
+    post:
+      operationId: importSpots
+      summary: Adds every row of a file that is no duplicate, or nothing. It refuses what the preview refuses.
+      x-max-body-bytes: 6291456
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/SpotImportInput'}}}
+      responses:
+        '200':
+          description: The rows as they were imported.
+          content: {application/json: {schema: {$ref: '#/components/schemas/SpotImport'}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /stories:
     post:
       operationId: createStory
@@ -2577,6 +2733,9 @@ components:
         hashtags: {type: array, items: {type: string}}
         audience: {$ref: '#/components/schemas/Audience'}
         status: {$ref: '#/components/schemas/ContentStatus'}
+        spotId: {type: string, format: uuid, description: Only a reader who may see the spot receives it.}
+        spotName: {type: string, description: Comes with spotId.}
+        spotUnavailable: {type: boolean, description: The post has a spot that the reader may not see.}
         likeCount: {type: integer}
         commentCount: {type: integer}
         liked: {type: boolean}
@@ -2597,12 +2756,21 @@ components:
         media: {type: array, minItems: 1, maxItems: 10, items: {$ref: '#/components/schemas/MediaInput'}}
         caption: {type: string, description: 'At most 2,200 characters.'}
         audience: {$ref: '#/components/schemas/Audience'}
+        spotId: {type: string, format: uuid}
     PostUpdate:
       type: object
       additionalProperties: false
       properties:
         caption: {type: string, description: 'At most 2,200 characters.'}
         audience: {$ref: '#/components/schemas/Audience'}
+        spotId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null removes the spot.
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         altTexts: {type: array, maxItems: 10, description: One for each media item in order., items: {type: string}}
     LikeState:
       type: object
@@ -2755,6 +2923,160 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Person'}}
         nextCursor: {type: string, nullable: true}
+    Latitude: {type: number, minimum: -90, maximum: 90}
+    Longitude: {type: number, minimum: -180, maximum: 180}
+    SpotType: {type: string, enum: [community, pharmacy, shop]}
+    SpotVisibility:
+      type: string
+      description: A community spot defaults to buddies. Pharmacies and shops are always public.
+      enum: [public, buddies]
+    Spot:
+      type: object
+      description: The count and the cover come from the posts that the viewer may see. Only a buddies-only spot has a creator.
+      required: [id, type, name, city, address, description, lat, lon, visibility, status, isOwn, postCount]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/SpotType'}
+        name: {type: string}
+        city: {type: string}
+        address: {type: string}
+        description: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+        visibility: {$ref: '#/components/schemas/SpotVisibility'}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        creator: {$ref: '#/components/schemas/UserSummary'}
+        isOwn: {type: boolean}
+        postCount: {type: integer}
+        coverUrl: {type: string}
+        thumbnailUrl: {type: string}
+    SpotPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Spot'}}
+        nextCursor: {type: string, nullable: true}
+    SpotInput:
+      type: object
+      additionalProperties: false
+      required: [type, name, lat, lon]
+      properties:
+        clientId: {$ref: '#/components/schemas/ClientID'}
+        type: {$ref: '#/components/schemas/SpotType'}
+        name: {type: string, description: At most 80 characters.}
+        city: {type: string, description: At most 80 characters.}
+        address: {type: string, description: At most 120 characters.}
+        description: {type: string, description: At most 500 characters.}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+        visibility: {$ref: '#/components/schemas/SpotVisibility'}
+    SpotUpdate:
+      type: object
+      description: The limits are those of SpotInput.
+      additionalProperties: false
+      properties:
+        name: {type: string}
+        city: {type: string}
+        address: {type: string}
+        description: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+        visibility: {$ref: '#/components/schemas/SpotVisibility'}
+    MapBounds:
+      type: object
+      required: [south, west, north, east]
+      properties:
+        south: {$ref: '#/components/schemas/Latitude'}
+        west: {$ref: '#/components/schemas/Longitude'}
+        north: {$ref: '#/components/schemas/Latitude'}
+        east: {$ref: '#/components/schemas/Longitude'}
+    MapPin:
+      type: object
+      required: [id, type, name, lat, lon]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/SpotType'}
+        name: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+    MapCluster:
+      type: object
+      required: [lat, lon, spotCount, bounds]
+      properties:
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+        spotCount: {type: integer}
+        bounds: {$ref: '#/components/schemas/MapBounds'}
+    MapMarkers:
+      type: object
+      required: [pins, clusters]
+      properties:
+        pins: {type: array, items: {$ref: '#/components/schemas/MapPin'}}
+        clusters: {type: array, items: {$ref: '#/components/schemas/MapCluster'}}
+    StaffSpotType: {type: string, enum: [pharmacy, shop]}
+    StaffSpotDetails:
+      type: object
+      description: The limits are those of SpotInput. City, address and description may be empty.
+      additionalProperties: false
+      required: [type, name, city, address, description, lat, lon]
+      properties:
+        type: {$ref: '#/components/schemas/StaffSpotType'}
+        name: {type: string}
+        city: {type: string}
+        address: {type: string}
+        description: {type: string}
+        lat: {$ref: '#/components/schemas/Latitude'}
+        lon: {$ref: '#/components/schemas/Longitude'}
+    StaffSpot:
+      type: object
+      required: [id, details, status, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        details: {$ref: '#/components/schemas/StaffSpotDetails'}
+        status: {$ref: '#/components/schemas/ContentStatus'}
+        createdAt: {type: string, format: date-time}
+    StaffSpotPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/StaffSpot'}}
+        nextCursor: {type: string, nullable: true}
+    StaffSpotInput:
+      type: object
+      additionalProperties: false
+      required: [details, reason]
+      properties:
+        details: {$ref: '#/components/schemas/StaffSpotDetails'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    SpotFile: {type: string, format: byte, description: 'The bytes of a CSV file with at most 20,000 rows, in Base64.'}
+    SpotImportPreviewInput:
+      type: object
+      additionalProperties: false
+      required: [file]
+      properties:
+        file: {$ref: '#/components/schemas/SpotFile'}
+    SpotImportInput:
+      type: object
+      additionalProperties: false
+      required: [file, reason]
+      properties:
+        file: {$ref: '#/components/schemas/SpotFile'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    SpotImportRow:
+      type: object
+      required: [rowNumber, details, isDuplicate]
+      properties:
+        rowNumber: {type: integer, description: As a spreadsheet shows it.}
+        details: {$ref: '#/components/schemas/StaffSpotDetails'}
+        isDuplicate: {type: boolean, description: 'The row repeats a stored spot or an earlier row, and is skipped.'}
+    SpotImport:
+      type: object
+      required: [rows, newCount, duplicateCount, ignoredColumns]
+      properties:
+        rows: {type: array, items: {$ref: '#/components/schemas/SpotImportRow'}}
+        newCount: {type: integer}
+        duplicateCount: {type: integer}
+        ignoredColumns: {type: array, items: {type: string}}
     Story:
       type: object
       description: It has either media or a sharedRef.
