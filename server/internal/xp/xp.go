@@ -9,7 +9,9 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/clock"
 	"sepal/server/internal/database"
+	"sepal/server/internal/model"
 )
 
 const (
@@ -32,6 +34,9 @@ var (
 	CategoryQuestion = Source{Name: "category_question", Amount: 5}
 )
 
+// AllTimeStart is the period_start of the all-time leaderboard. A week's is its Monday.
+var AllTimeStart = time.Unix(0, 0).UTC()
+
 // Award describes one activity of a member on a calendar day. SourceID makes it unique within its Source.
 type Award struct {
 	UserID   uuid.UUID
@@ -51,6 +56,10 @@ const insertAward = `
 		RETURNING user_id, amount
 	), total AS (
 		UPDATE users SET xp = xp + award.amount FROM award WHERE users.id = award.user_id
+	), scores AS (
+		INSERT INTO leaderboard_scores (user_id, period_start, xp)
+		SELECT user_id, unnest(CAST(@periodStarts AS date[])), amount FROM award
+		ON CONFLICT (user_id, period_start) DO UPDATE SET xp = leaderboard_scores.xp + excluded.xp
 	)
 	SELECT coalesce(sum(amount), 0) FROM award`
 
@@ -63,6 +72,7 @@ func GrantAward(tx *gorm.DB, award Award) (int, error) {
 	amount, err := database.FindRow[int](tx.Raw(insertAward, map[string]any{
 		"userID": award.UserID, "day": award.Day, "sourceID": award.SourceID, "dailyCap": dailyCap,
 		"source": award.Source.Name, "amount": award.Source.Amount, "capped": award.Source.Capped,
+		"periodStarts": model.Array[time.Time]{AllTimeStart, clock.FindWeekStart(award.Day)},
 	}))
 	if err != nil {
 		return 0, fmt.Errorf("award XP for %s %s: %w", award.Source.Name, award.SourceID, err)
