@@ -25,6 +25,7 @@ var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedSpots,
 	(*seeder).seedKnowledge,
 	(*seeder).seedWriting,
+	(*seeder).seedQuiz,
 	(*seeder).seedChats,
 	(*seeder).seedJournals,
 }

@@ -12,5 +12,8 @@ func (s Services) ImportContent(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return s.Editorial.ImportLibrary(ctx, library, s.Media)
+	if err := s.Editorial.ImportLibrary(ctx, library, s.Media); err != nil {
+		return err
+	}
+	return s.Quiz.ImportQuestions(ctx, library.Questions)
 }

@@ -20,6 +20,7 @@ import (
 	"sepal/server/internal/post"
 	"sepal/server/internal/product"
 	"sepal/server/internal/profile"
+	"sepal/server/internal/quiz"
 	"sepal/server/internal/ratelimit"
 	"sepal/server/internal/realtime"
 	"sepal/server/internal/relationship"
@@ -48,6 +49,7 @@ type Services struct {
 	Posts         *post.Service
 	Products      *product.Service
 	Profiles      *profile.Service
+	Quiz          *quiz.Service
 	Relationships *relationship.Service
 	Sessions      *session.Service
 	Spots         *spot.Service
@@ -86,6 +88,7 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 		openapi.ConsentKindPush:    notification.EraseTokens,
 	})
 	s.Profiles = profile.NewService(db, signer)
+	s.Quiz = quiz.NewService(db, clock, signer, s.Cards)
 	s.Stories = &story.Service{DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications}
 	authService, err := auth.NewService(settings, auth.Dependencies{
 		DB: db, Clock: clock, Queue: s.Jobs, Limiter: s.Limiter, Sessions: s.Sessions, Signer: signer,
@@ -119,6 +122,7 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 		PostHandlers:         httpapi.PostHandlers{Posts: s.Posts},
 		ProductHandlers:      httpapi.ProductHandlers{Products: s.Products},
 		ProfileHandlers:      httpapi.ProfileHandlers{Profiles: s.Profiles},
+		QuizHandlers:         httpapi.QuizHandlers{Quiz: s.Quiz},
 		RelationshipHandlers: httpapi.RelationshipHandlers{Relationships: s.Relationships},
 		SpotHandlers:         httpapi.SpotHandlers{Spots: s.Spots, Posts: s.Posts},
 		StoryHandlers:        httpapi.StoryHandlers{Stories: s.Stories},

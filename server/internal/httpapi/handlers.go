@@ -22,6 +22,7 @@ type Handlers struct {
 	PostHandlers
 	ProductHandlers
 	ProfileHandlers
+	QuizHandlers
 	RelationshipHandlers
 	SpotHandlers
 	StoryHandlers

@@ -36,6 +36,7 @@ var surfaces = slices.Concat(
 	chatSurfaces,
 	peopleSurfaces,
 	postSurfaces,
+	quizSurfaces,
 	productSurfaces,
 	spotSurfaces,
 )

@@ -4,6 +4,7 @@ import { feedRoutes } from './feed';
 import { learnRoutes } from './learn';
 import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
+import { quizRoutes } from './quiz';
 import { writingRoutes } from './writing';
 
 /** Every route that an onboarded member can open above the tabs. */
@@ -13,6 +14,7 @@ export const memberRoutes = {
   ...notificationRoutes,
   ...learnRoutes,
   ...outboxRoutes,
+  ...quizRoutes,
   ...settingsRoutes,
   ...writingRoutes,
 };

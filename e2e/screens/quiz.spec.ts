@@ -1,0 +1,56 @@
+import {
+  captureScreen,
+  createMember,
+  expect,
+  failRequests,
+  logInDemoMember,
+  reloadWithoutCache,
+  stallRequests,
+  test,
+} from '../support';
+import { findDailyAnswer } from '../support/quiz';
+
+test('categories and leaderboard', async ({ openApp }) => {
+  const page = await openApp(await logInDemoMember(), '/quiz');
+  await expect(page.getByRole('heading', { name: 'Categories' })).toBeVisible();
+  await captureScreen(page, 'quiz');
+
+  await page.getByRole('button', { name: 'Open the leaderboard' }).click();
+  await expect(page.getByRole('tab', { name: 'All time' })).toBeVisible();
+  await captureScreen(page, 'quiz-leaderboard');
+});
+
+test('daily question', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/quiz/daily');
+  await page.getByRole('button', { name: await findDailyAnswer(), exact: true }).click();
+  await expect(page.getByText('That’s right.')).toBeVisible();
+  await captureScreen(page, 'quiz-daily');
+});
+
+test('round', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/quiz');
+  await page.getByRole('button', { name: /^Terpenes, / }).click();
+  for (let step = 1; step <= 5; step++) {
+    await expect(page.getByRole('progressbar', { name: `Step ${step} of 5` })).toBeVisible();
+    await page.getByRole('button').last().click();
+    const nextButton = page.getByRole('button', { name: /^(Next question|See your score)$/ });
+    await expect(nextButton).toBeVisible();
+    if (step === 2) await captureScreen(page, 'quiz-round');
+    await nextButton.click();
+  }
+  await captureScreen(page, 'quiz-score');
+});
+
+test('loading and error', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/quiz');
+  const restoreRequests = await stallRequests(page, '/quiz');
+  await reloadWithoutCache(page);
+  await expect(page.getByRole('heading', { name: 'Quiz' })).toBeVisible();
+  await captureScreen(page, 'quiz-loading');
+
+  await restoreRequests();
+  await failRequests(page, '/quiz');
+  await reloadWithoutCache(page);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'quiz-error');
+});
