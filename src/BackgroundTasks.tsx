@@ -1,4 +1,5 @@
 import { usePushSync } from '@/hooks/use-push-sync';
+import { useQueuedBlockFilter } from '@/hooks/use-queued-block-filter';
 import { useStepTimerAlerts } from '@/hooks/use-step-timer';
 import { useWorkAutosave } from '@/hooks/use-work-autosave';
 import { useBookmarkDownload } from '@/queries/knowledge/use-bookmarks';
@@ -7,6 +8,7 @@ import { useSessionRefresh } from '@/queries/use-session-refresh';
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
   useSessionRefresh();
+  useQueuedBlockFilter();
   useBookmarkDownload();
   useStepTimerAlerts();
   useWorkAutosave();

@@ -5,9 +5,11 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
 import { setAdapters, type Adapters } from '@/adapters';
+import { reportError } from '@/adapters/report-error';
 import { setApiUrl } from '@/services/api-url';
 import { unregisterPushAfterSignOut } from '@/services/push.service';
 import { useCrashReportStore } from '@/stores/crash-report.store';
+import { watchInviteLinks } from '@/stores/pending-invite.store';
 import { restoreSession } from '@/stores/session.store';
 import '@/theme/global.css';
 
@@ -30,6 +32,7 @@ export function startApp({ apiUrl, adapters }: { apiUrl: string; adapters: Adapt
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   useCrashReportStore.subscribe(({ isEnabled }) => adapters.crashReport.setEnabled(isEnabled));
   unregisterPushAfterSignOut();
+  watchInviteLinks().catch(reportError);
   void restoreSession();
   registerRootComponent(App);
 }

@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters';
 import { nativeDraftFiles } from '@/adapters/draft-files';
 import { NativeHighlightedInput } from '@/adapters/highlighted-input';
 import { nativeMediaPicker } from '@/adapters/media-picker';
+import { nativeScanner } from '@/adapters/scanner';
 import { nativeSecretStorage } from '@/adapters/secret-storage';
 import { nativeSystem } from '@/adapters/system';
 import { nativeVideoPosters } from '@/adapters/video-posters';
@@ -15,6 +16,7 @@ import { BrowserHighlightedInput } from './highlighted-input';
 import { devIdentity } from './identity';
 import { browserMediaPicker } from './media-picker';
 import { devPush } from './push';
+import { browserScanner } from './scanner';
 import { browserSecretStorage } from './secret-storage';
 import { browserSystem } from './system';
 import { browserVideoPosters } from './video-posters';
@@ -31,6 +33,7 @@ export function createDevAdapters(): Adapters {
     identity: devIdentity,
     mediaPicker: isBrowser ? browserMediaPicker : nativeMediaPicker,
     push: devPush,
+    scanner: isBrowser ? browserScanner : nativeScanner,
     secretStorage: isBrowser ? browserSecretStorage : nativeSecretStorage,
     system: isBrowser ? browserSystem : nativeSystem,
     WelcomeAccessory: DemoLogins,

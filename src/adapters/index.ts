@@ -6,6 +6,7 @@ import type { HighlightedInput } from './highlighted-input';
 import type { IdentityAdapter } from './identity';
 import type { MediaPickerAdapter } from './media-picker';
 import type { PushAdapter } from './push';
+import type { ScannerAdapter } from './scanner';
 import type { SecretStorageAdapter } from './secret-storage';
 import type { SystemAdapter } from './system';
 import type { VideoPostersAdapter } from './video-posters';
@@ -17,6 +18,7 @@ export interface Adapters {
   identity: IdentityAdapter;
   mediaPicker: MediaPickerAdapter;
   push: PushAdapter;
+  scanner: ScannerAdapter;
   secretStorage: SecretStorageAdapter;
   system: SystemAdapter;
   videoPosters: VideoPostersAdapter;

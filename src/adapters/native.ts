@@ -7,6 +7,7 @@ import type { Adapters } from './index';
 import { nativeMediaPicker } from './media-picker';
 import { nativeIdentity } from './native-identity';
 import { nativePush } from './native-push';
+import { nativeScanner } from './scanner';
 import { nativeSecretStorage } from './secret-storage';
 import { nativeSystem } from './system';
 import { nativeVideoPosters } from './video-posters';
@@ -22,6 +23,7 @@ export function createNativeAdapters(): Adapters {
     identity: nativeIdentity,
     mediaPicker: nativeMediaPicker,
     push: nativePush,
+    scanner: nativeScanner,
     secretStorage: nativeSecretStorage,
     system: nativeSystem,
     videoPosters: nativeVideoPosters,

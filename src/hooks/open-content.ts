@@ -10,5 +10,7 @@ export function openContent(navigation: RouteOpener, { kind, id }: ContentRef): 
   switch (kind) {
     case 'post':
       return navigation.navigate('Post', { postId: id });
+    case 'product':
+      return navigation.navigate('Product', { productId: id });
   }
 }

@@ -7,7 +7,7 @@ import { removeCachedMember } from '@/queries/people/remove-cached-member';
 import { runConfirmedAction } from './run-confirmed-action';
 
 /** Returns a function that asks, then queues a block and removes the member's content at once. */
-export function useBlockMember(): (user: UserSummary) => Promise<void> {
+export function useBlockMember(onQueued?: () => void): (user: UserSummary) => Promise<void> {
   const outbox = useOutbox();
   const queryClient = useQueryClient();
 
@@ -21,6 +21,7 @@ export function useBlockMember(): (user: UserSummary) => Promise<void> {
       async action() {
         await outbox.enqueue('block', { id, handle });
         removeCachedMember(queryClient, { id, handle });
+        onQueued?.();
       },
     });
 }

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { OverlayProvider } from '@/components/containers';
 import { setPlusButtonHidden } from '@/stores/plus-button.store';
 
+import { PendingInviteOpener } from './PendingInviteOpener';
 import { memberRoutes } from './routes';
 import { onboardingRoutes, publicRoutes, signedOutRoutes } from './routes/accounts';
 import { firstAidRoutes } from './routes/learn';
@@ -16,6 +17,7 @@ const useIsOnboarding = () => useAccountStage() === 'onboarding';
 const useIsMember = () => useAccountStage() === 'member';
 
 const tabNavigator = createBottomTabNavigator({
+  layout: ({ children }) => <PendingInviteOpener>{children}</PendingInviteOpener>,
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false },
   screenListeners: { focus: () => setPlusButtonHidden(false) },

@@ -24,3 +24,8 @@ export function removeBuddy(userId: string) {
 export function blockUser(userId: string, signal?: AbortSignal) {
   return api.put('/users/{id}/block', { path: { id: userId }, signal });
 }
+
+/** Lifts the own block of a member. */
+export function unblockUser(userId: string) {
+  return api.delete('/users/{id}/block', { path: { id: userId } });
+}

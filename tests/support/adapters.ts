@@ -28,6 +28,11 @@ export function createTestAdapters(): Adapters {
       subscribeToMessages: jest.fn(() => () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
     },
+    scanner: {
+      requestPermission: jest.fn(async () => true),
+      hasPermission: jest.fn(async () => true),
+      Preview: jest.fn(() => null),
+    },
     secretStorage: createMemorySecretStorage(),
     system: {
       openSettings: jest.fn(async () => {}),

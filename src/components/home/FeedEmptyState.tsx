@@ -1,17 +1,17 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Compass from 'lucide-react-native/icons/compass';
 import Images from 'lucide-react-native/icons/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import UsersRound from 'lucide-react-native/icons/users-round';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 
+import { NoBuddiesState } from '@/components/people/NoBuddiesState';
 import { EmptyState } from '@/components/ui';
 import type { Feed } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 /** Says why `feed` has no posts and what fills it. */
-export function FeedEmptyState({ feed, onFeedChange }: { feed: Feed; onFeedChange: (feed: Feed) => void }) {
+export function FeedEmptyState({ feed }: { feed: Feed }) {
   const navigation = useAppNavigation();
-  const openPersonalisedFeed = () => onFeedChange('personalised');
+  const openFindPeople = () => navigation.navigate('FindPeople');
 
   switch (feed) {
     case 'personalised':
@@ -21,15 +21,14 @@ export function FeedEmptyState({ feed, onFeedChange }: { feed: Feed; onFeedChang
           title="Nothing here yet"
           message="Share a photo or a video and start the conversation."
           action={{ label: 'Create a post', icon: Camera, onPress: () => navigation.navigate('NewPost') }}
+          secondaryAction={{ label: 'See who’s here', onPress: openFindPeople }}
         />
       );
     case 'buddies':
       return (
-        <EmptyState
-          icon={UsersRound}
+        <NoBuddiesState
           title="No buddy posts yet"
-          message="Buddies are people you know and trust. Their posts will show up here."
-          action={{ label: 'Meet the community', icon: Compass, onPress: openPersonalisedFeed }}
+          message="Scan a friend’s code or send your invite link. Their posts will show up here."
         />
       );
     case 'creators':
@@ -38,7 +37,7 @@ export function FeedEmptyState({ feed, onFeedChange }: { feed: Feed; onFeedChang
           icon={Sparkles}
           title="No creator posts yet"
           message="Follow authors and brands you like. Their posts will show up here."
-          action={{ label: 'Discover creators', icon: Compass, onPress: openPersonalisedFeed }}
+          action={{ label: 'Discover creators', icon: UserRoundSearch, onPress: openFindPeople }}
         />
       );
   }

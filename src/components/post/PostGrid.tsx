@@ -1,6 +1,6 @@
 import Images from 'lucide-react-native/icons/images';
 import Play from 'lucide-react-native/icons/play';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type ScrollViewProps } from 'react-native';
 
 import { PagedList } from '@/components/containers';
 import { PostGridSkeleton } from '@/components/skeleton/PostGridSkeleton';
@@ -15,8 +15,13 @@ import type { PostListProps } from './PostList';
 // Equal padding sums keep the tiles equal, with 3 px between them and none at the outer edges.
 const COLUMN_CLASSES = ['pb-[3px] pr-0.5', 'px-px pb-[3px]', 'pb-[3px] pl-0.5'];
 
+interface PostGridProps extends PostListProps, Pick<ScrollViewProps, 'onScroll'> {
+  showsOfflineBanner?: boolean;
+  onRefresh?: () => void;
+}
+
 /** Paged square thumbnails in three columns; each opens its post. */
-export function PostGrid(props: PostListProps) {
+export function PostGrid(props: PostGridProps) {
   return (
     <PagedList
       {...props}

@@ -1,6 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactElement } from 'react';
 
 import { PostGrid } from '@/components/post/PostGrid';
 import { EmptyState } from '@/components/ui';
@@ -8,8 +7,10 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useUserPosts } from '@/queries/post/use-post-lists';
 import { useMe } from '@/stores/session.store';
 
+import type { ProfileListProps } from './profile-props';
+
 /** A member's post grid under a `header` that scrolls with it. */
-export function MemberPosts({ userId, header }: { userId: string; header: ReactElement }) {
+export function MemberPosts({ userId, ...listProps }: ProfileListProps) {
   const navigation = useAppNavigation();
   const query = useUserPosts(userId);
   const isOwnProfile = useMe().id === userId;
@@ -21,8 +22,9 @@ export function MemberPosts({ userId, header }: { userId: string; header: ReactE
 
   return (
     <PostGrid
+      {...listProps}
       query={query}
-      header={header}
+      showsOfflineBanner={false}
       empty={
         <EmptyState
           icon={Images}

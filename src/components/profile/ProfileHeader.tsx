@@ -1,27 +1,60 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Avatar, Tag, Text } from '@/components/ui';
-import type { Me, UserSummary } from '@/dtos';
+import { useInterests } from '@/queries/profile/use-interests';
+import { useMe } from '@/stores/session.store';
+
+import type { ProfileContent } from './profile-props';
+import { ProfileCountRow } from './ProfileCountRow';
 
 const ROLE_LABELS = { author: 'Author', brand: 'Brand', moderator: 'Sepal team' };
 
-/** A member's picture, name and role above the actions in `children`. */
-export function ProfileHeader({ user, children }: { user: UserSummary | Me; children?: ReactNode }) {
+/** Shows the interests that the viewer shares in the primary tone. */
+function InterestTags({ interestIds }: { interestIds: string[] }) {
+  const ownInterestIds = useMe().interests;
+  const interests = useInterests().data?.filter(({ id }) => interestIds.includes(id));
+
   return (
-    <View className="gap-4 pb-4">
-      <View className="flex-row items-center gap-4">
-        <Avatar name={user.displayName} url={user.avatarUrl} size={80} />
-        <View className="flex-1 items-start gap-1">
-          <Text variant="heading">{user.displayName}</Text>
-          <Text variant="small" color="foreground-muted">
-            @{user.handle}
+    <View className="mt-1 min-h-[22px] flex-row flex-wrap gap-1.5">
+      {interests?.map(({ id, name }) => (
+        <Tag key={id} label={name} tone={ownInterestIds.includes(id) ? 'primary' : 'muted'} />
+      ))}
+    </View>
+  );
+}
+
+/** A member's avatar, which overlaps the cover above it, with their counts, name, bio and interests. */
+export function ProfileHeader({ profile }: { profile: ProfileContent }) {
+  const { user, bio, level, interests } = profile;
+  const isBrand = user.role === 'brand';
+
+  return (
+    <View className="gap-1">
+      <View className="-ml-1 -mt-9 mb-1 flex-row items-end gap-3">
+        <View className={isBrand ? 'rounded-[26px] bg-background p-1' : 'rounded-full bg-background p-1'}>
+          <Avatar
+            name={user.displayName}
+            url={user.avatarUrl}
+            size={84}
+            className={isBrand ? 'rounded-[22px]' : undefined}
+          />
+        </View>
+        <ProfileCountRow profile={profile} />
+      </View>
+      <View>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text role="heading" variant="heading" className="shrink">
+            {user.displayName}
           </Text>
           {user.role !== 'member' && <Tag icon={BadgeCheck} label={ROLE_LABELS[user.role]} />}
         </View>
+        <Text variant="small" color="foreground-muted">
+          {isBrand ? `@${user.handle}` : `@${user.handle} · Level ${level}`}
+        </Text>
       </View>
-      {children}
+      {bio !== '' && <Text>{bio}</Text>}
+      {!isBrand && <InterestTags interestIds={interests} />}
     </View>
   );
 }

@@ -4,6 +4,8 @@ import { feedRoutes } from './feed';
 import { learnRoutes } from './learn';
 import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
+import { peopleRoutes } from './people';
+import { productRoutes } from './products';
 import { quizRoutes } from './quiz';
 import { writingRoutes } from './writing';
 
@@ -14,6 +16,8 @@ export const memberRoutes = {
   ...notificationRoutes,
   ...learnRoutes,
   ...outboxRoutes,
+  ...peopleRoutes,
+  ...productRoutes,
   ...quizRoutes,
   ...settingsRoutes,
   ...writingRoutes,

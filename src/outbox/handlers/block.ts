@@ -1,5 +1,6 @@
 import type { UserSummary } from '@/dtos';
 import { removeCachedMember } from '@/queries/people/remove-cached-member';
+import { waitForRunningFetches } from '@/queries/running-fetches';
 import { blockUser } from '@/services/relationship.service';
 
 import type { OutboxHandler } from '../types';
@@ -13,7 +14,8 @@ export const blockHandler: OutboxHandler<Pick<UserSummary, 'id' | 'handle'>> = {
 
   async send(user, { queryClient, signal }) {
     await blockUser(user.id, signal);
-    // A refetch that reached the server before the block may have restored the content.
+    // A fetch that reached the server before the block must settle while the item is queued: see useQueuedBlockFilter.
+    await waitForRunningFetches(queryClient, []);
     removeCachedMember(queryClient, user);
     void queryClient.invalidateQueries();
   },

@@ -5,19 +5,23 @@ import { commentKeys } from '@/queries/comment/comment-keys';
 import { removeCachedActor } from '@/queries/notification/notification-cache';
 import { removeCachedItems } from '@/queries/paged';
 import { removeCachedPosts } from '@/queries/post/post-cache';
+import { removeCachedProducts } from '@/queries/product/product-cache';
 import { removeCachedStoryMember } from '@/queries/story/story-cache';
 
 import { personKeys } from './person-keys';
 
-/** Removes a blocked member and their content from the cache, and with it from the persisted copy. */
-export function removeCachedMember(
-  queryClient: QueryClient,
-  { id, handle }: Pick<UserSummary, 'id' | 'handle'>,
-) {
+/**
+ * Removes a blocked member and their content from the cache, and with it from the persisted copy.
+ * It must start no fetch: while the block is queued, it runs after every response.
+ */
+export function removeCachedMember(queryClient: QueryClient, { id }: Pick<UserSummary, 'id' | 'handle'>) {
   removeCachedPosts(queryClient, (post) => post.author.id === id);
   removeCachedStoryMember(queryClient, id);
   removeCachedItems<Comment>(queryClient, commentKeys.lists, (comment) => comment.author.id === id);
   removeCachedItems<Person>(queryClient, personKeys.lists, (person) => person.user.id === id);
   removeCachedActor(queryClient, id);
-  queryClient.removeQueries({ queryKey: personKeys.detail(handle), type: 'inactive' });
+  removeCachedProducts(queryClient, (product) => product.brand.id === id);
+  queryClient.setQueriesData<Person | null>({ queryKey: personKeys.details }, (person) =>
+    person?.user.id === id ? null : undefined,
+  );
 }

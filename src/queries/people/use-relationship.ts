@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import type { Person, Relationship } from '@/dtos';
 import { postKeys } from '@/queries/post/post-keys';
@@ -6,10 +6,20 @@ import { showErrorToast } from '@/services/error-toast';
 import { addBuddy, followUser, removeBuddy, unfollowUser } from '@/services/relationship.service';
 
 import { updateCachedRelationship } from './person-cache';
+import { personKeys } from './person-keys';
 
 interface RelationshipChange {
   expected: Partial<Relationship>;
   sendRequest: (userId: string) => Promise<Relationship>;
+}
+
+/** Caches a relationship that the server has stored, and invalidates the queries that depend on it. */
+export function applyStoredRelationship(queryClient: QueryClient, userId: string, stored: Relationship) {
+  updateCachedRelationship(queryClient, userId, stored);
+  // An open list of follows or suggestions keeps its rows, so that a mistaken press can be undone.
+  void queryClient.invalidateQueries({ queryKey: personKeys.lists, refetchType: 'none' });
+  for (const queryKey of [personKeys.buddyLists, personKeys.details, postKeys.lists])
+    void queryClient.invalidateQueries({ queryKey });
 }
 
 /** Changes the follow and buddy relation with a member optimistically, and rolls back on failure. */
@@ -32,8 +42,7 @@ export function useRelationship({ user, relationship }: Person) {
     },
     onSuccess: (stored) => {
       const hasLaterChange = queryClient.isMutating({ mutationKey }) > 1;
-      if (!hasLaterChange) updateCachedRelationship(queryClient, user.id, stored);
-      void queryClient.invalidateQueries({ queryKey: postKeys.lists });
+      if (!hasLaterChange) applyStoredRelationship(queryClient, user.id, stored);
     },
   });
 

@@ -37,7 +37,7 @@ export function HomeScreen() {
       <PostList
         key={shownSequenceNumber}
         query={query}
-        empty={<FeedEmptyState feed={feed} onFeedChange={setFeed} />}
+        empty={<FeedEmptyState feed={feed} />}
         header={
           <View className="gap-3 pb-3">
             <View className="-mx-4">

@@ -1,14 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { View } from 'react-native';
+import { useState } from 'react';
 
 import { QueryView, Screen, ScreenHeader } from '@/components/containers';
-import { BuddyButton } from '@/components/people/BuddyButton';
-import { FollowButton } from '@/components/people/FollowButton';
-import { MemberPosts } from '@/components/profile/MemberPosts';
-import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import { MemberProfile } from '@/components/profile/MemberProfile';
+import { OwnProfile } from '@/components/profile/OwnProfile';
 import { ProfileSkeleton } from '@/components/skeleton/ProfileSkeleton';
-import { usePerson } from '@/queries/people/use-people';
+import { EmptyState } from '@/components/ui';
+import { useProfile } from '@/queries/people/use-people';
+import { isApiError } from '@/services/api-error';
 import { useMe } from '@/stores/session.store';
 
 const NOT_FOUND = {
@@ -17,31 +17,25 @@ const NOT_FOUND = {
   message: 'The handle may have changed, or the account is gone.',
 };
 
-/** A member's profile, opened by handle. */
-export function ProfileScreen({ route }: StaticScreenProps<{ handle: string }>) {
-  const me = useMe();
-  const query = usePerson(route.params.handle);
+function MemberProfileLoader({ handle }: { handle: string }) {
+  const query = useProfile(handle);
 
+  if (query.data && !isApiError(query.error, 'not_found'))
+    return <MemberProfile key={handle} profile={query.data} onRefresh={() => void query.refetch()} />;
   return (
     <Screen>
-      <ScreenHeader title="Profile" />
+      <ScreenHeader />
       <QueryView query={query} skeleton={<ProfileSkeleton />} notFound={NOT_FOUND}>
-        {(person) => (
-          <MemberPosts
-            userId={person.user.id}
-            header={
-              <ProfileHeader user={person.user}>
-                {person.user.id !== me.id && (
-                  <View className="flex-row flex-wrap gap-2">
-                    <FollowButton person={person} className="grow" />
-                    <BuddyButton person={person} className="grow" />
-                  </View>
-                )}
-              </ProfileHeader>
-            }
-          />
-        )}
+        {() => <EmptyState {...NOT_FOUND} />}
       </QueryView>
     </Screen>
   );
+}
+
+/** A member's or a brand's profile, opened by handle. */
+export function ProfileScreen({ route }: StaticScreenProps<{ handle: string }>) {
+  const handle = route.params.handle.toLowerCase();
+  // Kept from the first render, so that the own profile stays open when its handle is edited.
+  const [ownHandle] = useState(useMe().handle);
+  return handle === ownHandle ? <OwnProfile /> : <MemberProfileLoader handle={handle} />;
 }

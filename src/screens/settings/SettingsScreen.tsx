@@ -5,6 +5,7 @@ import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { NotificationsSection } from '@/components/settings/NotificationsSection';
+import { PeopleSection } from '@/components/settings/PeopleSection';
 import { SignOutSection } from '@/components/settings/SignOutSection';
 import { Text } from '@/components/ui';
 
@@ -13,6 +14,7 @@ export function SettingsScreen() {
   return (
     <ScrollScreen header={<ScreenHeader title="Settings" />}>
       <AccountSection />
+      <PeopleSection />
       <NotificationsSection />
       <AppearanceSection />
       <AboutSection />

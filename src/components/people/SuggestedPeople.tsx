@@ -1,0 +1,66 @@
+import Link from 'lucide-react-native/icons/link';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { View } from 'react-native';
+
+import { PagedList } from '@/components/containers';
+import { Button, EmptyState, SectionHeading } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useShareInviteLink } from '@/queries/invite/use-invite';
+import { useSuggestions } from '@/queries/people/use-suggestions';
+
+import { BuddyRequestsCard } from './BuddyRequestsCard';
+import { FollowButton } from './FollowButton';
+import { SuggestionCard } from './SuggestionCard';
+
+/** Suggested members, below the open requests and the ways to invite someone. */
+export function SuggestedPeople() {
+  const navigation = useAppNavigation();
+  const query = useSuggestions();
+  const { shareInviteLink, isSharing } = useShareInviteLink();
+
+  return (
+    <PagedList
+      query={query}
+      keyboardDismissMode="on-drag"
+      keyExtractor={(person) => person.user.id}
+      header={
+        <View className="gap-3 pb-3">
+          <BuddyRequestsCard />
+          <View className="flex-row flex-wrap gap-2.5">
+            <Button
+              label="My code"
+              icon={QrCode}
+              variant="soft"
+              className="grow"
+              onPress={() => navigation.navigate('MyCode')}
+            />
+            <Button
+              label="Invite link"
+              icon={Link}
+              variant="soft"
+              className="grow"
+              loading={isSharing}
+              onPress={shareInviteLink}
+            />
+          </View>
+          <SectionHeading title="Suggested for you" className="mt-1" />
+        </View>
+      }
+      empty={
+        <EmptyState
+          icon={UsersRound}
+          title="No suggestions right now"
+          message="Search for someone you know, or send them your invite link."
+        />
+      }
+      renderItem={({ item: person }) => (
+        <SuggestionCard
+          person={person}
+          trailing={<FollowButton person={person} />}
+          onPress={() => navigation.push('Profile', { handle: person.user.handle })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import UsersRound from 'lucide-react-native/icons/users-round';
+
+import type { AppNavigation } from '@/hooks/use-app-navigation';
+
+interface ProfileShortcut {
+  label: string;
+  icon: LucideIcon;
+  openScreen: (navigation: AppNavigation) => void;
+}
+
+/** The shortcuts on the own profile, in display order. */
+export const profileShortcuts: ProfileShortcut[] = [
+  { label: 'Buddies', icon: UsersRound, openScreen: (navigation) => navigation.navigate('Buddies') },
+  { label: 'Saved', icon: Bookmark, openScreen: (navigation) => navigation.navigate('Saved') },
+];

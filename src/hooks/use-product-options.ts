@@ -1,0 +1,45 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+
+import type { Product } from '@/dtos';
+import { useDeleteProduct } from '@/queries/product/use-products';
+import type { SheetAction } from '@/stores/action-sheet.store';
+import { useMe } from '@/stores/session.store';
+
+import { runConfirmedAction } from './run-confirmed-action';
+import { useAppNavigation } from './use-app-navigation';
+import { useBlockMember } from './use-block-member';
+
+/** Returns the entries of a product's options menu. */
+export function useProductOptions({ id, name, brand }: Product): SheetAction[] {
+  const me = useMe();
+  const navigation = useAppNavigation();
+  const blockMember = useBlockMember(() => navigation.goBack());
+  const { mutateAsync: deleteProduct } = useDeleteProduct();
+
+  const confirmDeletion = () =>
+    runConfirmedAction({
+      title: `Delete ${name}?`,
+      message: 'It disappears from your profile and from chats. This can’t be undone.',
+      confirmLabel: 'Delete',
+      successMessage: 'Product deleted',
+      async action() {
+        await deleteProduct(id);
+        if (navigation.isFocused()) navigation.goBack();
+      },
+    });
+
+  if (brand.id !== me.id)
+    return [
+      { label: `Block @${brand.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(brand) },
+    ];
+  return [
+    {
+      label: 'Edit product',
+      icon: Pencil,
+      onPress: () => navigation.navigate('EditProduct', { productId: id }),
+    },
+    { label: 'Delete product', icon: Trash, destructive: true, onPress: confirmDeletion },
+  ];
+}
