@@ -1,0 +1,21 @@
+import { setStringAsync } from 'expo-clipboard';
+import Ban from 'lucide-react-native/icons/ban';
+import Copy from 'lucide-react-native/icons/copy';
+
+import type { UserSummary } from '@/dtos';
+import type { SheetAction } from '@/stores/action-sheet.store';
+import { showToast } from '@/stores/toast.store';
+
+/** Creates the menu entry that copies `text`. */
+export function createCopyAction(text: string): SheetAction {
+  async function copyText() {
+    await setStringAsync(text);
+    showToast('Copied');
+  }
+  return { label: 'Copy text', icon: Copy, onPress: copyText };
+}
+
+/** Creates the menu entry that blocks `user` with the result of `useBlockMember`. */
+export function createBlockAction(user: UserSummary, blockMember: (user: UserSummary) => unknown): SheetAction {
+  return { label: `Block @${user.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(user) };
+}

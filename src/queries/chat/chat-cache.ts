@@ -1,0 +1,84 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { Chat, ChatDetail, Message, MessagePage, SeenMark } from '@/dtos';
+import { removeCachedItems, updateCachedItems } from '@/queries/paged';
+import { waitForRunningFetches } from '@/queries/running-fetches';
+import { mergeSeenMark } from '@/utils/thread';
+
+import { chatKeys } from './chat-keys';
+
+/** Refetches the queries under `queryKey` after their running fetches, so that a burst of events shares one request. */
+export async function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await waitForRunningFetches(queryClient, queryKey);
+  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+/** Refetches a chat's details, the lists and the counts. */
+export async function refreshChat(queryClient: QueryClient, chatId: string): Promise<void> {
+  await Promise.all([
+    refreshQueries(queryClient, chatKeys.detail(chatId)),
+    refreshQueries(queryClient, chatKeys.overview),
+  ]);
+}
+
+function isNewerPreview(message: Message, { id, lastMessage }: Chat): boolean {
+  if (id !== message.chatId) return false;
+  if (lastMessage?.id === message.id) return message.changeSequenceNumber > lastMessage.changeSequenceNumber;
+  return message.sequenceNumber > (lastMessage?.sequenceNumber ?? 0);
+}
+
+/** Shows a new or deleted message in its chat's preview, then fetches the lists' order and unread counts. */
+export async function updateCachedPreview(queryClient: QueryClient, message: Message): Promise<void> {
+  await waitForRunningFetches(queryClient, chatKeys.overview);
+  updateCachedItems<Chat>(queryClient, chatKeys.lists, (chat) =>
+    isNewerPreview(message, chat) ? { ...chat, lastMessage: message, lastActivityAt: message.sentAt } : chat,
+  );
+  await refreshQueries(queryClient, chatKeys.overview);
+}
+
+/** Stores how far a member has read. */
+export async function updateCachedSeenMark(queryClient: QueryClient, mark: SeenMark): Promise<void> {
+  await waitForRunningFetches(queryClient, chatKeys.detail(mark.chatId));
+  queryClient.setQueryData<ChatDetail>(
+    chatKeys.detail(mark.chatId),
+    (detail) => detail && { ...detail, seenMarks: mergeSeenMark(detail.seenMarks, mark) },
+  );
+}
+
+/** Erases a chat that the member can no longer open. A screen that shows it loads it again and finds it gone. */
+export function removeCachedChat(queryClient: QueryClient, chatId: string): void {
+  removeCachedItems<Chat>(queryClient, chatKeys.lists, (chat) => chat.id === chatId);
+  void queryClient.resetQueries({ queryKey: chatKeys.detail(chatId) });
+  void queryClient.resetQueries({ queryKey: chatKeys.thread(chatId) });
+}
+
+/** Erases the direct chat with a blocked member, and their messages and membership in shared groups. */
+export function removeCachedChatMember(queryClient: QueryClient, userId: string): void {
+  const isDirectChat = (chat: Chat) => chat.type === 'direct' && chat.otherMembers.some(({ id }) => id === userId);
+  const isFromMember = (message?: Message) => message?.sender.id === userId;
+  const removeMember = (chat: Chat): Chat => ({
+    ...chat,
+    otherMembers: chat.otherMembers.filter(({ id }) => id !== userId),
+    lastMessage: isFromMember(chat.lastMessage) ? undefined : chat.lastMessage,
+  });
+
+  for (const [, detail] of queryClient.getQueriesData<ChatDetail>({ queryKey: chatKeys.details })) {
+    if (detail && isDirectChat(detail.chat)) removeCachedChat(queryClient, detail.chat.id);
+  }
+  removeCachedItems(queryClient, chatKeys.lists, isDirectChat);
+  updateCachedItems(queryClient, chatKeys.lists, removeMember);
+  removeCachedItems<Message>(queryClient, chatKeys.histories, isFromMember);
+  queryClient.setQueriesData<MessagePage>(
+    { queryKey: chatKeys.threads },
+    (thread) => thread && { ...thread, items: thread.items.filter((message) => !isFromMember(message)) },
+  );
+  queryClient.setQueriesData<ChatDetail>(
+    { queryKey: chatKeys.details },
+    (detail) =>
+      detail && {
+        ...detail,
+        chat: removeMember(detail.chat),
+        members: detail.members.filter(({ user }) => user.id !== userId),
+      },
+  );
+}

@@ -1,0 +1,40 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { refreshChat, refreshQueries, updateCachedSeenMark } from '@/queries/chat/chat-cache';
+import { chatKeys } from '@/queries/chat/chat-keys';
+import { catchUpThread, catchUpThreads, storeMessage } from '@/queries/chat/thread-sync';
+import { chatListQueryOptions } from '@/queries/chat/use-chats';
+import { useSessionStore } from '@/stores/session.store';
+import { clearTyping, recordTyping } from '@/stores/typing.store';
+
+import type { ChatSocket } from './socket';
+
+async function catchUpOverview(queryClient: QueryClient): Promise<void> {
+  await refreshQueries(queryClient, chatKeys.overview);
+  // Fetched even if no screen shows it: the stored list may hold the preview of a deleted message.
+  await queryClient.prefetchInfiniteQuery(chatListQueryOptions());
+}
+
+/** Turns the server's events into cache updates, and catches up on the missed ones after every connect. */
+export function subscribeToServerEvents(socket: ChatSocket, queryClient: QueryClient): void {
+  socket.on('connect', () => {
+    void catchUpOverview(queryClient);
+    void catchUpThreads(queryClient);
+    // The details hold the seen marks.
+    void refreshQueries(queryClient, chatKeys.details);
+  });
+  socket.on('message:new', (message) => {
+    clearTyping(message.chatId, message.sender.id);
+    void storeMessage(queryClient, message);
+  });
+  socket.on('message:deleteAll', (message) => void storeMessage(queryClient, message));
+  socket.on('message:seen', (mark) => {
+    void updateCachedSeenMark(queryClient, mark);
+    if (mark.userId === useSessionStore.getState().user?.id) void refreshQueries(queryClient, chatKeys.overview);
+  });
+  socket.on('chat:typing', recordTyping);
+  socket.on('chat:changed', ({ chatId }) => {
+    void refreshChat(queryClient, chatId);
+    void catchUpThread(queryClient, chatId);
+  });
+}
