@@ -16,6 +16,9 @@ export function createCopyAction(text: string): SheetAction {
 }
 
 /** Creates the menu entry that blocks `user` with the result of `useBlockMember`. */
-export function createBlockAction(user: UserSummary, blockMember: (user: UserSummary) => unknown): SheetAction {
+export function createBlockAction(
+  user: UserSummary,
+  blockMember: (user: UserSummary) => unknown,
+): SheetAction {
   return { label: `Block @${user.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(user) };
 }

@@ -12,8 +12,12 @@ import { useIsScreenActive } from './use-is-screen-active';
 
 const RETRY_COUNT = 2;
 
-/** Marks the newest received message as seen while it is on screen. A message request is never marked. */
-export function useMarkSeen({ chat, seenMarks }: ChatDetail, thread: MessagePage, isNewestVisible: boolean): void {
+/** Marks the received messages as seen while the newest is on screen, except in a request. Returns how many are unseen. */
+export function useMarkSeen(
+  { chat, seenMarks }: ChatDetail,
+  thread: MessagePage,
+  isNewestVisible: boolean,
+): number {
   const me = useMe();
   const queryClient = useQueryClient();
   const isScreenActive = useIsScreenActive();
@@ -24,12 +28,17 @@ export function useMarkSeen({ chat, seenMarks }: ChatDetail, thread: MessagePage
     onSuccess: () => refreshQueries(queryClient, chatKeys.overview),
   });
 
-  const sequenceNumber = thread.items.find(({ sender }) => sender.id !== me.id)?.sequenceNumber ?? 0;
   const seenSequenceNumber = seenMarks.find(({ userId }) => userId === me.id)?.sequenceNumber ?? 0;
+  const unseenMessages = thread.items.filter(
+    (message) => message.sender.id !== me.id && message.sequenceNumber > seenSequenceNumber,
+  );
+  const sequenceNumber = unseenMessages.at(0)?.sequenceNumber;
   const isReading = isScreenActive && isNewestVisible && !chat.isRequest;
-  const shouldMark = isReading && isConnected && sequenceNumber > seenSequenceNumber;
 
   useEffect(() => {
-    if (shouldMark) markSeen({ chatId: chat.id, sequenceNumber });
-  }, [shouldMark, markSeen, chat.id, sequenceNumber]);
+    if (isReading && isConnected && sequenceNumber !== undefined)
+      markSeen({ chatId: chat.id, sequenceNumber });
+  }, [isReading, isConnected, markSeen, chat.id, sequenceNumber]);
+
+  return unseenMessages.length;
 }

@@ -4,7 +4,6 @@ import { useState } from 'react';
 export interface Selection<Item> {
   items: Item[];
   isFull: boolean;
-  hasItem: (item: Item) => boolean;
   toggleItem: (item: Item) => void;
 }
 
@@ -18,5 +17,16 @@ export function useSelection<Item extends { id: string }>(maxCount: number): Sel
       return otherItems.length < current.length ? otherItems : [...current, item].slice(0, maxCount);
     });
 
-  return { items, isFull: items.length >= maxCount, hasItem: (item) => items.some(({ id }) => id === item.id), toggleItem };
+  return { items, isFull: items.length >= maxCount, toggleItem };
+}
+
+/** Returns the props of the `Pressable` that toggles `item`; it is disabled while others fill the selection. */
+export function getCheckboxProps<Item extends { id: string }>(selection: Selection<Item>, item: Item) {
+  const isChecked = selection.items.some(({ id }) => id === item.id);
+  return {
+    role: 'checkbox' as const,
+    'aria-checked': isChecked,
+    disabled: selection.isFull && !isChecked,
+    onPress: () => selection.toggleItem(item),
+  };
 }

@@ -4,7 +4,8 @@ import { useOutboxItems } from '@/outbox/use-outbox';
 import { useMe } from '@/stores/session.store';
 import { buildThreadRows, type DayRow, type MessageRow } from '@/utils/thread-rows';
 
-export type ThreadRow = DayRow | MessageRow | { type: 'queued'; id: string; item: OutboxItem };
+export type ThreadRow =
+  DayRow | MessageRow | { type: 'intro'; id: string } | { type: 'queued'; id: string; item: OutboxItem };
 
 /** Returns a chat's unsent messages and shares, oldest first. */
 export function useQueuedChatItems(chatId: string): OutboxItem[] {
@@ -14,14 +15,25 @@ export function useQueuedChatItems(chatId: string): OutboxItem[] {
 }
 
 /** Returns the rows of `messages` (newest first), oldest first, followed by the chat's unsent items. */
-export function useThreadRows({ chat, seenMarks }: ChatDetail, messages: Message[]): ThreadRow[] {
+export function useThreadRows(
+  { chat, seenMarks }: ChatDetail,
+  messages: Message[],
+  hasOlderMessages: boolean,
+): ThreadRow[] {
   const me = useMe();
   const queuedItems = useQueuedChatItems(chat.id);
-  const sentRows = buildThreadRows({ messages: [...messages].reverse(), seenMarks, chatType: chat.type, ownId: me.id });
+  const sentRows = buildThreadRows({
+    messages: [...messages].reverse(),
+    seenMarks,
+    chatType: chat.type,
+    ownId: me.id,
+    hasOlderMessages,
+  });
   // An item whose acknowledgement was lost is stored already, and must not show twice.
   const queuedRows = queuedItems
     .filter((item) => !messages.some((message) => message.clientId === item.id))
     .map((item): ThreadRow => ({ type: 'queued', id: item.id, item }));
 
-  return [...sentRows, ...queuedRows];
+  const introRows: ThreadRow[] = hasOlderMessages ? [] : [{ type: 'intro', id: 'intro' }];
+  return [...introRows, ...sentRows, ...queuedRows];
 }

@@ -30,7 +30,8 @@ export function subscribeToServerEvents(socket: ChatSocket, queryClient: QueryCl
   socket.on('message:deleteAll', (message) => void storeMessage(queryClient, message));
   socket.on('message:seen', (mark) => {
     void updateCachedSeenMark(queryClient, mark);
-    if (mark.userId === useSessionStore.getState().user?.id) void refreshQueries(queryClient, chatKeys.overview);
+    if (mark.userId === useSessionStore.getState().user?.id)
+      void refreshQueries(queryClient, chatKeys.overview);
   });
   socket.on('chat:typing', recordTyping);
   socket.on('chat:changed', ({ chatId }) => {

@@ -13,7 +13,9 @@ import { openSocket } from './socket';
 export function useRealtime(): void {
   const queryClient = useQueryClient();
   const outbox = useOutbox();
-  const token = useSessionStore((session) => (session.user?.onboardingStep === 'done' ? session.token : null));
+  const token = useSessionStore((session) =>
+    session.user?.onboardingStep === 'done' ? session.token : null,
+  );
   useTabBadge('Chats', useChatCounts({ enabled: token !== null }).badgeCount);
 
   useEffect(() => {

@@ -3,7 +3,10 @@ import type { ChatFilter, GroupUpdate, MessageInput, ShareInput } from '@/dtos';
 import { api } from './api';
 
 /** Returns a page of the member's chats, most recently active first. */
-export function listChats(query: { filter: ChatFilter; query?: string; cursor?: string }, signal?: AbortSignal) {
+export function listChats(
+  query: { filter: ChatFilter; query?: string; cursor?: string },
+  signal?: AbortSignal,
+) {
   return api.get('/chats', { query, signal });
 }
 
@@ -81,4 +84,9 @@ export function sendMessage(body: MessageInput, signal?: AbortSignal) {
 /** Sends a card to all of `body.chatIds`, or to none. */
 export function shareCard(body: ShareInput, signal?: AbortSignal) {
   return api.post('/shares', { body, signal });
+}
+
+/** Returns a page of the buddies whom the member can add to a group. */
+export function listAcceptedBuddies(cursor?: string, signal?: AbortSignal) {
+  return api.get('/me/buddies/{state}', { path: { state: 'accepted' }, query: { cursor }, signal });
 }

@@ -2,6 +2,8 @@ import { create } from 'zustand';
 
 import type { ContentRef } from '@/dtos';
 
+import { useSessionStore } from './session.store';
+
 /** What `ShareSheetHost` shows; `card` outlives `isVisible` for the closing animation. */
 export const useShareSheetStore = create<{ card?: ContentRef; isVisible: boolean; openCount: number }>(
   () => ({
@@ -9,6 +11,11 @@ export const useShareSheetStore = create<{ card?: ContentRef; isVisible: boolean
     openCount: 0,
   }),
 );
+
+// The host outlives the session, and one account's sheet must not open for the next.
+useSessionStore.subscribe(({ user }) => {
+  if (!user) useShareSheetStore.setState({ card: undefined, isVisible: false });
+});
 
 /** Opens the sheet that sends content to chats or to the member's story. */
 export function openShareSheet({ kind, id }: ContentRef): void {

@@ -26,7 +26,10 @@ export function describeShare(kind: ContentKind): string {
 }
 
 /** Says why a message holds a story's card; undefined for any other message. */
-export function describeStoryMessage({ card, isStoryTag, text }: Message, isOwn: boolean): string | undefined {
+export function describeStoryMessage(
+  { card, isStoryTag, text }: Message,
+  isOwn: boolean,
+): string | undefined {
   if (card?.kind !== 'story') return undefined;
   if (isStoryTag) return isOwn ? 'Tagged them in your story' : 'Tagged you in a story';
   return text ? 'Replied to a story' : undefined;
@@ -38,7 +41,8 @@ export function formatChatPreview({ type, lastMessage: message }: Chat, ownId: s
   if (message.deletedForAll) return 'Message deleted';
 
   const isOwn = message.sender.id === ownId;
-  const cardSummary = describeStoryMessage(message, isOwn) ?? (message.card ? describeShare(message.card.kind) : '');
+  const cardSummary =
+    describeStoryMessage(message, isOwn) ?? (message.card ? describeShare(message.card.kind) : '');
   const summary = message.text ? message.text.replace(/\s+/g, ' ') : cardSummary;
   if (isOwn) return `You: ${summary}`;
   return type === 'group' ? `${getFirstName(message.sender.displayName)}: ${summary}` : summary;
@@ -48,7 +52,9 @@ export function formatChatPreview({ type, lastMessage: message }: Chat, ownId: s
 export function formatTyping(users: UserSummary[], chatType: ChatType): string | undefined {
   if (users.length === 0) return undefined;
   if (chatType === 'direct') return 'typing…';
-  return users.length === 1 ? `${getFirstName(users[0].displayName)} is typing…` : `${users.length} people are typing…`;
+  return users.length === 1
+    ? `${getFirstName(users[0].displayName)} is typing…`
+    : `${users.length} people are typing…`;
 }
 
 /** Formats the time of day as "09:32". */

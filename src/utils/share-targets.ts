@@ -3,12 +3,10 @@ import type { Chat, UserSummary } from '@/dtos';
 import { pluralise } from './format';
 
 /** A chat, or a buddy with no chat yet, in the share sheet. */
-export interface ShareTarget {
+export interface ShareTarget extends Pick<Chat, 'type' | 'name' | 'imageUrl'> {
   /** A group's id, or the other member's, so that a buddy and the chat with them are one target. */
   id: string;
   chatId?: string;
-  name: string;
-  imageUrl?: string;
 }
 
 /** Lists `chats`, then the `buddies` who have no direct chat among them. */
@@ -16,12 +14,18 @@ export function buildShareTargets(chats: Chat[], buddies: UserSummary[]): ShareT
   const chatTargets = chats.map(({ id, type, name, imageUrl, otherMembers }) => ({
     id: type === 'direct' ? otherMembers[0].id : id,
     chatId: id,
+    type,
     name,
     imageUrl,
   }));
   const buddyTargets = buddies
     .filter((buddy) => !chatTargets.some((target) => target.id === buddy.id))
-    .map(({ id, displayName, avatarUrl }) => ({ id, name: displayName, imageUrl: avatarUrl }));
+    .map(({ id, displayName, avatarUrl }): ShareTarget => ({
+      id,
+      type: 'direct',
+      name: displayName,
+      imageUrl: avatarUrl,
+    }));
   return [...chatTargets, ...buddyTargets];
 }
 

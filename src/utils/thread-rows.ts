@@ -32,6 +32,7 @@ interface ThreadRowSource {
   seenMarks: SeenMark[];
   chatType: ChatType;
   ownId: string;
+  hasOlderMessages: boolean;
 }
 
 function areGrouped(earlier: Message | undefined, later: Message | undefined): boolean {
@@ -46,7 +47,9 @@ function areGrouped(earlier: Message | undefined, later: Message | undefined): b
 function findReaderMarks({ sender, sequenceNumber }: Message, seenMarks: SeenMark[]): SeenMark[] {
   return seenMarks.filter(
     (mark) =>
-      mark.userId !== sender.id && mark.joinedSequenceNumber < sequenceNumber && sequenceNumber <= mark.sequenceNumber,
+      mark.userId !== sender.id &&
+      mark.joinedSequenceNumber < sequenceNumber &&
+      sequenceNumber <= mark.sequenceNumber,
   );
 }
 
@@ -59,7 +62,7 @@ function createReceipt(message: Message, { seenMarks, chatType }: ThreadRowSourc
 
 /** Lays a thread out as day separators and grouped bubbles, oldest first. */
 export function buildThreadRows(source: ThreadRowSource): (DayRow | MessageRow)[] {
-  const { messages, seenMarks, ownId } = source;
+  const { messages, seenMarks, ownId, hasOlderMessages } = source;
   const ownMessages = messages.filter(({ sender, deletedForAll }) => sender.id === ownId && !deletedForAll);
   const receiptMessages = [
     ownMessages.findLast((message) => findReaderMarks(message, seenMarks).length > 0),
@@ -69,7 +72,9 @@ export function buildThreadRows(source: ThreadRowSource): (DayRow | MessageRow)[
   const rows: (DayRow | MessageRow)[] = [];
   messages.forEach((message, index) => {
     const previous: Message | undefined = messages[index - 1];
-    if (!previous || !isSameDay(previous.sentAt, message.sentAt)) {
+    // The list anchors its scroll position to the top row, which must therefore outlive the loading of older messages.
+    const startsDay = previous ? !isSameDay(previous.sentAt, message.sentAt) : !hasOlderMessages;
+    if (startsDay) {
       rows.push({ type: 'day', id: `day-${message.id}`, timestamp: message.sentAt });
     }
     rows.push({

@@ -18,7 +18,11 @@ export function replaceMessages(items: Message[], changes: MessageChanges): Mess
  * Merges `changes` into a thread's newest page. The result does not depend on order or repetition.
  * `changeSequenceNumber` is the counter up to which the thread is complete afterwards.
  */
-export function mergeChanges(thread: MessagePage, changes: MessageChanges, changeSequenceNumber: number): MessagePage {
+export function mergeChanges(
+  thread: MessagePage,
+  changes: MessageChanges,
+  changeSequenceNumber: number,
+): MessagePage {
   const knownIds = new Set(thread.items.map((item) => item.id));
   // A deleted message from an older page belongs to that page.
   const minSequenceNumber = thread.nextCursor === null ? 0 : (thread.items.at(-1)?.sequenceNumber ?? 0);

@@ -1,6 +1,6 @@
 // Control and format characters end a link, so that none can reorder or hide part of the displayed address.
 const LINK_PATTERN = /\b(?:https?:\/\/|www\.)[\p{L}\p{N}][^\s<>"\p{C}]*/giu;
-const TRAILING_PUNCTUATION = '.,;:!?\'’”…]';
+const TRAILING_PUNCTUATION = ".,;:!?'’”…]";
 
 /** A run of text; it is a web link if it has a `url`. */
 export interface LinkSegment {
@@ -21,7 +21,9 @@ export function splitWebLinks(text: string): LinkSegment[] {
   let plainStart = 0;
   for (const { 0: match, index } of text.matchAll(LINK_PATTERN)) {
     const link = trimPunctuation(match);
-    const url = /^www\./i.test(link) ? `https://${link}` : link.replace(/^https?/i, (scheme) => scheme.toLowerCase());
+    const url = /^www\./i.test(link)
+      ? `https://${link}`
+      : link.replace(/^https?/i, (scheme) => scheme.toLowerCase());
     segments.push({ text: text.slice(plainStart, index) }, { text: link, url });
     plainStart = index + link.length;
   }

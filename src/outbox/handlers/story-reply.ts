@@ -11,7 +11,10 @@ export const storyReplyHandler: OutboxHandler<{ storyId: string; authorId: strin
 
   async send({ storyId, authorId, text }, { clientId, queryClient, signal }) {
     const { id: chatId } = await openDirectChat(authorId, signal);
-    const message = await sendMessage({ chatId, clientId, text, card: { kind: 'story', id: storyId } }, signal);
+    const message = await sendMessage(
+      { chatId, clientId, text, card: { kind: 'story', id: storyId } },
+      signal,
+    );
     await storeMessage(queryClient, message);
   },
 };

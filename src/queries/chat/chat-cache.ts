@@ -54,7 +54,8 @@ export function removeCachedChat(queryClient: QueryClient, chatId: string): void
 
 /** Erases the direct chat with a blocked member, and their messages and membership in shared groups. */
 export function removeCachedChatMember(queryClient: QueryClient, userId: string): void {
-  const isDirectChat = (chat: Chat) => chat.type === 'direct' && chat.otherMembers.some(({ id }) => id === userId);
+  const isDirectChat = (chat: Chat) =>
+    chat.type === 'direct' && chat.otherMembers.some(({ id }) => id === userId);
   const isFromMember = (message?: Message) => message?.sender.id === userId;
   const removeMember = (chat: Chat): Chat => ({
     ...chat,

@@ -11,14 +11,20 @@ import { removeCachedChat, updateCachedPreview } from './chat-cache';
 import { chatKeys } from './chat-keys';
 import { threadQueryOptions } from './use-thread';
 
-async function updateCachedThread(queryClient: QueryClient, chatId: string, update: (thread: MessagePage) => MessagePage) {
+async function updateCachedThread(
+  queryClient: QueryClient,
+  chatId: string,
+  update: (thread: MessagePage) => MessagePage,
+) {
   await waitForRunningFetches(queryClient, chatKeys.thread(chatId));
   return queryClient.setQueryData<MessagePage>(chatKeys.thread(chatId), (thread) => thread && update(thread));
 }
 
 async function updateCachedHistory(queryClient: QueryClient, chatId: string, changes: MessageChanges) {
   await waitForRunningFetches(queryClient, chatKeys.history(chatId));
-  transformCachedItems<Message>(queryClient, chatKeys.history(chatId), (items) => replaceMessages(items, changes));
+  transformCachedItems<Message>(queryClient, chatKeys.history(chatId), (items) =>
+    replaceMessages(items, changes),
+  );
 }
 
 async function applyChangesAfter(queryClient: QueryClient, chatId: string, after: number): Promise<void> {
@@ -27,7 +33,9 @@ async function applyChangesAfter(queryClient: QueryClient, chatId: string, after
   if (changes.hasMore) return queryClient.prefetchQuery({ ...threadQueryOptions(chatId), staleTime: 0 });
   if (changes.changeSequenceNumber === after && changes.removedMessageIds.length === 0) return;
 
-  await updateCachedThread(queryClient, chatId, (thread) => mergeChanges(thread, changes, changes.changeSequenceNumber));
+  await updateCachedThread(queryClient, chatId, (thread) =>
+    mergeChanges(thread, changes, changes.changeSequenceNumber),
+  );
   await updateCachedHistory(queryClient, chatId, changes);
 }
 
@@ -55,8 +63,10 @@ export async function catchUpThreads(queryClient: QueryClient): Promise<void> {
 export async function storeMessage(queryClient: QueryClient, message: Message): Promise<void> {
   const { chatId } = message;
   void updateCachedPreview(queryClient, message);
-  if (message.deletedForAll) void updateCachedHistory(queryClient, chatId, { messages: [message], removedMessageIds: [] });
+  if (message.deletedForAll)
+    void updateCachedHistory(queryClient, chatId, { messages: [message], removedMessageIds: [] });
 
   const thread = await updateCachedThread(queryClient, chatId, (cached) => mergeMessage(cached, message));
-  if (thread && thread.changeSequenceNumber < message.changeSequenceNumber) void catchUpThread(queryClient, chatId);
+  if (thread && thread.changeSequenceNumber < message.changeSequenceNumber)
+    void catchUpThread(queryClient, chatId);
 }

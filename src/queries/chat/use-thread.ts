@@ -41,5 +41,11 @@ export function useThreadHistory(chatId: string, startCursor: string | null) {
     void fetchNextPage();
   }
 
-  return { messages: flattenPages(data), hasMore, hasFailed: isError && !isFetching, loadMore };
+  return {
+    messages: flattenPages(data),
+    hasMore,
+    isLoading: isFetching,
+    hasFailed: isError && !isFetching,
+    loadMore,
+  };
 }

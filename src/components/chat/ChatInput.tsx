@@ -1,0 +1,50 @@
+import { useRef } from 'react';
+
+import { MentionInput } from '@/components/text/MentionInput';
+import { MentionSuggestions } from '@/components/text/MentionSuggestions';
+import { MAX_MESSAGE_CHARACTERS } from '@/constants/chat';
+import type { ChatDetail } from '@/dtos';
+import { useSingleFlight } from '@/hooks/use-single-flight';
+import { useOutbox } from '@/outbox/use-outbox';
+import { emitTyping } from '@/realtime/client-events';
+import { updateMessageDraft, useMessageDraft } from '@/stores/message-draft.store';
+import { useMe } from '@/stores/session.store';
+import { filterUsers } from '@/utils/filter-users';
+
+const TYPING_INTERVAL_MS = 3_000;
+
+/** A chat's message field. Its draft is kept until the message is in the outbox. */
+export function ChatInput({ detail: { chat, members } }: { detail: ChatDetail }) {
+  const me = useMe();
+  const outbox = useOutbox();
+  const draft = useMessageDraft(chat.id);
+  const lastTypingTimeRef = useRef(0);
+  const otherUsers = members.map(({ user }) => user).filter(({ id }) => id !== me.id);
+
+  const queueMessage = useSingleFlight(async () => {
+    await outbox.enqueue('message', { chatId: chat.id, text: draft.trim() });
+    // Text typed while the message was being stored starts the next draft.
+    updateMessageDraft(chat.id, (text) => (text.startsWith(draft) ? text.slice(draft.length) : ''));
+  });
+
+  function handleTextChange(text: string) {
+    updateMessageDraft(chat.id, () => text);
+    if (text === '' || chat.isRequest || Date.now() - lastTypingTimeRef.current < TYPING_INTERVAL_MS) return;
+    lastTypingTimeRef.current = Date.now();
+    emitTyping(chat.id);
+  }
+
+  return (
+    <MentionInput
+      value={draft}
+      onChangeText={handleTextChange}
+      onSend={queueMessage}
+      placeholder="Message…"
+      sendLabel="Send message"
+      characterLimit={MAX_MESSAGE_CHARACTERS}
+      renderSuggestions={(query, onSelect) => (
+        <MentionSuggestions users={filterUsers(otherUsers, query)} onSelect={onSelect} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Pressable } from 'react-native';
+
+import { RichText } from '@/components/text/RichText';
+import { Text } from '@/components/ui';
+import { showErrorToast } from '@/services/error-toast';
+import { confirm } from '@/stores/dialog.store';
+import { mergeClasses } from '@/theme';
+import { splitWebLinks } from '@/utils/web-links';
+
+const MAX_DISPLAYED_URL_LENGTH = 300;
+
+async function confirmAndOpenLink(url: string): Promise<void> {
+  const address = url.length > MAX_DISPLAYED_URL_LENGTH ? `${url.slice(0, MAX_DISPLAYED_URL_LENGTH)}…` : url;
+  const isConfirmed = await confirm({ title: 'Open this link?', message: address, confirmLabel: 'Open' });
+  if (isConfirmed) await openBrowserAsync(url).catch(showErrorToast);
+}
+
+interface TextBubbleProps {
+  text: string;
+  isOwn: boolean;
+  /** Read out after the text, as sighted members know the sender from the bubble's side. */
+  accessibilityHint?: string;
+  onLongPress: () => void;
+}
+
+/** A message's text, with tappable mentions, hashtags and web links. */
+export function TextBubble({ text, isOwn, accessibilityHint, onLongPress }: TextBubbleProps) {
+  const color = isOwn ? 'on-primary' : 'foreground';
+  const linkColor = isOwn ? 'on-primary' : 'primary';
+
+  return (
+    <Pressable
+      accessibilityHint={accessibilityHint}
+      accessibilityActions={[{ name: 'longpress', label: 'Options' }]}
+      onAccessibilityAction={onLongPress}
+      onLongPress={onLongPress}
+      className={mergeClasses(
+        'min-h-11 min-w-11 max-w-full justify-center rounded-bubble px-3.5 py-2.5 active:opacity-80',
+        isOwn ? 'rounded-br bg-primary' : 'rounded-bl bg-surface',
+      )}
+    >
+      <Text color={color}>
+        {splitWebLinks(text).map(({ text: run, url }, index) =>
+          url ? (
+            <Text
+              key={index}
+              role="link"
+              color={linkColor}
+              className="underline"
+              onPress={() => confirmAndOpenLink(url)}
+              onLongPress={onLongPress}
+            >
+              {run}
+            </Text>
+          ) : (
+            <RichText key={index} text={run} color={color} linkColor={linkColor} />
+          ),
+        )}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,14 @@
+import { Skeleton, SkeletonGroup } from './Skeleton';
+
+/** The placeholder for a chat's bubbles. */
+export function ThreadSkeleton() {
+  return (
+    <SkeletonGroup className="gap-2.5 p-4">
+      <Skeleton className="h-16 w-3/4 rounded-bubble" />
+      <Skeleton className="h-11 w-2/5 rounded-bubble" />
+      <Skeleton className="h-11 w-1/2 self-end rounded-bubble" />
+      <Skeleton className="h-11 w-3/5 rounded-bubble" />
+      <Skeleton className="h-16 w-2/3 self-end rounded-bubble" />
+    </SkeletonGroup>
+  );
+}
