@@ -35,7 +35,7 @@ export function BuddyPicker({ selection, excludedIds = [], children }: BuddyPick
   }
 
   return (
-    <PagedList
+    <PagedList<UserSummary>
       query={query}
       items={filterUsers(buddies, searchText).filter(({ id }) => !excludedIds.includes(id))}
       renderItem={({ item }) => renderBuddy(item)}
