@@ -4,6 +4,7 @@ import { useStepTimerAlerts } from '@/hooks/use-step-timer';
 import { useWorkAutosave } from '@/hooks/use-work-autosave';
 import { useBookmarkDownload } from '@/queries/knowledge/use-bookmarks';
 import { useSessionRefresh } from '@/queries/use-session-refresh';
+import { useRealtime } from '@/realtime/use-realtime';
 
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
@@ -13,5 +14,6 @@ export function BackgroundTasks() {
   useStepTimerAlerts();
   useWorkAutosave();
   usePushSync();
+  useRealtime();
   return null;
 }

@@ -5,11 +5,12 @@ import { openContent, type RouteOpener } from './open-content';
 /** Opens the screen that a notification or a push leads to. */
 export function openNotificationLink(navigation: RouteOpener, { kind, id }: NotificationLink): void {
   switch (kind) {
+    case 'chat':
+      return navigation.navigate('Chat', { chatId: id });
     case 'buddyRequest':
       return navigation.navigate('Buddies', { list: 'incoming' });
     // A profile opens by handle, which a push must not carry. The list names the member and leads on.
     case 'profile':
-    case 'chat':
     case 'ownWork':
     case 'moderationNotice':
       return navigation.navigate('Notifications');

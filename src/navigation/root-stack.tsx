@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayProvider } from '@/components/containers';
+import { ShareSheetHost } from '@/components/share/ShareSheetHost';
 import { setPlusButtonHidden } from '@/stores/plus-button.store';
 
 import { PendingInviteOpener } from './PendingInviteOpener';
@@ -27,7 +28,12 @@ const tabNavigator = createBottomTabNavigator({
 /** Every route of the app, grouped by who may open it. */
 export const rootStack = createNativeStackNavigator({
   // Inside the navigation container, so that the content of a sheet can navigate.
-  layout: ({ children }) => <OverlayProvider>{children}</OverlayProvider>,
+  layout: ({ children }) => (
+    <OverlayProvider>
+      {children}
+      <ShareSheetHost />
+    </OverlayProvider>
+  ),
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: signedOutRoutes },

@@ -2,9 +2,12 @@ import { blockHandler } from './handlers/block';
 import { bookmarkHandler } from './handlers/bookmark';
 import { commentHandler } from './handlers/comment';
 import { likeHandler } from './handlers/like';
+import { messageHandler } from './handlers/message';
 import { postHandler } from './handlers/post';
+import { shareHandler } from './handlers/share';
 import { storyHandler } from './handlers/story';
 import { storyHeartHandler } from './handlers/story-heart';
+import { storyReplyHandler } from './handlers/story-reply';
 import type { HandlerMap, OutboxHandler, QueuedItem } from './types';
 
 // A key is stored with each queued item, so renaming one needs a new outbox format version.
@@ -13,9 +16,12 @@ const handlers = {
   bookmark: bookmarkHandler,
   comment: commentHandler,
   like: likeHandler,
+  message: messageHandler,
   post: postHandler,
+  share: shareHandler,
   story: storyHandler,
   storyHeart: storyHeartHandler,
+  storyReply: storyReplyHandler,
 };
 
 /** A kind of queued write. */

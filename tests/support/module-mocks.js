@@ -12,6 +12,7 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-video', () => require('./expo-video-mock'));
+jest.mock('socket.io-client', () => require('./socket-mock'));
 jest.mock('zustand', () => require('./zustand-mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({
   // The entry that Metro bundles. The CommonJS build's worklets would capture whole modules.

@@ -2,6 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { ShareButton } from '@/components/share/ShareButton';
 import { Icon, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -52,6 +53,9 @@ export function PostActions({ post, onCommentPress, onPicture = false, children 
           </Text>
         )}
       </Pressable>
+      {post.status === 'visible' && (
+        <ShareButton contentRef={{ kind: 'post', id: post.id }} variant="plain" color={color} />
+      )}
       <View className="flex-1" />
       {children}
     </View>

@@ -1,4 +1,5 @@
 import { settingsRoutes } from './accounts';
+import { chatRoutes } from './chat';
 import { composerRoutes } from './composer';
 import { feedRoutes } from './feed';
 import { learnRoutes } from './learn';
@@ -11,6 +12,7 @@ import { writingRoutes } from './writing';
 
 /** Every route that an onboarded member can open above the tabs. */
 export const memberRoutes = {
+  ...chatRoutes,
   ...composerRoutes,
   ...feedRoutes,
   ...notificationRoutes,

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Comment, Person, UserSummary } from '@/dtos';
+import { removeCachedChatMember } from '@/queries/chat/chat-cache';
 import { commentKeys } from '@/queries/comment/comment-keys';
 import { removeCachedActor } from '@/queries/notification/notification-cache';
 import { removeCachedItems } from '@/queries/paged';
@@ -15,6 +16,7 @@ import { personKeys } from './person-keys';
  * It must start no fetch: while the block is queued, it runs after every response.
  */
 export function removeCachedMember(queryClient: QueryClient, { id }: Pick<UserSummary, 'id' | 'handle'>) {
+  removeCachedChatMember(queryClient, id);
   removeCachedPosts(queryClient, (post) => post.author.id === id);
   removeCachedStoryMember(queryClient, id);
   removeCachedItems<Comment>(queryClient, commentKeys.lists, (comment) => comment.author.id === id);
