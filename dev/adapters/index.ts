@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { Adapters } from '@/adapters';
+import { nativeAlarms } from '@/adapters/alarms';
 import { nativeDraftFiles } from '@/adapters/draft-files';
 import { NativeHighlightedInput } from '@/adapters/highlighted-input';
 import { nativeMediaPicker } from '@/adapters/media-picker';
@@ -9,6 +10,7 @@ import { nativeSecretStorage } from '@/adapters/secret-storage';
 import { nativeSystem } from '@/adapters/system';
 import { nativeVideoPosters } from '@/adapters/video-posters';
 
+import { browserAlarms } from './alarms';
 import { DemoLogins } from '../DemoLogins';
 import { consoleCrashReport } from './crash-report';
 import { browserDraftFiles } from './draft-files';
@@ -28,6 +30,7 @@ import { browserVideoPosters } from './video-posters';
 export function createDevAdapters(): Adapters {
   const isBrowser = Platform.OS === 'web';
   return {
+    alarms: isBrowser ? browserAlarms : nativeAlarms,
     crashReport: consoleCrashReport,
     draftFiles: isBrowser ? browserDraftFiles : nativeDraftFiles,
     identity: devIdentity,

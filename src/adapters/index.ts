@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AlarmsAdapter } from './alarms';
 import type { CrashReportAdapter } from './crash-report';
 import type { DraftFilesAdapter } from './draft-files';
 import type { HighlightedInput } from './highlighted-input';
@@ -13,6 +14,7 @@ import type { VideoPostersAdapter } from './video-posters';
 
 /** The device services that an entry point hands to the app. */
 export interface Adapters {
+  alarms: AlarmsAdapter;
   crashReport: CrashReportAdapter;
   draftFiles: DraftFilesAdapter;
   identity: IdentityAdapter;

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 
+import { nativeAlarms } from './alarms';
 import { createSentryCrashReport } from './crash-report';
 import { nativeDraftFiles } from './draft-files';
 import { NativeHighlightedInput } from './highlighted-input';
@@ -15,6 +16,7 @@ import { nativeVideoPosters } from './video-posters';
 /** Creates the adapters of a release build. */
 export function createNativeAdapters(): Adapters {
   return {
+    alarms: nativeAlarms,
     crashReport: createSentryCrashReport({
       dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
       release: `sepal@${Constants.expoConfig?.version}`,

@@ -10,6 +10,10 @@ export function openContent(navigation: RouteOpener, { kind, id }: ContentRef): 
   switch (kind) {
     case 'post':
       return navigation.navigate('Post', { postId: id });
+    case 'article':
+      return navigation.navigate('Article', { articleId: id });
+    case 'recipe':
+      return navigation.navigate('Recipe', { recipeId: id });
     case 'product':
       return navigation.navigate('Product', { productId: id });
   }

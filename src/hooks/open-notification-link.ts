@@ -11,9 +11,10 @@ export function openNotificationLink(navigation: RouteOpener, { kind, id }: Noti
       return navigation.navigate('Buddies', { list: 'incoming' });
     // A profile opens by handle, which a push must not carry. The list names the member and leads on.
     case 'profile':
-    case 'ownWork':
     case 'moderationNotice':
       return navigation.navigate('Notifications');
+    case 'ownWork':
+      return navigation.navigate('MyWriting');
     default:
       return openContent(navigation, { kind, id });
   }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { Vibration } from 'react-native';
 
+import { TIMER_DONE_MESSAGE } from '@/services/step-timer.service';
 import { setStepTimer, useCookingStore } from '@/stores/cooking.store';
 import { showToast } from '@/stores/toast.store';
 import { getRemainingSeconds } from '@/utils/step-timer';
@@ -38,7 +39,7 @@ function finishDueTimers(): void {
     }
     setStepTimer(timerId, { status: 'done' });
     Vibration.vibrate(VIBRATION_PATTERN_MS);
-    showToast('Your kitchen timer is done.', { tone: 'success' });
+    showToast(TIMER_DONE_MESSAGE, { tone: 'success' });
   }
 }
 

@@ -15,6 +15,11 @@ function createMemorySecretStorage(): SecretStorageAdapter {
 /** Creates the fake adapters that each test starts with. A test reaches them through `getAdapters()`. */
 export function createTestAdapters(): Adapters {
   return {
+    alarms: {
+      requestPermission: jest.fn(async () => true),
+      scheduleAlarm: jest.fn(async () => {}),
+      cancelAlarm: jest.fn(async () => {}),
+    },
     crashReport: { setEnabled: jest.fn(), reportError: jest.fn() },
     // jest-expo backs expo-file-system with an in-memory file system.
     draftFiles: nativeDraftFiles,
