@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters';
 import { nativeAlarms } from '@/adapters/alarms';
 import { nativeDraftFiles } from '@/adapters/draft-files';
 import { NativeHighlightedInput } from '@/adapters/highlighted-input';
+import { nativeLocation } from '@/adapters/location';
 import { nativeMediaPicker } from '@/adapters/media-picker';
 import { nativeScanner } from '@/adapters/scanner';
 import { nativeSecretStorage } from '@/adapters/secret-storage';
@@ -16,6 +17,7 @@ import { consoleCrashReport } from './crash-report';
 import { browserDraftFiles } from './draft-files';
 import { BrowserHighlightedInput } from './highlighted-input';
 import { devIdentity } from './identity';
+import { OutlineMap } from './map/OutlineMap';
 import { browserMediaPicker } from './media-picker';
 import { devPush } from './push';
 import { browserScanner } from './scanner';
@@ -34,6 +36,7 @@ export function createDevAdapters(): Adapters {
     crashReport: consoleCrashReport,
     draftFiles: isBrowser ? browserDraftFiles : nativeDraftFiles,
     identity: devIdentity,
+    location: nativeLocation,
     mediaPicker: isBrowser ? browserMediaPicker : nativeMediaPicker,
     push: devPush,
     scanner: isBrowser ? browserScanner : nativeScanner,
@@ -42,5 +45,6 @@ export function createDevAdapters(): Adapters {
     WelcomeAccessory: DemoLogins,
     videoPosters: isBrowser ? browserVideoPosters : nativeVideoPosters,
     HighlightedInput: isBrowser ? BrowserHighlightedInput : NativeHighlightedInput,
+    MapView: OutlineMap,
   };
 }

@@ -5,6 +5,8 @@ import type { CrashReportAdapter } from './crash-report';
 import type { DraftFilesAdapter } from './draft-files';
 import type { HighlightedInput } from './highlighted-input';
 import type { IdentityAdapter } from './identity';
+import type { LocationAdapter } from './location';
+import type { MapView } from './map';
 import type { MediaPickerAdapter } from './media-picker';
 import type { PushAdapter } from './push';
 import type { ScannerAdapter } from './scanner';
@@ -18,6 +20,7 @@ export interface Adapters {
   crashReport: CrashReportAdapter;
   draftFiles: DraftFilesAdapter;
   identity: IdentityAdapter;
+  location: LocationAdapter;
   mediaPicker: MediaPickerAdapter;
   push: PushAdapter;
   scanner: ScannerAdapter;
@@ -25,6 +28,8 @@ export interface Adapters {
   system: SystemAdapter;
   videoPosters: VideoPostersAdapter;
   HighlightedInput: HighlightedInput;
+  /** Without it, the Map tab is a list. */
+  MapView?: MapView;
   /** Extra content for the welcome screen. */
   WelcomeAccessory?: ComponentType;
 }

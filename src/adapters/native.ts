@@ -5,6 +5,8 @@ import { createSentryCrashReport } from './crash-report';
 import { nativeDraftFiles } from './draft-files';
 import { NativeHighlightedInput } from './highlighted-input';
 import type { Adapters } from './index';
+import { nativeLocation } from './location';
+import { createMapboxMap } from './mapbox-map';
 import { nativeMediaPicker } from './media-picker';
 import { nativeIdentity } from './native-identity';
 import { nativePush } from './native-push';
@@ -23,6 +25,7 @@ export function createNativeAdapters(): Adapters {
     }),
     draftFiles: nativeDraftFiles,
     identity: nativeIdentity,
+    location: nativeLocation,
     mediaPicker: nativeMediaPicker,
     push: nativePush,
     scanner: nativeScanner,
@@ -30,5 +33,6 @@ export function createNativeAdapters(): Adapters {
     system: nativeSystem,
     videoPosters: nativeVideoPosters,
     HighlightedInput: NativeHighlightedInput,
+    MapView: createMapboxMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   };
 }

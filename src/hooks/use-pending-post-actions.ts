@@ -27,7 +27,7 @@ export function usePendingPostActions(item: OutboxItem<'post'>) {
   async function editPost() {
     const currentDraft = getPostDraft();
     if (hasDraftContent(currentDraft) && !(await confirmDraftReplacement())) return;
-    updatePostDraft(payload);
+    updatePostDraft({ spot: undefined, ...payload });
     navigation.navigate('NewPost');
     await outbox.remove(id).catch(reportError);
     // After a double tap, the replaced draft is this post itself.

@@ -1,7 +1,7 @@
 import { StackActions, usePreventRemove } from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { MediaSource } from '@/adapters/media-picker';
 import { MAX_POST_MEDIA_COUNT } from '@/constants/composer';
@@ -36,6 +36,11 @@ function askToKeepDraft(leaveScreen: () => void) {
   });
 }
 
+/** Keeps the spot of an abandoned "Post here" out of a later post. */
+function clearEmptyDraft() {
+  if (!hasDraftContent(getPostDraft())) clearPostDraft();
+}
+
 /** Holds the draft of a new post, asks about it when the member leaves, and hands it to the outbox. */
 export function usePostComposer() {
   const navigation = useAppNavigation();
@@ -45,6 +50,8 @@ export function usePostComposer() {
   const [mediaError, setMediaError] = useState<string>();
   // A ref, because a second tap can arrive before the next render.
   const isSharingRef = useRef(false);
+
+  useEffect(() => clearEmptyDraft, []);
 
   usePreventRemove(hasDraftContent(draft), ({ data }) => {
     const leaveScreen = () => navigation.dispatch(data.action);

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { WRITER_ROLES } from '@/constants/writing';
 import type { Role } from '@/dtos';
 import { openWorkEditor } from '@/hooks/open-work-editor';
@@ -23,6 +24,12 @@ export const plusMenuEntries: PlusMenuEntry[] = [
     subtitle: 'Photos and videos',
     icon: ImageIcon,
     openScreen: (navigation) => navigation.navigate('NewPost'),
+  },
+  {
+    title: 'Spot',
+    subtitle: 'Add to the map',
+    icon: MapPinPlus,
+    openScreen: (navigation) => navigation.navigate('NewSpot'),
   },
   {
     title: 'Article',

@@ -1,5 +1,6 @@
 import type { Audience } from '@/dtos';
 import type { DraftMedia } from '@/utils/draft-media';
+import type { SpotLabel } from '@/utils/spot';
 
 import { createAccountStore } from './account-store';
 import { getLastAudience } from './audience.store';
@@ -9,6 +10,7 @@ export interface PostDraft {
   media: DraftMedia[];
   caption: string;
   audience: Audience;
+  spot?: SpotLabel;
 }
 
 const usePostDraftStore = createAccountStore<{ draft: PostDraft | null }>({

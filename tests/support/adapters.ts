@@ -24,6 +24,7 @@ export function createTestAdapters(): Adapters {
     // jest-expo backs expo-file-system with an in-memory file system.
     draftFiles: nativeDraftFiles,
     identity: { listProviders: jest.fn(async () => []), requestCredential: jest.fn(async () => null) },
+    location: { requestPosition: jest.fn(async () => null) },
     mediaPicker: { requestCameraPermission: jest.fn(async () => true), pickAssets: jest.fn(async () => []) },
     push: {
       getPermission: jest.fn(async () => 'undetermined'),

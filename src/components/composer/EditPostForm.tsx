@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
+import { SpotPickerRow } from '@/components/spot/SpotPickerRow';
 import { Button, RemoteImage, RowGroup } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -16,7 +17,7 @@ import { AudienceRow } from './AudienceRow';
 import { formatMediaName, MEDIA_TILE_GAP, MediaTile } from './MediaTile';
 import { PostForm } from './PostForm';
 
-/** Edits the caption, alt texts and audience of a published post. */
+/** Edits the caption, alt texts, spot and audience of a published post. */
 export function EditPostForm({ title, post }: { title: string; post: Post }) {
   const navigation = useAppNavigation();
   const { mutate, isPending, error } = useUpdatePost(post.id);
@@ -24,7 +25,10 @@ export function EditPostForm({ title, post }: { title: string; post: Post }) {
   const [caption, setCaption] = useState(post.caption);
   const [audience, setAudience] = useState(post.audience);
   const [altTexts, setAltTexts] = useState(savedAltTexts);
+  const [spotChange, setSpotChange] = useState<{ id: string | null; name?: string }>();
+  const savedSpotName = post.spotUnavailable ? 'Not available' : post.spotName;
   const isDirty =
+    spotChange !== undefined ||
     caption !== post.caption ||
     audience !== post.audience ||
     altTexts.some((altText, index) => altText !== savedAltTexts[index]);
@@ -36,7 +40,7 @@ export function EditPostForm({ title, post }: { title: string; post: Post }) {
 
   function saveChanges() {
     mutate(
-      { caption: caption.trim(), audience, altTexts },
+      { caption: caption.trim(), audience, altTexts, spotId: spotChange?.id },
       {
         onSuccess() {
           showToast('Your post is updated.', { tone: 'success' });
@@ -85,6 +89,10 @@ export function EditPostForm({ title, post }: { title: string; post: Post }) {
       }
     >
       <RowGroup>
+        <SpotPickerRow
+          spotName={spotChange ? spotChange.name : savedSpotName}
+          onChange={(spot) => setSpotChange(spot ?? { id: null })}
+        />
         <AudienceRow value={audience} onChange={setAudience} />
       </RowGroup>
     </PostForm>

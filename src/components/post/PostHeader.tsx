@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { Pressable, View } from 'react-native';
 
+import { PostSpotLink } from '@/components/spot/PostSpotLink';
 import { Avatar, Icon, IconButton, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -11,11 +12,14 @@ import { formatRelativeTime } from '@/utils/format';
 
 import { ContentStatusTag } from './ContentStatusTag';
 
-/** The top of a card: author, age, audience, moderation status and the options menu. */
+const NAME_HIT_SLOP = { top: 22 };
+
+/** The top of a card: author, age, audience, spot, moderation status and the options menu. */
 export function PostHeader({ post }: { post: Post }) {
   const navigation = useAppNavigation();
   const actions = usePostOptions(post);
   const { author } = post;
+  const openProfile = () => navigation.push('Profile', { handle: author.handle });
   const isForBuddies = post.audience === 'buddies';
   const details = [
     formatRelativeTime(post.createdAt),
@@ -27,23 +31,27 @@ export function PostHeader({ post }: { post: Post }) {
     <View className="items-start gap-2 pb-2.5">
       <View className="-mr-2.5 flex-row items-center self-stretch">
         <Pressable
-          role="link"
-          onPress={() => navigation.push('Profile', { handle: author.handle })}
-          className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-70"
+          aria-hidden
+          tabIndex={-1}
+          onPress={openProfile}
+          className="py-0.5 pr-2.5 active:opacity-70"
         >
           <Avatar name={author.displayName} url={author.avatarUrl} size={40} />
-          <View className="flex-1">
+        </Pressable>
+        <View className="flex-1">
+          <Pressable role="link" hitSlop={NAME_HIT_SLOP} onPress={openProfile} className="active:opacity-70">
             <Text variant="bodyStrong" numberOfLines={1}>
               {author.displayName}
             </Text>
-            <View className="flex-row items-center gap-1">
-              <Text variant="small" color="foreground-muted" className="shrink">
-                {details.filter(Boolean).join(' · ')}
-              </Text>
-              {isForBuddies && <Icon icon={UsersRound} size={13} color="foreground-muted" />}
-            </View>
+          </Pressable>
+          <View className="flex-row flex-wrap items-center gap-x-1">
+            <Text variant="small" color="foreground-muted" className="shrink">
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+            {isForBuddies && <Icon icon={UsersRound} size={13} color="foreground-muted" />}
+            <PostSpotLink post={post} />
           </View>
-        </Pressable>
+        </View>
         <IconButton
           variant="plain"
           color="foreground-muted"

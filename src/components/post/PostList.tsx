@@ -16,6 +16,8 @@ export interface PostListProps {
   query: UseInfiniteQueryResult<InfiniteData<PostPage>>;
   empty: ReactElement;
   header?: ReactElement;
+  onRefresh?: () => void;
+  showsOfflineBanner?: boolean;
 }
 
 function findPlayingIndex(viewableItems: ViewToken<Post>[]): number | null {

@@ -8,6 +8,7 @@ import { outboxRoutes } from './outbox';
 import { peopleRoutes } from './people';
 import { productRoutes } from './products';
 import { quizRoutes } from './quiz';
+import { spotRoutes } from './spots';
 import { writingRoutes } from './writing';
 
 /** Every route that an onboarded member can open above the tabs. */
@@ -22,5 +23,6 @@ export const memberRoutes = {
   ...productRoutes,
   ...quizRoutes,
   ...settingsRoutes,
+  ...spotRoutes,
   ...writingRoutes,
 };

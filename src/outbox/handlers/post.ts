@@ -17,10 +17,10 @@ export const postHandler: OutboxHandler<PostDraft & MediaPayload> = {
   getSummary: ({ caption }) => caption || 'New post',
 
   async send(payload, context) {
-    const { caption, audience } = payload;
+    const { caption, audience, spot } = payload;
     const { clientId, queryClient, signal } = context;
     const post = await sendWithMedia(payload, context, (media) =>
-      createPost({ clientId, media, caption, audience }, signal),
+      createPost({ clientId, media, caption, audience, spotId: spot?.id }, signal),
     );
     await waitForRunningFetches(queryClient, postKeys.lists);
     insertCachedPost(queryClient, post);

@@ -3,6 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { AudienceRow } from '@/components/composer/AudienceRow';
 import { DraftMediaField } from '@/components/composer/DraftMediaField';
 import { PostForm } from '@/components/composer/PostForm';
+import { SpotPickerRow } from '@/components/spot/SpotPickerRow';
 import { Button, Notice, RowGroup } from '@/components/ui';
 import type { Audience } from '@/dtos';
 import { usePostComposer } from '@/hooks/use-post-composer';
@@ -15,7 +16,7 @@ function selectAudience(audience: Audience) {
   setLastAudience(audience);
 }
 
-/** The composer: photos and videos, a caption and an audience. */
+/** The composer: photos and videos, a caption, a spot and an audience. */
 export function NewPostScreen() {
   const { draft, mediaError, isPreparing, addMedia, sharePost } = usePostComposer();
   const altTexts = draft.media.map((media) => media.altText);
@@ -38,6 +39,7 @@ export function NewPostScreen() {
       submitButton={<Button label="Share post" disabled={!canShare} onPress={sharePost} />}
     >
       <RowGroup>
+        <SpotPickerRow spotName={draft.spot?.name} onChange={(spot) => updatePostDraft({ spot })} />
         <AudienceRow value={draft.audience} onChange={selectAudience} />
       </RowGroup>
       <Notice tone="plain" icon={ShieldCheck} message="Location data is removed from your uploads." />

@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Cross from 'lucide-react-native/icons/cross';
+import Store from 'lucide-react-native/icons/store';
+import Trees from 'lucide-react-native/icons/trees';
+
+import type { SpotType } from '@/dtos';
+import type { ColorToken } from '@/theme';
+
+interface SpotTypeStyle {
+  label: string;
+  icon: LucideIcon;
+  pinClass: string;
+  pinColor: ColorToken;
+  /** The fill behind the pin where a spot has no picture. */
+  tileClass: string;
+}
+
+/** How each type of spot is named and drawn. */
+export const SPOT_TYPES: Record<SpotType, SpotTypeStyle> = {
+  community: {
+    label: 'Spot',
+    icon: Trees,
+    pinClass: 'bg-primary',
+    pinColor: 'on-primary',
+    tileClass: 'bg-primary-soft',
+  },
+  pharmacy: {
+    label: 'Pharmacy',
+    icon: Cross,
+    pinClass: 'bg-pharmacy',
+    pinColor: 'on-picture',
+    tileClass: 'bg-pharmacy/20',
+  },
+  shop: {
+    label: 'Shop',
+    icon: Store,
+    pinClass: 'bg-accent',
+    pinColor: 'on-accent',
+    tileClass: 'bg-accent-soft',
+  },
+};

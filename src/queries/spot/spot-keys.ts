@@ -1,0 +1,11 @@
+import { postKeys } from '@/queries/post/post-keys';
+import type { MarkerFilter, SpotFilter } from '@/services/spot.service';
+
+/** Query keys of spots. Lists and markers hold positions in their keys, so they must never be persisted. */
+export const spotKeys = {
+  all: ['spots'] as const,
+  markers: (filter: MarkerFilter) => [...spotKeys.all, 'markers', filter] as const,
+  list: (filter: SpotFilter) => [...spotKeys.all, 'list', filter] as const,
+  detail: (spotId: string | undefined) => [...spotKeys.all, 'detail', spotId] as const,
+  posts: (spotId: string) => [...postKeys.lists, 'spot', spotId] as const,
+};
