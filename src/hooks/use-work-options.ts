@@ -13,15 +13,14 @@ import { showActionSheet, type SheetAction } from '@/stores/action-sheet.store';
 import { showToast } from '@/stores/toast.store';
 import { getWorkDraft, type WorkDraft } from '@/stores/work-draft.store';
 
+import { openContent } from './open-content';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
-import { useOpenWork } from './use-open-work';
 
 /** Returns a function that opens the menu of everything an author can do with a draft's work. */
 export function useWorkOptions() {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
-  const openWork = useOpenWork();
   const withdrawal = useWorkDraftMutation(withdrawWorkDraft);
   const discard = useWorkDraftMutation(discardWorkDraft);
   const deletion = useWorkDraftMutation(deleteWorkDraft);
@@ -67,7 +66,7 @@ export function useWorkOptions() {
       actions.push({
         label: 'Open published version',
         icon: BookOpen,
-        onPress: () => openWork({ kind, id: revision.id }),
+        onPress: () => openContent(navigation, { kind, id: revision.id }),
       });
     }
     if (revision?.live && (isDirty || revision.status !== 'published')) {

@@ -3,7 +3,8 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui';
-import { useOpenWork } from '@/hooks/use-open-work';
+import { openContent } from '@/hooks/open-content';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { WorkListing } from '@/utils/work-listing';
 
 import { CoverRow } from './CoverRow';
@@ -13,10 +14,15 @@ export const WORK_ICONS = { article: BookOpen, recipe: ChefHat };
 
 /** A list card that opens an article or recipe. */
 export function WorkCard({ work, trailing }: { work: WorkListing; trailing?: ReactNode }) {
-  const openWork = useOpenWork();
+  const navigation = useAppNavigation();
   return (
     <Card className="p-2.5">
-      <CoverRow {...work} icon={WORK_ICONS[work.kind]} trailing={trailing} onPress={() => openWork(work)} />
+      <CoverRow
+        {...work}
+        icon={WORK_ICONS[work.kind]}
+        trailing={trailing}
+        onPress={() => openContent(navigation, work)}
+      />
     </Card>
   );
 }

@@ -13,8 +13,8 @@ import { WORK_ICONS } from '@/components/knowledge/WorkCard';
 import { ContentStatusTag } from '@/components/post/ContentStatusTag';
 import { Card, IconButton, Tag, type Tone } from '@/components/ui';
 import type { Work, WorkStatus } from '@/dtos';
+import { openContent } from '@/hooks/open-content';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useOpenWork } from '@/hooks/use-open-work';
 import { useWorkOptions } from '@/hooks/use-work-options';
 import { startWorkDraft, type WorkDraft } from '@/stores/work-draft.store';
 import { capitalise } from '@/utils/capitalise';
@@ -50,12 +50,11 @@ function OptionsButton({ title, getDraftId }: { title: string; getDraftId: () =>
 /** One of the author's works with its status and the editors' note. */
 export function OwnWorkCard({ work }: { work: Work }) {
   const navigation = useAppNavigation();
-  const openWork = useOpenWork();
   const title = work.content.title || UNTITLED;
   const startDraft = () => startWorkDraft(work.kind, work);
 
   function handlePress() {
-    if (work.status === 'published') openWork(work);
+    if (work.status === 'published') openContent(navigation, work);
     else
       navigation.navigate(work.status === 'review' ? 'WorkPreview' : 'WorkEditor', { draftId: startDraft() });
   }

@@ -1,4 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Trophy from 'lucide-react-native/icons/trophy';
 
 import { QueryView, ScrollScreen } from '@/components/containers';
 import { FirstAidCard } from '@/components/first-aid/FirstAidCard';
@@ -9,8 +10,9 @@ import { FeaturedArticles, FeaturedArticlesSkeleton } from '@/components/learn/F
 import { LearnHeader } from '@/components/learn/LearnHeader';
 import { SafetyAlerts } from '@/components/learn/SafetyAlerts';
 import { TopicTiles } from '@/components/learn/TopicTiles';
+import { DailyQuestionCard } from '@/components/quiz/DailyQuestionCard';
 import { WorkListSkeleton } from '@/components/skeleton/WorkSkeleton';
-import { EmptyState, OfflineBanner, SectionHeading } from '@/components/ui';
+import { EmptyState, ListRow, OfflineBanner, RowGroup, SectionHeading } from '@/components/ui';
 import type { ArticleSummary } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useKnowledgeHub } from '@/queries/knowledge/use-knowledge-lists';
@@ -49,6 +51,7 @@ export function LearnScreen() {
     <ScrollScreen header={<LearnHeader />} onRefresh={() => query.refetch()}>
       <OfflineBanner />
       <SafetyAlerts alerts={query.data?.alerts ?? []} />
+      <DailyQuestionCard />
       <SectionChips
         className="-mx-4 -my-1"
         onChange={(section) => navigation.navigate('Articles', { section })}
@@ -59,6 +62,14 @@ export function LearnScreen() {
         <FeaturedArticles articles={query.data?.featured ?? []} />
       )}
       <TopicTiles />
+      <RowGroup>
+        <ListRow
+          icon={Trophy}
+          title="Quiz"
+          subtitle="Test yourself and earn XP"
+          onPress={() => navigation.navigate('Quiz')}
+        />
+      </RowGroup>
       <MedicalNotice />
       <QueryView query={query} skeleton={<WorkListSkeleton rowCount={3} />}>
         {(hub) => <LatestArticles articles={hub.latest} />}
