@@ -11,6 +11,7 @@ function createGoogleSignInPlugins(iosClientId?: string): NonNullable<ExpoConfig
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   return {
     ...config,
+    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
     plugins: [
       ...(config.plugins ?? []),
       ...createGoogleSignInPlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),

@@ -14,8 +14,9 @@ func (r *Resolver) ExcludeHiddenTargets(query *gorm.DB, readerID uuid.UUID, kind
 	db := query.Session(&gorm.Session{NewDB: true})
 	for _, kind := range slices.Sorted(maps.Keys(previewQueries)) {
 		visible := previewQueries[kind](db, r.buildReader(readerID))
-		target := db.Table("(?) AS previews", visible).Select("1").Where("previews.id = " + idColumn)
-		query = query.Where(kindColumn+" <> ? OR EXISTS (?)", kind, target)
+		// A scalar subquery always looks up one row. For EXISTS, PostgreSQL may hash the whole table instead.
+		isVisible := db.Table("(?) AS previews", visible).Select("true").Where("previews.id = " + idColumn)
+		query = query.Where(kindColumn+" <> ? OR (?)", kind, isVisible.Limit(1))
 	}
 	return query
 }

@@ -48,11 +48,13 @@ func (s *Service) ListNotifications(ctx context.Context, readerID uuid.UUID, top
 }
 
 // queryNotifications selects the rows of readerID whose actor, comment and target that reader may still see.
+// Its subqueries are scalar, because PostgreSQL may answer EXISTS by hashing a whole table.
 func (s *Service) queryNotifications(db *gorm.DB, readerID uuid.UUID) *gorm.DB {
-	comment := visibility.QueryComments(db, readerID).Select("1").Where("comments.id = notifications.comment_id")
+	hasActor := db.Table("(?) AS actors", queryActors(db, readerID).Limit(1)).Select("true")
+	hasComment := visibility.QueryComments(db, readerID).Select("true").Where("comments.id = notifications.comment_id")
 	query := db.Table("notifications").Where("notifications.recipient_id = ?", readerID).
-		Where("notifications.kind = ANY(?) OR EXISTS (?)", listKinds(openapi.NotificationTopicTeam), queryActors(db, readerID)).
-		Where("notifications.comment_id IS NULL OR EXISTS (?)", comment)
+		Where("notifications.kind = ANY(?) OR (?)", listKinds(openapi.NotificationTopicTeam), hasActor).
+		Where("notifications.comment_id IS NULL OR (?)", hasComment)
 	return s.cards.ExcludeHiddenTargets(query, readerID, "notifications.link_kind", "notifications.link_id")
 }
 

@@ -55,3 +55,12 @@ func TestOnlyTheFirstTenMentionsNotify(t *testing.T) {
 
 	assert.Equal(t, 10, f.server.CountRows(t, "notifications"))
 }
+
+func TestMentionRemovedByAnEditRemovesTheRow(t *testing.T) {
+	f := createFixture(t)
+	f.author.Patch(t, f.postPath, apptest.JSON{"caption": "Thanks @" + f.actor.Handle}).RequireSuccess(t)
+
+	f.author.Patch(t, f.postPath, apptest.JSON{"caption": "Thanks"}).RequireSuccess(t)
+
+	assert.Empty(t, f.actor.ListNotifications(t))
+}

@@ -11,6 +11,7 @@ import (
 	"sepal/server/internal/database"
 	"sepal/server/internal/media"
 	"sepal/server/internal/model"
+	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/text"
 	"sepal/server/internal/visibility"
@@ -75,6 +76,9 @@ func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, up
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		post, err := lockOwnPost(tx, authorID, postID)
 		if err != nil {
+			return err
+		}
+		if err := notification.RetractPostMentions(tx, post); err != nil {
 			return err
 		}
 		if err := applyUpdate(&post, update); err != nil {
