@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+
+import { LightStatusBar } from '@/components/containers';
+import { StoryEditor } from '@/components/story-editor/StoryEditor';
+import { StorySourcePicker } from '@/components/story-editor/StorySourcePicker';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useStoryEditor } from '@/hooks/use-story-editor';
+
+/** Picks a photo or video, then edits and shares it as a story. */
+export function NewStoryScreen() {
+  const navigation = useAppNavigation();
+  const { media, mediaError, isPreparing, chooseMedia, shareStory } = useStoryEditor();
+
+  return (
+    <View className="flex-1 bg-picture">
+      <LightStatusBar />
+      {media ? (
+        <StoryEditor media={media} onShare={shareStory} onClose={navigation.goBack} />
+      ) : (
+        <StorySourcePicker
+          isPreparing={isPreparing}
+          error={mediaError}
+          onSelect={chooseMedia}
+          onClose={navigation.goBack}
+        />
+      )}
+    </View>
+  );
+}
