@@ -5,6 +5,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/chat"
 	"sepal/server/internal/clock"
 	"sepal/server/internal/contentref"
 	"sepal/server/internal/database"
@@ -22,6 +23,7 @@ type Service struct {
 	Signer        *media.Signer
 	Cards         *contentref.Resolver
 	Notifications *notification.Service
+	Chats         *chat.Service
 }
 
 func (s *Service) queryStory(db *gorm.DB, viewerID, storyID uuid.UUID) *gorm.DB {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/chat"
 	"sepal/server/internal/database"
 	"sepal/server/internal/model"
 	"sepal/server/internal/notification"
@@ -24,26 +25,31 @@ func (s *Service) RemoveOwnTag(ctx context.Context, userID, storyID uuid.UUID) e
 		if err := tx.Where("story_id = ? AND user_id = ?", storyID, userID).Delete(&model.StoryTag{}).Error; err != nil {
 			return fmt.Errorf("delete tag of story %s: %w", storyID, err)
 		}
+		if err := chat.RemoveStoryTag(tx, storyID, userID); err != nil {
+			return err
+		}
 		return notification.RetractEvent(tx, buildTagEvent(story, userID))
 	})
 }
 
-// insertTags stores the tags of story and notifies their targets.
-func (s *Service) insertTags(tx *gorm.DB, story model.Story, inputs []openapi.StoryTagInput) error {
+// tagMembers stores the tags of story. Each target who may see it gets a notification and its card in the direct chat.
+func (s *Service) tagMembers(tx *gorm.DB, story model.Story, inputs []openapi.StoryTagInput) (chat.PendingEvents, error) {
+	var taggedIDs []uuid.UUID
 	for index, input := range inputs {
 		tag := model.StoryTag{StoryID: story.ID, UserID: input.TargetID, X: input.X, Y: input.Y, ZIndex: index, Style: input.Style}
 		isInserted, err := insertTag(tx, story.AuthorID, tag)
 		if err != nil {
-			return err
+			return nil, err
 		}
 		if !isInserted {
 			continue
 		}
 		if err := s.Notifications.RecordEvent(tx, buildTagEvent(story, tag.UserID)); err != nil {
-			return err
+			return nil, err
 		}
+		taggedIDs = append(taggedIDs, tag.UserID)
 	}
-	return nil
+	return s.Chats.SendStoryTags(tx, story.AuthorID, story.ID, taggedIDs)
 }
 
 // insertTag skips a target that authorID may not see: a refusal would fail a story that was queued before a block.

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"sepal/server/internal/apperror"
+	"sepal/server/internal/chat"
 	"sepal/server/internal/database"
 	"sepal/server/internal/media"
 	"sepal/server/internal/model"
@@ -42,7 +43,8 @@ func (s *Service) CreateStory(ctx context.Context, authorID uuid.UUID, input ope
 		story.Audience = *input.Audience
 	}
 	db := s.DB.WithContext(ctx)
-	err := db.Transaction(func(tx *gorm.DB) error {
+	var chatEvents chat.PendingEvents
+	err := db.Transaction(func(tx *gorm.DB) (err error) {
 		// Locking the author makes a concurrent repeat wait, and then find this story.
 		if err := database.RequireRow(database.LockRows(tx.Table("users").Where("id = ?", authorID), "users")); err != nil {
 			return err
@@ -53,11 +55,13 @@ func (s *Service) CreateStory(ctx context.Context, authorID uuid.UUID, input ope
 		if err := s.insertStory(tx, story, input); err != nil {
 			return err
 		}
-		return s.insertTags(tx, story, input.Tags)
+		chatEvents, err = s.tagMembers(tx, story, input.Tags)
+		return err
 	})
 	if err != nil {
 		return openapi.Story{}, err
 	}
+	s.Chats.EmitEvents(chatEvents)
 	return s.findStory(db, authorID, queryByClientID(db, story))
 }
 
