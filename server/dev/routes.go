@@ -36,16 +36,26 @@ func newDevRouter(db *gorm.DB, mailer *standin.Mailer) http.Handler {
 		}
 		c.JSON(http.StatusOK, messages)
 	})
+	// Flows share one server and its clock, so they age a single story instead.
+	router.POST("/dev/stories/:id/age", func(c *gin.Context) {
+		err := db.Exec(`UPDATE stories SET created_at = created_at - interval '24 hours',
+			expires_at = expires_at - interval '24 hours' WHERE id = ?`, c.Param("id")).Error
+		respondToUpdate(c, err)
+	})
 	router.POST("/dev/users/:id/role", func(c *gin.Context) {
 		var body struct{ Role openapi.Role }
 		if c.BindJSON(&body) != nil {
 			return
 		}
-		if err := db.Table("users").Where("id = ?", c.Param("id")).Update("role", body.Role).Error; err != nil {
-			c.String(http.StatusBadRequest, err.Error())
-			return
-		}
-		c.Status(http.StatusNoContent)
+		respondToUpdate(c, db.Table("users").Where("id = ?", c.Param("id")).Update("role", body.Role).Error)
 	})
 	return router
+}
+
+func respondToUpdate(c *gin.Context, err error) {
+	if err != nil {
+		c.String(http.StatusBadRequest, err.Error())
+		return
+	}
+	c.Status(http.StatusNoContent)
 }

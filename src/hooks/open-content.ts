@@ -10,6 +10,8 @@ export function openContent(navigation: RouteOpener, { kind, id }: ContentRef): 
   switch (kind) {
     case 'post':
       return navigation.navigate('Post', { postId: id });
+    case 'story':
+      return navigation.navigate('Story', { storyId: id });
     case 'spot':
       return navigation.navigate('Spot', { spotId: id });
     case 'article':

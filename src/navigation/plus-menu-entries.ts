@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
+import CircleFadingPlus from 'lucide-react-native/icons/circle-fading-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -24,6 +25,12 @@ export const plusMenuEntries: PlusMenuEntry[] = [
     subtitle: 'Photos and videos',
     icon: ImageIcon,
     openScreen: (navigation) => navigation.navigate('NewPost'),
+  },
+  {
+    title: 'Story',
+    subtitle: 'Gone in 24 hours',
+    icon: CircleFadingPlus,
+    openScreen: (navigation) => navigation.navigate('NewStory'),
   },
   {
     title: 'Spot',

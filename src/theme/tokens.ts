@@ -72,6 +72,13 @@ export const aromaColors = {
   floral: '#C3A6DB',
 };
 
+/** The start and end color of each story tag style; text is `ink` on light and `on-picture` on the others. */
+export const storyTagGradients = {
+  light: ['#FFFFFF', '#FFFFFF'],
+  dark: ['#1E2021EB', '#1E2021EB'],
+  colour: ['#B2401C', '#A3620F'],
+} as const;
+
 /** One font family per weight, because Android does not select a loaded font by `fontWeight`. */
 export const fontFamilies = {
   regular: 'Montserrat_400Regular',

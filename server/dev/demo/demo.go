@@ -27,6 +27,7 @@ var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedWriting,
 	(*seeder).seedQuiz,
 	(*seeder).seedChats,
+	(*seeder).seedStories,
 	(*seeder).seedJournals,
 }
 

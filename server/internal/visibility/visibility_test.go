@@ -39,6 +39,7 @@ var surfaces = slices.Concat(
 	quizSurfaces,
 	productSurfaces,
 	spotSurfaces,
+	storySurfaces,
 )
 
 var restrictions = []struct {

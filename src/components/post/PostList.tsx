@@ -26,7 +26,7 @@ function findPlayingIndex(viewableItems: ViewToken<Post>[]): number | null {
 }
 
 /** Paged post cards, of which only the first visible one with a video may play. */
-export function PostList({ query, empty, header }: PostListProps) {
+export function PostList({ query, empty, header, onRefresh }: PostListProps) {
   const listRef = useRef<FlashListRef<Post>>(null);
   useScrollToTop(listRef);
 
@@ -38,6 +38,7 @@ export function PostList({ query, empty, header }: PostListProps) {
       query={query}
       header={header}
       empty={empty}
+      onRefresh={onRefresh}
       skeleton={<PostListSkeleton />}
       renderItem={({ item, index }) => <PostCard post={item} isVisible={index === playingIndex} />}
       viewabilityConfig={VIEWABILITY_CONFIG}

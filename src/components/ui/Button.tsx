@@ -15,6 +15,7 @@ const variantStyles = {
   outline: { containerClass: 'border border-border bg-surface', contentColor: 'foreground' },
   danger: { containerClass: 'bg-danger', contentColor: 'on-danger' },
   text: { containerClass: 'px-0', contentColor: 'primary' },
+  overlay: toneStyles.overlay,
   onPicture: { containerClass: 'bg-on-picture', contentColor: 'ink' },
   onPictureOutline: { containerClass: 'border border-on-picture/50', contentColor: 'on-picture' },
 } satisfies Record<string, ToneStyle>;

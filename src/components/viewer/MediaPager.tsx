@@ -14,14 +14,10 @@ import { AutoplayVideo } from '@/components/video/AutoplayVideo';
 import { VideoControls } from '@/components/video/VideoControls';
 import type { Post } from '@/dtos';
 import { getMediaLabel } from '@/utils/post-media';
+import { findSwipeTargetIndex, isDismissSwipe, SWIPE_ACTIVATION_DISTANCE } from '@/utils/swipe';
 import type { Size } from '@/utils/zoom';
 
 import { ZoomableImage } from './ZoomableImage';
-
-const ACTIVATION_DISTANCE = 12;
-const DISMISS_DISTANCE = 140;
-// A release counts as the position that its velocity would reach after this time.
-const PROJECTION_SECONDS = 0.2;
 
 interface MediaPagerProps {
   post: Post;
@@ -50,15 +46,10 @@ export function MediaPager({
   const pageGesture = Gesture.Pan()
     .enabled(!isZoomed)
     .maxPointers(1)
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onChange(({ changeX }) => position.set(clamp(position.get() - changeX / width, 0, lastIndex)))
     .onEnd(({ velocityX }) => {
-      const projectedIndex = Math.round(position.get() - (velocityX * PROJECTION_SECONDS) / width);
-      const nextIndex = clamp(
-        projectedIndex,
-        Math.max(mediaIndex - 1, 0),
-        Math.min(mediaIndex + 1, lastIndex),
-      );
+      const nextIndex = findSwipeTargetIndex(position.get(), velocityX / width, mediaIndex, lastIndex);
       position.set(withSpring(nextIndex));
       scheduleOnRN(onMediaIndexChange, nextIndex);
     });
@@ -66,11 +57,10 @@ export function MediaPager({
   const dismissGesture = Gesture.Pan()
     .enabled(!isZoomed)
     .maxPointers(1)
-    .activeOffsetY(ACTIVATION_DISTANCE)
+    .activeOffsetY(SWIPE_ACTIVATION_DISTANCE)
     .onChange(({ translationY }) => dismissOffset.set(Math.max(translationY, 0)))
-    .onEnd(({ translationY, velocityY }, isCompleted) => {
-      if (isCompleted && translationY + velocityY * PROJECTION_SECONDS > DISMISS_DISTANCE)
-        scheduleOnRN(onDismiss);
+    .onEnd((event, isCompleted) => {
+      if (isCompleted && isDismissSwipe(event)) scheduleOnRN(onDismiss);
       else dismissOffset.set(withSpring(0));
     });
 

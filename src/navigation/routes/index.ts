@@ -9,6 +9,7 @@ import { peopleRoutes } from './people';
 import { productRoutes } from './products';
 import { quizRoutes } from './quiz';
 import { spotRoutes } from './spots';
+import { storyRoutes } from './stories';
 import { writingRoutes } from './writing';
 
 /** Every route that an onboarded member can open above the tabs. */
@@ -24,5 +25,6 @@ export const memberRoutes = {
   ...quizRoutes,
   ...settingsRoutes,
   ...spotRoutes,
+  ...storyRoutes,
   ...writingRoutes,
 };

@@ -7,10 +7,12 @@ import { FeedEmptyState } from '@/components/home/FeedEmptyState';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { PostList } from '@/components/post/PostList';
 import { VerifyEmailPrompt } from '@/components/settings/VerifyEmailPrompt';
+import { StoryRail } from '@/components/story/StoryRail';
 import { ChipRow } from '@/components/ui';
 import type { Feed } from '@/dtos';
 import { useOutboxItems } from '@/outbox/use-outbox';
 import { useFeedPosts } from '@/queries/post/use-post-lists';
+import { useStoryRail } from '@/queries/story/use-stories';
 
 const FEED_OPTIONS: { value: Feed; label: string }[] = [
   { value: 'personalised', label: 'For you' },
@@ -22,6 +24,7 @@ const FEED_OPTIONS: { value: Feed; label: string }[] = [
 export function HomeScreen() {
   const [feed, setFeed] = useState<Feed>('personalised');
   const query = useFeedPosts(feed);
+  const { refetch: refetchRail } = useStoryRail();
 
   // A newly queued post appears at the top of the personalised feed, so the list restarts there.
   const queuedSequenceNumber = useOutboxItems('post').at(-1)?.sequenceNumber ?? 0;
@@ -37,10 +40,12 @@ export function HomeScreen() {
       <PostList
         key={shownSequenceNumber}
         query={query}
+        onRefresh={refetchRail}
         empty={<FeedEmptyState feed={feed} />}
         header={
           <View className="gap-3 pb-3">
-            <View className="-mx-4">
+            <View className="-mx-4 gap-2.5">
+              <StoryRail />
               <ChipRow options={FEED_OPTIONS} value={feed} onChange={setFeed} />
             </View>
             <VerifyEmailPrompt />
