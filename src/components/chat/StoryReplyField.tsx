@@ -16,6 +16,7 @@ import { countCharacters } from '@/utils/text';
 
 interface StoryReplyFieldProps {
   story: { id: string; author: UserSummary };
+  /** An unsent draft counts as focus, so that the story stays paused until it is sent or cleared. */
   onFocusChange: (isFocused: boolean) => void;
 }
 
@@ -35,6 +36,7 @@ export function StoryReplyField({ story: { id: storyId, author }, onFocusChange 
     await outbox.enqueue('storyReply', { storyId, authorId: author.id, text });
     setDraft('');
     Keyboard.dismiss();
+    onFocusChange(false);
     showQueuedToast(authorName);
   });
 
@@ -48,11 +50,12 @@ export function StoryReplyField({ story: { id: storyId, author }, onFocusChange 
         style={{ color: textColor }}
         keyboardAppearance="dark"
         enterKeyHint="send"
+        submitBehavior="submit"
         value={draft}
         onChangeText={setDraft}
         onSubmitEditing={queueReply}
         onFocus={() => onFocusChange(true)}
-        onBlur={() => onFocusChange(false)}
+        onBlur={() => onFocusChange(text !== '')}
       />
       {text !== '' && (
         <IconButton icon={Send} label="Send reply" variant="plain" color="on-picture" onPress={queueReply} />

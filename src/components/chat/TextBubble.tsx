@@ -48,7 +48,7 @@ export function TextBubble({ text, isOwn, accessibilityHint, onLongPress }: Text
               role="link"
               color={linkColor}
               className="underline"
-              onPress={() => confirmAndOpenLink(url)}
+              onPress={() => void confirmAndOpenLink(url)}
               onLongPress={onLongPress}
             >
               {run}

@@ -3,6 +3,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Chat, ChatDetail, Message, MessagePage, SeenMark } from '@/dtos';
 import { removeCachedItems, updateCachedItems } from '@/queries/paged';
 import { waitForRunningFetches } from '@/queries/running-fetches';
+import { ApiError } from '@/services/api-error';
 import { mergeSeenMark } from '@/utils/thread';
 
 import { chatKeys } from './chat-keys';
@@ -45,11 +46,13 @@ export async function updateCachedSeenMark(queryClient: QueryClient, mark: SeenM
   );
 }
 
-/** Erases a chat that the member can no longer open. A screen that shows it loads it again and finds it gone. */
+/** Erases a chat that the member can no longer open. Its screens show their not-found state, without a request. */
 export function removeCachedChat(queryClient: QueryClient, chatId: string): void {
   removeCachedItems<Chat>(queryClient, chatKeys.lists, (chat) => chat.id === chatId);
-  void queryClient.resetQueries({ queryKey: chatKeys.detail(chatId) });
-  void queryClient.resetQueries({ queryKey: chatKeys.thread(chatId) });
+  const error = new ApiError(404, { code: 'not_found', message: 'This chat isn’t available.' });
+  for (const queryKey of [chatKeys.detail(chatId), chatKeys.thread(chatId)]) {
+    queryClient.getQueryCache().find({ queryKey })?.setState({ data: undefined, status: 'error', error });
+  }
 }
 
 /** Erases the direct chat with a blocked member, and their messages and membership in shared groups. */
