@@ -1,14 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
-import Ban from 'lucide-react-native/icons/ban';
-import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Comment } from '@/dtos';
 import { useDeleteComment } from '@/queries/comment/use-comments';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
-import { showToast } from '@/stores/toast.store';
 
+import { createBlockAction, createCopyAction } from './common-sheet-actions';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useBlockMember } from './use-block-member';
 
@@ -19,11 +16,6 @@ export function useCommentOptions(comment: Comment, postAuthorId: string): Sheet
   const { mutateAsync: deleteComment } = useDeleteComment();
   const { author } = comment;
 
-  async function copyText() {
-    await setStringAsync(comment.text);
-    showToast('Copied');
-  }
-
   const confirmDeletion = () =>
     runConfirmedAction({
       title: 'Delete this comment?',
@@ -33,17 +25,12 @@ export function useCommentOptions(comment: Comment, postAuthorId: string): Sheet
       action: () => deleteComment(comment),
     });
 
-  const options: SheetAction[] = [{ label: 'Copy text', icon: Copy, onPress: copyText }];
+  const options: SheetAction[] = [createCopyAction(comment.text)];
   if (author.id === me.id || postAuthorId === me.id) {
     options.push({ label: 'Delete comment', icon: Trash, destructive: true, onPress: confirmDeletion });
   }
   if (author.id !== me.id) {
-    options.push({
-      label: `Block @${author.handle}`,
-      icon: Ban,
-      destructive: true,
-      onPress: () => blockMember(author),
-    });
+    options.push(createBlockAction(author, blockMember));
   }
   return options;
 }

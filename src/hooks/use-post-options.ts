@@ -1,4 +1,3 @@
-import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -7,6 +6,7 @@ import { useDeletePost } from '@/queries/post/use-delete-post';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
+import { createBlockAction } from './common-sheet-actions';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
@@ -31,13 +31,6 @@ export function usePostOptions(post: Post): SheetAction[] {
     { label: 'Edit post', icon: Pencil, onPress: () => navigation.navigate('EditPost', { postId: post.id }) },
     { label: 'Delete post', icon: Trash, destructive: true, onPress: confirmDeletion },
   ];
-  const readerOptions: SheetAction[] = [
-    {
-      label: `Block @${post.author.handle}`,
-      icon: Ban,
-      destructive: true,
-      onPress: () => blockMember(post.author),
-    },
-  ];
+  const readerOptions: SheetAction[] = [createBlockAction(post.author, blockMember)];
   return post.author.id === me.id ? authorOptions : readerOptions;
 }

@@ -85,8 +85,3 @@ export function sendMessage(body: MessageInput, signal?: AbortSignal) {
 export function shareCard(body: ShareInput, signal?: AbortSignal) {
   return api.post('/shares', { body, signal });
 }
-
-/** Returns a page of the buddies whom the member can add to a group. */
-export function listAcceptedBuddies(cursor?: string, signal?: AbortSignal) {
-  return api.get('/me/buddies/{state}', { path: { state: 'accepted' }, query: { cursor }, signal });
-}

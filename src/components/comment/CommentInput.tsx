@@ -1,13 +1,13 @@
-import { useRef, type Ref } from 'react';
+import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
 import { MentionInput } from '@/components/text/MentionInput';
 import { MentionSuggestions } from '@/components/text/MentionSuggestions';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useOutbox } from '@/outbox/use-outbox';
 import { flattenPages } from '@/queries/paged';
 import { usePeopleSearch } from '@/queries/people/use-people';
-import { showErrorToast } from '@/services/error-toast';
 import { setCommentDraft, useCommentDraft } from '@/stores/comment-draft.store';
 
 const MAX_COMMENT_CHARACTERS = 1000;
@@ -22,20 +22,12 @@ interface CommentInputProps {
 export function CommentInput({ postId, onQueued, ref }: CommentInputProps) {
   const outbox = useOutbox();
   const draft = useCommentDraft(postId);
-  const isQueueingRef = useRef(false);
 
-  async function queueComment() {
-    if (isQueueingRef.current) return;
-    isQueueingRef.current = true;
-    try {
-      await outbox.enqueue('comment', { postId, text: draft.trim() });
-      setCommentDraft(postId, '');
-      onQueued();
-    } catch (error) {
-      showErrorToast(error);
-    }
-    isQueueingRef.current = false;
-  }
+  const queueComment = useSingleFlight(async () => {
+    await outbox.enqueue('comment', { postId, text: draft.trim() });
+    setCommentDraft(postId, '');
+    onQueued();
+  });
 
   return (
     <MentionInput

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { FollowThenHelloButton } from '@/components/chat/HelloButton';
 import { PagedList, type PagedQuery } from '@/components/containers';
 import { UserRow } from '@/components/ui';
 import type { Person } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMe } from '@/stores/session.store';
-
-import { FollowButton } from './FollowButton';
 
 /** Paged members with a follow button each; a row opens its profile. */
 export function PeopleList({ query, empty }: { query: PagedQuery<Person>; empty: ReactNode }) {
@@ -22,7 +21,7 @@ export function PeopleList({ query, empty }: { query: PagedQuery<Person>; empty:
       renderItem={({ item: person }) => (
         <UserRow
           user={person.user}
-          trailing={person.user.id !== me.id && <FollowButton person={person} />}
+          trailing={person.user.id !== me.id && <FollowThenHelloButton person={person} />}
           onPress={() => navigation.push('Profile', { handle: person.user.handle })}
         />
       )}

@@ -3,6 +3,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { View } from 'react-native';
 
+import { FollowThenHelloButton } from '@/components/chat/HelloButton';
 import { PagedList } from '@/components/containers';
 import { Button, EmptyState, SectionHeading } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -10,7 +11,6 @@ import { useShareInviteLink } from '@/queries/invite/use-invite';
 import { useSuggestions } from '@/queries/people/use-suggestions';
 
 import { BuddyRequestsCard } from './BuddyRequestsCard';
-import { FollowButton } from './FollowButton';
 import { SuggestionCard } from './SuggestionCard';
 
 /** Suggested members, below the open requests and the ways to invite someone. */
@@ -57,7 +57,7 @@ export function SuggestedPeople() {
       renderItem={({ item: person }) => (
         <SuggestionCard
           person={person}
-          trailing={<FollowButton person={person} />}
+          trailing={<FollowThenHelloButton person={person} />}
           onPress={() => navigation.push('Profile', { handle: person.user.handle })}
         />
       )}

@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
 
+import { HelloButton } from '@/components/chat/HelloButton';
 import { BuddyButton } from '@/components/people/BuddyButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { IconButton } from '@/components/ui';
@@ -32,6 +33,7 @@ export function MemberProfile({ profile, onRefresh }: { profile: Profile; onRefr
       <View className="flex-row flex-wrap gap-2.5">
         <FollowButton person={profile} className="grow" />
         {showsBuddyButton && <BuddyButton person={profile} className="grow" />}
+        <HelloButton person={profile} className="grow" />
       </View>
     </ProfileView>
   );

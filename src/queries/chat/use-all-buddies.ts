@@ -3,10 +3,10 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Page, Person } from '@/dtos';
 import { flattenPages, pagedQueryOptions } from '@/queries/paged';
 import { personKeys } from '@/queries/people/person-keys';
-import { listAcceptedBuddies } from '@/services/chat.service';
+import { listBuddies } from '@/services/people.service';
 
 async function fetchRemainingBuddies(cursor: string | undefined, signal: AbortSignal): Promise<Page<Person>> {
-  const page = await listAcceptedBuddies(cursor, signal);
+  const page = await listBuddies('accepted', cursor, signal);
   if (page.nextCursor === null) return page;
   const { items } = await fetchRemainingBuddies(page.nextCursor, signal);
   return { items: [...page.items, ...items], nextCursor: null };
