@@ -48,8 +48,11 @@ func (g *Gateway) answerEvent(client *socket.Socket, userID uuid.UUID, arguments
 	if hasAck {
 		arguments = arguments[:len(arguments)-1]
 	}
-	message, err := g.handleEvent(client, userID, arguments)
-	ack := openapi.SocketAck{Message: message}
+	var ack openapi.SocketAck
+	err := runOperation(func(ctx context.Context) (err error) {
+		ack.Message, err = g.handleEvent(ctx, client, userID, arguments)
+		return err
+	})
 	if err != nil {
 		ack = openapi.SocketAck{Error: new(g.describeError(err))}
 	}
@@ -58,7 +61,7 @@ func (g *Gateway) answerEvent(client *socket.Socket, userID uuid.UUID, arguments
 	}
 }
 
-func (g *Gateway) handleEvent(client *socket.Socket, userID uuid.UUID, arguments []any) (*openapi.Message, error) {
+func (g *Gateway) handleEvent(ctx context.Context, client *socket.Socket, userID uuid.UUID, arguments []any) (*openapi.Message, error) {
 	if len(arguments) != 2 {
 		return nil, apperror.ErrMalformed
 	}
@@ -67,8 +70,6 @@ func (g *Gateway) handleEvent(client *socket.Socket, userID uuid.UUID, arguments
 	if !isKnown {
 		return nil, apperror.ErrMalformed
 	}
-	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
-	defer cancel()
 	limit := ratelimit.Limit{Count: route.countPerMinute, Period: time.Minute}
 	if err := g.options.Limiter.CountCall(ctx, route.operation, userID.String(), limit); err != nil {
 		return nil, err

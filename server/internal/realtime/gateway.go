@@ -24,7 +24,6 @@ import (
 const Route = "/socket.io/*path"
 
 const (
-	operationTimeout = 10 * time.Second
 	// The library queues a socket's packets without bound, so a socket past these limits is closed.
 	maxPacketsPerSecond = 50
 	maxPacketBurst      = 500
@@ -65,7 +64,7 @@ func NewGateway(options Options) (*Gateway, error) {
 		schemas: contract.Components.Schemas, routes: buildEventRoutes(options.Chats),
 	}
 	sockets.Use(func(client *socket.Socket, next func(*socket.ExtendedError)) {
-		if err := gateway.admitSocket(client); err != nil {
+		if err := runOperation(func(ctx context.Context) error { return gateway.admitSocket(ctx, client) }); err != nil {
 			refusal := gateway.describeError(err)
 			next(socket.NewExtendedError(refusal.Code, refusal))
 			return
@@ -84,9 +83,7 @@ func (g *Gateway) Close() {
 }
 
 // admitSocket joins the rooms before the client learns that it is connected, so no event falls after its catch-up.
-func (g *Gateway) admitSocket(client *socket.Socket) error {
-	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
-	defer cancel()
+func (g *Gateway) admitSocket(ctx context.Context, client *socket.Socket) error {
 	principal, err := g.authenticateSocket(ctx, client)
 	if err != nil {
 		return err
@@ -108,9 +105,11 @@ func (g *Gateway) admitSocket(client *socket.Socket) error {
 
 // confirmSession catches a revocation during the handshake, when the Hub could not yet find the socket.
 func (g *Gateway) confirmSession(client *socket.Socket) {
-	ctx, cancel := context.WithTimeout(context.Background(), operationTimeout)
-	defer cancel()
-	if _, err := g.authenticateSocket(ctx, client); err != nil {
+	err := runOperation(func(ctx context.Context) error {
+		_, err := g.authenticateSocket(ctx, client)
+		return err
+	})
+	if err != nil {
 		closeSocket(client)
 	}
 }
