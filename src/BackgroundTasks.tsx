@@ -1,3 +1,4 @@
+import { useJournalSync } from '@/hooks/use-journal-sync';
 import { usePushSync } from '@/hooks/use-push-sync';
 import { useQueuedBlockFilter } from '@/hooks/use-queued-block-filter';
 import { useStepTimerAlerts } from '@/hooks/use-step-timer';
@@ -9,6 +10,7 @@ import { useRealtime } from '@/realtime/use-realtime';
 /** Runs the hooks that work for as long as an account is signed in, whichever screen is open. */
 export function BackgroundTasks() {
   useSessionRefresh();
+  useJournalSync();
   useQueuedBlockFilter();
   useBookmarkDownload();
   useStepTimerAlerts();

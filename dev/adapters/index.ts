@@ -2,7 +2,9 @@ import { Platform } from 'react-native';
 
 import type { Adapters } from '@/adapters';
 import { nativeAlarms } from '@/adapters/alarms';
+import { NativeDatePicker } from '@/adapters/date-picker';
 import { nativeDraftFiles } from '@/adapters/draft-files';
+import { nativeFileExport } from '@/adapters/file-export';
 import { NativeHighlightedInput } from '@/adapters/highlighted-input';
 import { nativeLocation } from '@/adapters/location';
 import { nativeMediaPicker } from '@/adapters/media-picker';
@@ -14,7 +16,9 @@ import { nativeVideoPosters } from '@/adapters/video-posters';
 import { browserAlarms } from './alarms';
 import { DemoLogins } from '../DemoLogins';
 import { consoleCrashReport } from './crash-report';
+import { BrowserDatePicker } from './date-picker';
 import { browserDraftFiles } from './draft-files';
+import { browserFileExport } from './file-export';
 import { BrowserHighlightedInput } from './highlighted-input';
 import { devIdentity } from './identity';
 import { OutlineMap } from './map/OutlineMap';
@@ -35,6 +39,7 @@ export function createDevAdapters(): Adapters {
     alarms: isBrowser ? browserAlarms : nativeAlarms,
     crashReport: consoleCrashReport,
     draftFiles: isBrowser ? browserDraftFiles : nativeDraftFiles,
+    fileExport: isBrowser ? browserFileExport : nativeFileExport,
     identity: devIdentity,
     location: nativeLocation,
     mediaPicker: isBrowser ? browserMediaPicker : nativeMediaPicker,
@@ -44,6 +49,7 @@ export function createDevAdapters(): Adapters {
     system: isBrowser ? browserSystem : nativeSystem,
     WelcomeAccessory: DemoLogins,
     videoPosters: isBrowser ? browserVideoPosters : nativeVideoPosters,
+    DatePicker: isBrowser ? BrowserDatePicker : NativeDatePicker,
     HighlightedInput: isBrowser ? BrowserHighlightedInput : NativeHighlightedInput,
     MapView: OutlineMap,
   };

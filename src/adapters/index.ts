@@ -2,7 +2,9 @@ import type { ComponentType } from 'react';
 
 import type { AlarmsAdapter } from './alarms';
 import type { CrashReportAdapter } from './crash-report';
+import type { DatePicker } from './date-picker';
 import type { DraftFilesAdapter } from './draft-files';
+import type { FileExportAdapter } from './file-export';
 import type { HighlightedInput } from './highlighted-input';
 import type { IdentityAdapter } from './identity';
 import type { LocationAdapter } from './location';
@@ -19,6 +21,7 @@ export interface Adapters {
   alarms: AlarmsAdapter;
   crashReport: CrashReportAdapter;
   draftFiles: DraftFilesAdapter;
+  fileExport: FileExportAdapter;
   identity: IdentityAdapter;
   location: LocationAdapter;
   mediaPicker: MediaPickerAdapter;
@@ -27,6 +30,7 @@ export interface Adapters {
   secretStorage: SecretStorageAdapter;
   system: SystemAdapter;
   videoPosters: VideoPostersAdapter;
+  DatePicker: DatePicker;
   HighlightedInput: HighlightedInput;
   /** Without it, the Map tab is a list. */
   MapView?: MapView;

@@ -2,7 +2,9 @@ import Constants from 'expo-constants';
 
 import { nativeAlarms } from './alarms';
 import { createSentryCrashReport } from './crash-report';
+import { NativeDatePicker } from './date-picker';
 import { nativeDraftFiles } from './draft-files';
+import { nativeFileExport } from './file-export';
 import { NativeHighlightedInput } from './highlighted-input';
 import type { Adapters } from './index';
 import { nativeLocation } from './location';
@@ -24,6 +26,7 @@ export function createNativeAdapters(): Adapters {
       release: `sepal@${Constants.expoConfig?.version}`,
     }),
     draftFiles: nativeDraftFiles,
+    fileExport: nativeFileExport,
     identity: nativeIdentity,
     location: nativeLocation,
     mediaPicker: nativeMediaPicker,
@@ -32,6 +35,7 @@ export function createNativeAdapters(): Adapters {
     secretStorage: nativeSecretStorage,
     system: nativeSystem,
     videoPosters: nativeVideoPosters,
+    DatePicker: NativeDatePicker,
     HighlightedInput: NativeHighlightedInput,
     MapView: createMapboxMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   };

@@ -4,6 +4,7 @@ import CircleFadingPlus from 'lucide-react-native/icons/circle-fading-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { WRITER_ROLES } from '@/constants/writing';
 import type { Role } from '@/dtos';
 import { openWorkEditor } from '@/hooks/open-work-editor';
@@ -37,6 +38,12 @@ export const plusMenuEntries: PlusMenuEntry[] = [
     subtitle: 'Add to the map',
     icon: MapPinPlus,
     openScreen: (navigation) => navigation.navigate('NewSpot'),
+  },
+  {
+    title: 'Journal entry',
+    subtitle: 'Only you can see it',
+    icon: NotebookPen,
+    openScreen: (navigation) => navigation.navigate('NewJournalEntry'),
   },
   {
     title: 'Article',

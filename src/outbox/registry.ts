@@ -1,6 +1,7 @@
 import { blockHandler } from './handlers/block';
 import { bookmarkHandler } from './handlers/bookmark';
 import { commentHandler } from './handlers/comment';
+import { journalHandler } from './handlers/journal';
 import { likeHandler } from './handlers/like';
 import { messageHandler } from './handlers/message';
 import { postHandler } from './handlers/post';
@@ -15,6 +16,7 @@ const handlers = {
   block: blockHandler,
   bookmark: bookmarkHandler,
   comment: commentHandler,
+  journal: journalHandler,
   like: likeHandler,
   message: messageHandler,
   post: postHandler,

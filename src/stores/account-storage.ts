@@ -1,6 +1,7 @@
 import {
   ACCOUNT_KEY_PREFIX,
   openRecordStorage,
+  removeRecords,
   SESSION_KEY_PREFIX,
   type RecordStorage,
 } from './record-storage';
@@ -22,13 +23,22 @@ export function openAccountStorage<Value>(options: AccountStorageOptions): Recor
   const keyPrefix = `${isCache ? SESSION_KEY_PREFIX : ACCOUNT_KEY_PREFIX}${accountId}/${name}/`;
   const storage = openRecordStorage<Value>(keyPrefix, version);
 
-  return {
-    ...storage,
-    async write(key, value) {
-      if (useSessionStore.getState().user?.id !== accountId) {
-        throw new Error(`write to collection "${name}": its account is not signed in`);
-      }
-      await storage.write(key, value);
-    },
-  };
+  async function writeWhileSignedIn(key: string, value: Value): Promise<void> {
+    if (useSessionStore.getState().user?.id !== accountId) {
+      throw new Error(`write to collection "${name}": its account is not signed in`);
+    }
+    await storage.write(key, value);
+  }
+
+  // Storage may be full, and caches can be fetched again whereas a member's own input cannot.
+  async function writeEvictingCaches(key: string, value: Value): Promise<void> {
+    try {
+      await writeWhileSignedIn(key, value);
+    } catch {
+      await removeRecords(`${SESSION_KEY_PREFIX}${accountId}/`);
+      await writeWhileSignedIn(key, value);
+    }
+  }
+
+  return { ...storage, write: isCache ? writeWhileSignedIn : writeEvictingCaches };
 }

@@ -79,7 +79,10 @@ describe('queueing', () => {
 
   it('refuses an item that cannot be stored', async () => {
     const { send, enqueue } = await launchOutbox();
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+    jest
+      .mocked(AsyncStorage.setItem)
+      .mockRejectedValueOnce(new Error('disk full'))
+      .mockRejectedValueOnce(new Error('disk full'));
 
     await expect(enqueue({ text: 'm1' })).rejects.toThrow('Free up some space');
 

@@ -23,6 +23,7 @@ export function createTestAdapters(): Adapters {
     crashReport: { setEnabled: jest.fn(), reportError: jest.fn() },
     // jest-expo backs expo-file-system with an in-memory file system.
     draftFiles: nativeDraftFiles,
+    fileExport: { exportFile: jest.fn(async () => {}), deleteLeftoverFiles: jest.fn(async () => {}) },
     identity: { listProviders: jest.fn(async () => []), requestCredential: jest.fn(async () => null) },
     location: { requestPosition: jest.fn(async () => null) },
     mediaPicker: { requestCameraPermission: jest.fn(async () => true), pickAssets: jest.fn(async () => []) },
@@ -47,6 +48,7 @@ export function createTestAdapters(): Adapters {
       clearImageCaches: jest.fn(async () => {}),
     },
     videoPosters: { createPoster: jest.fn(async (videoUri) => `${videoUri}.jpg`) },
+    DatePicker: jest.fn(() => null),
     HighlightedInput: NativeHighlightedInput,
   };
 }

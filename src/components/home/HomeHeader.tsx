@@ -1,3 +1,4 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { View } from 'react-native';
 
@@ -17,6 +18,7 @@ export function HomeHeader() {
           label="Find people"
           onPress={() => navigation.navigate('FindPeople')}
         />
+        <IconButton icon={NotebookPen} label="Journal" onPress={() => navigation.navigate('Journal')} />
         <NotificationBell />
       </View>
     </View>

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
 import type { AppNavigation } from '@/hooks/use-app-navigation';
@@ -12,6 +13,7 @@ interface ProfileShortcut {
 
 /** The shortcuts on the own profile, in display order. */
 export const profileShortcuts: ProfileShortcut[] = [
+  { label: 'Journal', icon: NotebookPen, openScreen: (navigation) => navigation.navigate('Journal') },
   { label: 'Buddies', icon: UsersRound, openScreen: (navigation) => navigation.navigate('Buddies') },
   { label: 'Saved', icon: Bookmark, openScreen: (navigation) => navigation.navigate('Saved') },
 ];

@@ -2,6 +2,7 @@ import { settingsRoutes } from './accounts';
 import { chatRoutes } from './chat';
 import { composerRoutes } from './composer';
 import { feedRoutes } from './feed';
+import { journalRoutes } from './journal';
 import { learnRoutes } from './learn';
 import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
@@ -17,6 +18,7 @@ export const memberRoutes = {
   ...chatRoutes,
   ...composerRoutes,
   ...feedRoutes,
+  ...journalRoutes,
   ...notificationRoutes,
   ...learnRoutes,
   ...outboxRoutes,

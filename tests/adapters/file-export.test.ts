@@ -1,0 +1,30 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { nativeFileExport } from '@/adapters/file-export';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const file = { name: 'journal.csv', mimeType: 'text/csv', content: 'date,mood' };
+
+const getSharedFile = () => new File(jest.mocked(shareAsync).mock.calls[0][0]);
+
+it('keeps the file only while the share sheet is open', async () => {
+  let sharedContent = '';
+  jest.mocked(shareAsync).mockImplementationOnce(async (uri) => {
+    sharedContent = await new File(uri).text();
+  });
+
+  await nativeFileExport.exportFile(file);
+
+  expect(sharedContent).toBe(file.content);
+  expect(getSharedFile().exists).toBe(false);
+});
+
+it('deletes the file when sharing fails', async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('no share target'));
+
+  await expect(nativeFileExport.exportFile(file)).rejects.toThrow('no share target');
+
+  expect(getSharedFile().exists).toBe(false);
+});
