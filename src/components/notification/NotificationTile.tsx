@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
-import { FollowButton } from '@/components/people/FollowButton';
+import { FollowThenHelloButton } from '@/components/chat/HelloButton';
 import { Card, RemoteImage, Text } from '@/components/ui';
 import type { Notification } from '@/dtos';
 import { openNotificationLink } from '@/hooks/open-notification-link';
@@ -11,6 +11,10 @@ import { describeNotification } from '@/utils/notification-text';
 import { BuddyRequestActions } from './BuddyRequestActions';
 import { NotificationAvatar } from './NotificationAvatar';
 
+// On a narrower screen, or with larger text, a button beside the sentence would leave it one word a line.
+const MIN_INLINE_ACTION_WIDTH = 350;
+const MAX_COMMENT_LINE_COUNT = 4;
+
 /** One notification, which opens its target and offers the answer that it calls for. */
 export function NotificationTile({ notification, isNew }: { notification: Notification; isNew: boolean }) {
   const navigation = useAppNavigation();
@@ -20,9 +24,17 @@ export function NotificationTile({ notification, isNew }: { notification: Notifi
   const sentenceParts = describeNotification(notification);
   const sentence = sentenceParts.map((part) => part.text).join('');
   const age = formatRelativeTime(notification.createdAt);
+  const isAboutComment = link.kind === 'post' && notification.text !== '';
+
+  const { width, fontScale } = useWindowDimensions();
+  const followButton = kind === 'follow' && actor && <FollowThenHelloButton person={actor} />;
+  const requestButtons = kind === 'buddyRequest' && actor?.relationship.buddy === 'incoming' && (
+    <BuddyRequestActions requester={actor} />
+  );
+  const hasInlineSpace = width / fontScale >= MIN_INLINE_ACTION_WIDTH;
+  const footerButtons = requestButtons || (!hasInlineSpace && followButton);
 
   function openTarget() {
-    const isAboutComment = link.kind === 'post' && notification.text !== '';
     if (isAboutComment) navigation.navigate('Post', { postId: link.id, startsAtComments: true });
     else if (link.id === actor?.user.id) navigation.navigate('Profile', { handle: actor.user.handle });
     else openNotificationLink(navigation, link);
@@ -39,7 +51,7 @@ export function NotificationTile({ notification, isNew }: { notification: Notifi
         >
           <NotificationAvatar kind={kind} user={actor?.user} />
           <View className="flex-1 pl-1">
-            <Text variant="small">
+            <Text variant="small" numberOfLines={isAboutComment ? MAX_COMMENT_LINE_COUNT : undefined}>
               {sentenceParts.map(({ text, isStrong }, index) => (
                 <Text key={index} variant={isStrong ? 'smallStrong' : 'small'}>
                   {text}
@@ -52,12 +64,10 @@ export function NotificationTile({ notification, isNew }: { notification: Notifi
           </View>
           {!!thumbnailUrl && <RemoteImage url={thumbnailUrl} className="h-11 w-11 rounded-media" />}
         </Pressable>
-        {kind === 'follow' && actor && <FollowButton person={actor} />}
+        {hasInlineSpace && followButton}
         {isNew && <View className="h-2 w-2 rounded-full bg-accent" />}
       </View>
-      {kind === 'buddyRequest' && actor?.relationship.buddy === 'incoming' && (
-        <BuddyRequestActions requester={actor} />
-      )}
+      {footerButtons && <View className="flex-row flex-wrap gap-2 pb-3 pl-[70px] pr-3">{footerButtons}</View>}
     </Card>
   );
 }

@@ -16,7 +16,7 @@ export function PushDeviceNotice() {
   function findProblem() {
     if (permission === 'denied') {
       const action = { label: 'Open Settings', onPress: () => void getAdapters().system.openSettings() };
-      return { message: 'Your phone blocks Sepal’s notifications.', action };
+      return { message: 'This phone blocks notifications.', action };
     }
     if (permission === 'undetermined') {
       const action = { label: 'Allow', onPress: requestPermission };

@@ -41,7 +41,7 @@ export function NotificationsScreen() {
           />
         }
       />
-      <ChipRow options={FILTER_OPTIONS} value={filter} onChange={setFilter} className="pb-1" />
+      <ChipRow options={FILTER_OPTIONS} value={filter} onChange={setFilter} className="pb-1.5" />
       <PagedList
         key={filter}
         query={query}

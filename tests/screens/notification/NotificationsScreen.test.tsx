@@ -37,12 +37,12 @@ it('opens the post of a like', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Post', { postId: like.link.id });
 });
 
-it('follows a new follower back', async () => {
+it('offers a greeting after following back', async () => {
   await renderNotifications([buildNotification({ kind: 'follow' })]);
 
   await userEvent.press(await screen.findByRole('button', { name: 'Follow' }));
 
-  expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Say hello' })).toBeOnTheScreen();
 });
 
 it('confirms an accepted buddy request in its row', async () => {
