@@ -3,10 +3,6 @@ import type { paths } from './api.gen';
 /** An HTTP method that the API uses. */
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-/** A route template, such as `/posts/{id}`, that has an operation for method `M`. */
-export type Route<M extends Method> = keyof paths &
-  { [R in keyof paths]: paths[R][M] extends object ? R : never }[keyof paths];
-
 type BodyOf<Operation> = Operation extends { requestBody: { content: infer Content } }
   ? { body: Content extends { 'application/json': infer Json } ? Json : FormData }
   : { body?: never };
@@ -18,12 +14,19 @@ type ParametersOf<Operation> = Operation extends { parameters: infer Parameters 
 type ContentOf<Response> = Response extends { content: infer Content } ? Content[keyof Content] : void;
 
 /** The `path`, `query` and `body` that an operation takes. */
-export type RequestInput<M extends Method, R extends Route<M>> = ParametersOf<paths[R][M]> &
-  BodyOf<paths[R][M]>;
+export type RequestInput<Operation> = ParametersOf<Operation> & BodyOf<Operation>;
 
 /** The body of an operation's successful response. */
-export type ResponseBody<M extends Method, R extends Route<M>> = paths[R][M] extends {
-  responses: infer Responses;
-}
+export type ResponseBody<Operation> = Operation extends { responses: infer Responses }
   ? ContentOf<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
   : never;
+
+/**
+ * The operations of method `M`, keyed by route template. Generic code takes this table as one type parameter:
+ * indexing `paths` by a generic route and method makes the type check quadratic in the number of routes.
+ */
+export type Operations<M extends Method> = {
+  [
+    Route in keyof paths as paths[Route] extends Record<M, object> ? Route : never
+  ]: paths[Route] extends Record<M, infer Operation> ? Operation : never;
+};

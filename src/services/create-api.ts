@@ -1,12 +1,12 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { Method, RequestInput, ResponseBody, Route } from '@/dtos/operations';
+import type { Method, Operations, RequestInput, ResponseBody } from '@/dtos/operations';
 
 type SendRequest = <Result>(config: AxiosRequestConfig) => Promise<Result>;
 
 type TransportOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress' | 'responseType'>;
 
-type RequestOptions<M extends Method, R extends Route<M>> = RequestInput<M, R> & TransportOptions;
+type RequestOptions<Operation> = RequestInput<Operation> & TransportOptions;
 
 /** Makes the options argument optional for an operation that needs no parameter and no body. */
 type OptionsArgument<Options> = object extends Options ? [options?: Options] : [options: Options];
@@ -24,10 +24,13 @@ function fillRoute(route: string, parameters: unknown): string {
   );
 }
 
-function createRequester<M extends Method>(method: M, sendRequest: SendRequest) {
-  return <R extends Route<M>>(route: R, ...[options]: OptionsArgument<RequestOptions<M, R>>) => {
+function createRequester<Table>(method: Method, sendRequest: SendRequest) {
+  return <Route extends keyof Table & string>(
+    route: Route,
+    ...[options]: OptionsArgument<RequestOptions<Table[Route]>>
+  ) => {
     const { path, query, body, ...transportOptions }: UntypedOptions = options ?? {};
-    return sendRequest<ResponseBody<M, R>>({
+    return sendRequest<ResponseBody<Table[Route]>>({
       ...transportOptions,
       method,
       url: fillRoute(route, path),
@@ -42,10 +45,10 @@ function createRequester<M extends Method>(method: M, sendRequest: SendRequest) 
 /** Wraps `sendRequest` in one function per HTTP method, typed from the OpenAPI file. */
 export function createApi(sendRequest: SendRequest) {
   return {
-    get: createRequester('get', sendRequest),
-    post: createRequester('post', sendRequest),
-    put: createRequester('put', sendRequest),
-    patch: createRequester('patch', sendRequest),
-    delete: createRequester('delete', sendRequest),
+    get: createRequester<Operations<'get'>>('get', sendRequest),
+    post: createRequester<Operations<'post'>>('post', sendRequest),
+    put: createRequester<Operations<'put'>>('put', sendRequest),
+    patch: createRequester<Operations<'patch'>>('patch', sendRequest),
+    delete: createRequester<Operations<'delete'>>('delete', sendRequest),
   };
 }

@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { Error as RefusalBody } from '@/dtos';
-import type { Method, RequestInput, ResponseBody, Route } from '@/dtos/operations';
+import type { Method, Operations, RequestInput, ResponseBody } from '@/dtos/operations';
 import { httpClient } from '@/services/http-client';
 
 /** A failure that a mocked route answers with. Without a `response`, the request fails on the network. */
@@ -12,10 +12,10 @@ class MockFailure {
   ) {}
 }
 
-type Reply<M extends Method, R extends Route<M>> = ResponseBody<M, R> | MockFailure;
-type Responder<M extends Method, R extends Route<M>> = (
-  request: RequestInput<M, R>,
-) => Reply<M, R> | Promise<Reply<M, R>>;
+type Reply<Operation> = ResponseBody<Operation> | MockFailure;
+type Responder<Operation> = (
+  request: RequestInput<Operation>,
+) => Reply<Operation> | Promise<Reply<Operation>>;
 
 let mockedRoutes: { method: Method; pattern: RegExp; respond: jest.Mock }[] = [];
 
@@ -30,9 +30,12 @@ export function createNetworkFailure(kind: 'dropped' | 'timeout' = 'dropped'): M
   return new MockFailure(kind === 'timeout' ? AxiosError.ETIMEDOUT : AxiosError.ERR_NETWORK);
 }
 
-function createRouteMocker<M extends Method>(method: M) {
-  return <R extends Route<M>>(route: R, reply: Reply<M, R> | Responder<M, R>) => {
-    const respond = jest.fn(async (request: RequestInput<M, R>): Promise<Reply<M, R>> =>
+function createRouteMocker<Table>(method: Method) {
+  return <Route extends keyof Table & string>(
+    route: Route,
+    reply: Reply<Table[Route]> | Responder<Table[Route]>,
+  ) => {
+    const respond = jest.fn(async (request: RequestInput<Table[Route]>): Promise<Reply<Table[Route]>> =>
       reply instanceof Function ? reply(request) : reply,
     );
     const pattern = new RegExp(`^${route.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
@@ -46,11 +49,11 @@ function createRouteMocker<M extends Method>(method: M) {
  * Each method returns a jest mock of that function. The latest mock of a route wins; a route without one stays pending.
  */
 export const mockApi = {
-  get: createRouteMocker('get'),
-  post: createRouteMocker('post'),
-  put: createRouteMocker('put'),
-  patch: createRouteMocker('patch'),
-  delete: createRouteMocker('delete'),
+  get: createRouteMocker<Operations<'get'>>('get'),
+  post: createRouteMocker<Operations<'post'>>('post'),
+  put: createRouteMocker<Operations<'put'>>('put'),
+  patch: createRouteMocker<Operations<'patch'>>('patch'),
+  delete: createRouteMocker<Operations<'delete'>>('delete'),
 };
 
 function parsePathParameters(pattern: RegExp, url: string): Record<string, string> | undefined {
