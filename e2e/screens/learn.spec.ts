@@ -13,6 +13,7 @@ import { findKnowledgeId } from '../support/knowledge';
 
 const LIST_SCREENS = [
   { name: 'section', path: '/articles?section=safety', itemName: /^Safety ·/ },
+  { name: 'extracts', path: '/articles?section=extracts', itemName: /^Extracts ·/ },
   { name: 'myths', path: '/learn/myths', itemName: /Not true/ },
   { name: 'videos', path: '/learn/videos', itemName: /^Episode 1/ },
   { name: 'recipes', path: '/recipes', itemName: /servings/ },

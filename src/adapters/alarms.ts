@@ -25,7 +25,8 @@ export const nativeAlarms: AlarmsAdapter = {
   async scheduleAlarm(alarmId, timestamp, message) {
     await Notifications.scheduleNotificationAsync({
       identifier: alarmId,
-      content: { title: message, sound: true },
+      // isAlarm keeps a tap from being handled as a push.
+      content: { title: message, sound: true, data: { isAlarm: true } },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: timestamp,

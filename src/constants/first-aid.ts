@@ -14,7 +14,8 @@ export const EMERGENCY_NUMBER = '112';
 
 /** The signs on which to call `EMERGENCY_NUMBER` at once. */
 export const EMERGENCY_SIGNS = [
-  'They pass out or can’t be woken',
+  'They lose consciousness',
+  'They can’t be woken',
   'They have trouble breathing',
   'They have a seizure',
 ];

@@ -55,13 +55,18 @@ export function useWheelRotation({
 
   const dragGesture = Gesture.Pan()
     .minDistance(MIN_DRAG_DISTANCE)
-    .onBegin(({ x, y }) => touchAngle.set(getPointAngle(x - radius, y - radius)))
+    .onBegin(({ x, y }) => {
+      'worklet';
+      touchAngle.set(getPointAngle(x - radius, y - radius));
+    })
     .onUpdate(({ x, y }) => {
+      'worklet';
       const angle = getPointAngle(x - radius, y - radius);
       rotation.set(rotation.get() + getShortestTurn(touchAngle.get(), angle));
       touchAngle.set(angle);
     })
     .onEnd(({ x, y, velocityX, velocityY }) => {
+      'worklet';
       const projectedAngle = getPointAngle(
         x - radius + velocityX * MOMENTUM_SECONDS,
         y - radius + velocityY * MOMENTUM_SECONDS,
@@ -74,6 +79,7 @@ export function useWheelRotation({
     });
 
   const tapGesture = Gesture.Tap().onStart(({ x, y }) => {
+    'worklet';
     const distance = Math.hypot(x - radius, y - radius);
     if (distance < innerRadius || distance > radius) return;
     scheduleOnRN(

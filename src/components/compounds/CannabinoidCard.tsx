@@ -2,19 +2,16 @@ import GitBranch from 'lucide-react-native/icons/git-branch';
 import { View } from 'react-native';
 
 import { Card, Notice, Tag, Text } from '@/components/ui';
-import type { Cannabinoid, CannabinoidConversion } from '@/dtos';
+import type { Cannabinoid } from '@/dtos';
 
 import { RelatedArticleButton } from './RelatedArticleButton';
 
-const CONVERSION_PHRASES: Record<CannabinoidConversion, string> = {
-  enzyme: 'through an enzyme in the plant',
-  heat: 'with heat',
-  air: 'in contact with air',
-  light: 'under light',
-};
+function formatPath(path: Cannabinoid[]): string {
+  return path.map(({ name, conversion }) => (conversion ? `${name} (${conversion})` : name)).join(' → ');
+}
 
-/** What a cannabinoid is, and how it forms from its `parent`. */
-export function CannabinoidCard({ cannabinoid, parent }: { cannabinoid: Cannabinoid; parent?: Cannabinoid }) {
+/** What a cannabinoid is, and the `path` from its root down to it. */
+export function CannabinoidCard({ cannabinoid, path }: { cannabinoid: Cannabinoid; path: Cannabinoid[] }) {
   const { name, fullName, intoxicating, conversion, notes } = cannabinoid;
   return (
     <Card className="gap-3">
@@ -30,13 +27,7 @@ export function CannabinoidCard({ cannabinoid, parent }: { cannabinoid: Cannabin
         </Text>
       </View>
       {notes !== '' && <Text>{notes}</Text>}
-      {parent && conversion && (
-        <Notice
-          tone="plain"
-          icon={GitBranch}
-          message={`Forms from ${parent.name} ${CONVERSION_PHRASES[conversion]}.`}
-        />
-      )}
+      {path.length > 1 && <Notice tone="plain" icon={GitBranch} message={formatPath(path)} />}
       <RelatedArticleButton article={cannabinoid.relatedArticle} />
     </Card>
   );

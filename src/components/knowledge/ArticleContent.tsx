@@ -31,7 +31,7 @@ function VerdictCard({ myth }: { myth: MythCheck }) {
 
 /** Everything below the cover of an article or myth check. */
 export function ArticleContent({ article }: { article: Article }) {
-  const { title, summary, myth } = article;
+  const { title, myth } = article;
   return (
     <>
       <View className="flex-row gap-2">
@@ -41,7 +41,7 @@ export function ArticleContent({ article }: { article: Article }) {
       <Text role="heading" variant="title">
         {myth ? `“${title}”` : title}
       </Text>
-      {myth ? <VerdictCard myth={myth} /> : <Text color="foreground-muted">{summary}</Text>}
+      {myth && <VerdictCard myth={myth} />}
       <Byline {...article} />
       <MedicalNotice tone="muted" />
       <Markdown>{article.body}</Markdown>

@@ -11,7 +11,7 @@ import { QueryView } from '@/components/containers';
 import { WorkListSkeleton } from '@/components/skeleton/WorkSkeleton';
 import { Card, EmptyState, Text } from '@/components/ui';
 import { SECTION_LABELS } from '@/constants/knowledge';
-import type { KnowledgeKind, KnowledgeResult } from '@/dtos';
+import type { KnowledgeKind, KnowledgeResult, SnippetSegment } from '@/dtos';
 import { useAppNavigation, type AppNavigation } from '@/hooks/use-app-navigation';
 import { useKnowledgeSearch } from '@/queries/knowledge/use-knowledge-lists';
 
@@ -33,6 +33,27 @@ function openResult(navigation: AppNavigation, { kind, id }: KnowledgeResult): v
   else navigation.navigate('Article', { articleId: id });
 }
 
+function Snippet({ segments }: { segments: SnippetSegment[] }) {
+  const plainText = segments.map(({ text }) => text).join('');
+  const startsMidSentence = /^[a-z]/.test(plainText);
+  const endsMidSentence = /\w$/.test(plainText);
+  return (
+    <Text variant="small" color="foreground-muted" numberOfLines={4}>
+      {startsMidSentence && '…'}
+      {segments.map(({ text, highlighted }, index) =>
+        highlighted ? (
+          <Text key={index} variant="smallStrong" className="bg-accent-soft">
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+      {endsMidSentence && '…'}
+    </Text>
+  );
+}
+
 function ResultCard({ result }: { result: KnowledgeResult }) {
   const navigation = useAppNavigation();
   const { label, icon } = KIND_STYLES[result.kind];
@@ -45,17 +66,7 @@ function ResultCard({ result }: { result: KnowledgeResult }) {
         icon={icon}
         onPress={() => openResult(navigation, result)}
       >
-        <Text variant="small" color="foreground-muted" numberOfLines={4}>
-          {result.snippet.map(({ text, highlighted }, index) =>
-            highlighted ? (
-              <Text key={index} variant="smallStrong" className="bg-accent-soft">
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
+        <Snippet segments={result.snippet} />
       </CoverRow>
     </Card>
   );

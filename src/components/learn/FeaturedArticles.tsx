@@ -45,7 +45,7 @@ export function FeaturedArticles({ articles }: { articles: ArticleSummary[] }) {
               style={{ width: cardWidth }}
             >
               <CoverImage url={article.cover?.url} className="absolute inset-0" />
-              <Scrim className="top-0 h-auto" />
+              <Scrim className="h-full" />
               <Tag tone="overlay" label={createArticleListing(article).label} />
               <Text variant="heading" color="on-picture" numberOfLines={3}>
                 {article.title}

@@ -13,7 +13,7 @@ import { Button, Icon, Sheet, Tag, Text } from '@/components/ui';
 import type { SafetyAlert } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-const DATE_FORMAT = 'd MMM';
+const DATE_FORMAT = 'd\u00A0MMM';
 
 function AlertCard({ alert }: { alert: SafetyAlert }) {
   const navigation = useAppNavigation();

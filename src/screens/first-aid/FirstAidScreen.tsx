@@ -24,7 +24,7 @@ export function FirstAidScreen() {
             </Text>
           </View>
         ))}
-        <Text variant="small">Worried about anything else, or not sure? Call anyway.</Text>
+        <Text variant="small">Not sure, or worried? Call anyway.</Text>
       </View>
       <Notice
         tone="plain"

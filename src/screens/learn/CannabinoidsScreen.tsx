@@ -32,10 +32,7 @@ export function CannabinoidsScreen({ route }: StaticScreenProps<{ cannabinoidId?
       skeletonClassName="h-80 rounded-card"
       renderDiagram={(props) => <TreeDiagram {...props} />}
       renderCard={(cannabinoid, cannabinoids) => (
-        <CannabinoidCard
-          cannabinoid={cannabinoid}
-          parent={cannabinoids.find(({ id }) => id === cannabinoid.parentId)}
-        />
+        <CannabinoidCard cannabinoid={cannabinoid} path={getPathFromRoot(cannabinoids, cannabinoid)} />
       )}
     />
   );

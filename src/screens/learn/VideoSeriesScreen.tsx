@@ -41,7 +41,7 @@ export function VideoSeriesScreen() {
       <PagedList
         query={query}
         skeleton={<WorkSkeleton />}
-        header={<ListIntro text="One idea an episode. Each starts without sound and has a transcript." />}
+        header={<ListIntro text="One topic per episode. Each starts without sound and has a transcript." />}
         renderItem={({ item }) => <EpisodeCard article={item} />}
         empty={
           <EmptyState

@@ -71,6 +71,8 @@ function CookingMode({ recipe }: { recipe: Recipe }) {
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
+        // A resized window, as in split screen, would otherwise rest between two steps.
+        onContentSizeChange={() => pagerRef.current?.scrollTo({ x: stepIndex * width, animated: false })}
         onScroll={({ nativeEvent }) =>
           setStepIndex(clamp(Math.round(nativeEvent.contentOffset.x / width), 0, lastIndex))
         }

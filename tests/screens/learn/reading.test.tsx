@@ -181,7 +181,7 @@ describe('diagrams', () => {
 
     await pressButton('Show as a list');
 
-    expect(await screen.findByText('Forms from THCA with heat.')).toBeOnTheScreen();
+    expect(await screen.findByText('THCA → THC (heat)')).toBeOnTheScreen();
   });
 });
 
