@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { Chip, type ChipContent } from './Chip';
 
@@ -13,11 +14,30 @@ interface ChipRowProps<Value> {
   className?: string;
 }
 
-/** A scrolling single-select row of chips that includes the screen's side padding. */
+/** A scrolling single-select row of chips that includes the screen's side padding and keeps its selection in view. */
 export function ChipRow<Value>({ options, value, onChange, className }: ChipRowProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+  const [chipCenters, setChipCenters] = useState<Partial<Record<string, number>>>({});
+  const selectedCenter = chipCenters[String(value)];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
+  function recordChipLayout(optionValue: Value, { x, width }: LayoutRectangle) {
+    setChipCenters((centers) => ({ ...centers, [String(optionValue)]: x + width / 2 }));
+  }
+
   return (
     <View className={className}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
         <View role="tablist" className="flex-row gap-2 px-4">
           {options.map(({ value: optionValue, label, icon, dotColor }) => (
             <Chip
@@ -27,6 +47,7 @@ export function ChipRow<Value>({ options, value, onChange, className }: ChipRowP
               icon={icon}
               dotColor={dotColor}
               selected={optionValue === value}
+              onLayout={({ nativeEvent }) => recordChipLayout(optionValue, nativeEvent.layout)}
               onPress={() => onChange(optionValue)}
             />
           ))}
