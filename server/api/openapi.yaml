@@ -916,6 +916,185 @@ paths:
       responses:
         '200': {description: The file exists.}
         default: {$ref: '#/components/responses/Refusal'}
+  /staff/members:
+    get:
+      operationId: listStaffMembers
+      summary: Lists members, newest first. The query matches part of a handle or name, or a whole email address.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - {name: role, in: query, schema: {$ref: '#/components/schemas/Role'}}
+        - {name: suspended, in: query, schema: {type: boolean}}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of members.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffMemberPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/members/{id}:
+    get:
+      operationId: getStaffMember
+      summary: Returns a member with their moderation history.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The member.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffMemberDetail'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/members/{id}/actions:
+    post:
+      operationId: applyMemberAction
+      summary: Applies one of the member's availableActions. Any other gets 409 member_changed. The member reads the reason.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/MemberActionInput'}}}
+      responses:
+        '200':
+          description: The member.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffMemberDetail'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/members/{id}/role:
+    put:
+      operationId: setMemberRole
+      summary: Grants a role, or revokes one by setting member. The last moderator gets 409 last_moderator.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/MemberRoleInput'}}}
+      responses:
+        '200':
+          description: The member.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffMemberDetail'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/members/{id}/birth-date:
+    put:
+      operationId: correctBirthDate
+      summary: Replaces another member's birth date. One under 18 suspends the account.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/BirthDateCorrectionInput'}}}
+      responses:
+        '200':
+          description: The member.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffMemberDetail'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/overview:
+    get:
+      operationId: getStaffOverview
+      summary: Counts what waits for the caller in each queue.
+      responses:
+        '200':
+          description: The counts.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffOverview'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/cases:
+    get:
+      operationId: listCases
+      summary: Lists open cases (the default) by urgency, then oldest first, or closed cases, last closed first. The query matches the copied text or the author's handle. Cases about the caller are left out.
+      parameters:
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/CaseStatus'}}
+        - {name: kind, in: query, schema: {$ref: '#/components/schemas/ReportTargetKind'}}
+        - {name: reason, in: query, schema: {$ref: '#/components/schemas/ReportReason'}}
+        - {name: authorId, in: query, schema: {type: string, format: uuid}}
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of cases.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ModerationCasePage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/cases/{id}:
+    get:
+      operationId: getCase
+      summary: Returns a case. One about the caller gets 403 own_case.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The case.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CaseDetail'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/cases/{id}/actions:
+    post:
+      operationId: decideCase
+      summary: Applies one of the case's availableActions. Any other, such as a second decision, gets 409 case_changed.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/CaseActionInput'}}}
+      responses:
+        '200':
+          description: The case after the action.
+          content: {application/json: {schema: {$ref: '#/components/schemas/CaseDetail'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/appeals:
+    get:
+      operationId: listAppeals
+      summary: Lists open (the default) or closed appeals, newest first, without the caller's own. The query matches the appeal or the member's handle.
+      parameters:
+        - {name: status, in: query, schema: {$ref: '#/components/schemas/CaseStatus'}}
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of appeals.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffAppealPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/appeals/{id}/decision:
+    post:
+      operationId: decideAppeal
+      summary: Closes an appeal. Overturning restores the content, withdraws the warning or lifts the suspension. A second decision gets 409 appeal_closed.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/AppealDecisionInput'}}}
+      responses:
+        '200':
+          description: The closed appeal.
+          content: {application/json: {schema: {$ref: '#/components/schemas/StaffAppeal'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/terms:
+    get:
+      operationId: listTerms
+      summary: Lists the terms that send a post or comment to the queue, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of terms.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ModerationTermPage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    post:
+      operationId: createTerm
+      summary: Adds a word or phrase. It matches whole words, whatever their case and accents. One that is listed gets 409 term_exists.
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ModerationTermInput'}}}
+      responses:
+        '200':
+          description: The term.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ModerationTerm'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/terms/{id}:
+    delete:
+      operationId: deleteTerm
+      summary: Deletes a term. Its cases stay.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/StaffReason'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
   /notifications:
     get:
       operationId: listNotifications
@@ -1508,6 +1687,67 @@ paths:
         - $ref: '#/components/parameters/ID'
       responses:
         '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /reports:
+    post:
+      operationId: createReport
+      summary: Reports something that the caller can see and does not own. Content is hidden from the caller at once. A repeat changes nothing.
+      x-rate-limit: {count: 30, periodSeconds: 3600}
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ReportInput'}}}
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/moderation-notices:
+    get:
+      operationId: listModerationNotices
+      summary: Lists what staff decided about the caller, newest first.
+      x-allow-suspended: true
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: A page of notices.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ModerationNoticePage'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/moderation-notices/{id}:
+    get:
+      operationId: getModerationNotice
+      summary: Returns one notice of the caller.
+      x-allow-suspended: true
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The notice.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ModerationNotice'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/moderation-notices/{id}/appeal:
+    put:
+      operationId: appealModerationNotice
+      summary: Appeals a notice, once. A repeat with the same text changes nothing; any other gets 409 appeal_unavailable.
+      x-allow-suspended: true
+      x-allow-incomplete-profile: true
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/AppealInput'}}}
+      responses:
+        '200':
+          description: The notice with its appeal.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ModerationNotice'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/suspension:
+    get:
+      operationId: getSuspension
+      summary: Returns the notice of the current suspension, or 404.
+      x-allow-suspended: true
+      responses:
+        '200':
+          description: The notice.
+          content: {application/json: {schema: {$ref: '#/components/schemas/ModerationNotice'}}}
         default: {$ref: '#/components/responses/Refusal'}
   /spots:
     get:
@@ -2730,6 +2970,186 @@ components:
         key: {$ref: '#/components/schemas/MediaKey'}
         posterKey: {$ref: '#/components/schemas/MediaKey'}
         altText: {type: string, description: At most 500 characters.}
+    StaffMember:
+      type: object
+      description: 'Staff receive neither the email address nor the birth date of a member.'
+      required: [user, emailVerified, underAge, createdAt]
+      properties:
+        user: {$ref: '#/components/schemas/UserSummary'}
+        emailVerified: {type: boolean}
+        underAge: {type: boolean, description: 'Whether a corrected birth date is under 18.'}
+        createdAt: {type: string, format: date-time}
+        suspendedAt: {type: string, format: date-time}
+    StaffMemberPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/StaffMember'}}
+        nextCursor: {type: string, nullable: true}
+    StaffMemberDetail:
+      type: object
+      description: 'notices holds the newest 100. The counts leave out decisions that were taken back.'
+      required: [member, removalCount, warningCount, suspensionCount, notices, availableActions]
+      properties:
+        member: {$ref: '#/components/schemas/StaffMember'}
+        removalCount: {type: integer}
+        warningCount: {type: integer}
+        suspensionCount: {type: integer}
+        notices: {type: array, items: {$ref: '#/components/schemas/ModerationNotice'}}
+        availableActions: {type: array, items: {$ref: '#/components/schemas/MemberAction'}}
+    MemberAction: {type: string, enum: [warn, suspend, lift_suspension]}
+    MemberActionInput:
+      type: object
+      additionalProperties: false
+      required: [action, reason]
+      properties:
+        action: {$ref: '#/components/schemas/MemberAction'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    MemberRoleInput:
+      type: object
+      additionalProperties: false
+      required: [role, reason]
+      properties:
+        role: {$ref: '#/components/schemas/Role'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    BirthDateCorrectionInput:
+      type: object
+      additionalProperties: false
+      required: [birthDate, reason]
+      properties:
+        birthDate: {type: string, format: date}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    StaffOverview:
+      type: object
+      required: [openCaseCount, urgentCaseCount, openAppealCount, reviewCount, activeAlertCount, memberCount, suspendedMemberCount]
+      properties:
+        openCaseCount: {type: integer}
+        urgentCaseCount: {type: integer, description: 'The open cases that are urgent.'}
+        openAppealCount: {type: integer}
+        reviewCount: {type: integer, description: 'Works that wait for editorial review.'}
+        activeAlertCount: {type: integer}
+        memberCount: {type: integer}
+        suspendedMemberCount: {type: integer}
+        oldestOpenCaseAt: {type: string, format: date-time}
+    CaseStatus: {type: string, enum: [open, closed]}
+    CaseAction:
+      type: string
+      description: |
+        - `dismiss`: no rule was broken. Hidden content returns for everyone but its reporters.
+        - `warn`: like dismiss, and the author gets a warning.
+        - `remove`: nobody sees the content any more. Not for a user.
+        - `suspend`: removes the content and suspends its author.
+        - `restore`: takes back the removal of a closed case. It lifts no suspension.
+      enum: [dismiss, warn, remove, suspend, restore]
+    CaseActionInput:
+      type: object
+      description: 'The author reads the reason of every action but dismiss.'
+      additionalProperties: false
+      required: [action, reason]
+      properties:
+        action: {$ref: '#/components/schemas/CaseAction'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    ModerationCase:
+      type: object
+      description: 'The reports and term matches of one target. The author is absent for staff content and deleted accounts.'
+      required: [id, target, status, excerpt, reasons, matchedTerms, reportCount, urgent, autoHidden, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        target: {$ref: '#/components/schemas/ReportTarget'}
+        author: {$ref: '#/components/schemas/UserSummary'}
+        status: {$ref: '#/components/schemas/CaseStatus'}
+        excerpt: {type: string}
+        thumbnailUrl: {type: string}
+        reasons: {type: array, items: {$ref: '#/components/schemas/ReportReason'}}
+        matchedTerms: {type: array, items: {type: string}}
+        reportCount: {type: integer}
+        urgent: {type: boolean, description: 'Reported as minor or illegal_sale, or a user with three reporters.'}
+        autoHidden: {type: boolean, description: 'Whether three reporters hid the content pending review.'}
+        outcome: {$ref: '#/components/schemas/CaseAction'}
+        createdAt: {type: string, format: date-time}
+        closedAt: {type: string, format: date-time}
+    ModerationCasePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ModerationCase'}}
+        nextCursor: {type: string, nullable: true}
+    CaseCopy:
+      type: object
+      description: 'The target as it was when reported. Its media URLs work although members get 404.'
+      required: [id, text, media, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        text: {type: string}
+        media: {type: array, items: {$ref: '#/components/schemas/Media'}}
+        createdAt: {type: string, format: date-time}
+    CaseReport:
+      type: object
+      required: [id, reporter, reason, note, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        reporter: {$ref: '#/components/schemas/UserSummary'}
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        note: {type: string}
+        createdAt: {type: string, format: date-time}
+    CaseDetail:
+      type: object
+      description: 'Each list holds its newest 100 entries, newest first. contentStatus is absent for a user, and once the author has deleted the content. copies is empty once they are erased.'
+      required: [case, copies, reports, availableActions, decisionReason]
+      properties:
+        case: {$ref: '#/components/schemas/ModerationCase'}
+        contentStatus: {$ref: '#/components/schemas/ContentStatus'}
+        copies: {type: array, items: {$ref: '#/components/schemas/CaseCopy'}}
+        reports: {type: array, items: {$ref: '#/components/schemas/CaseReport'}}
+        authorHistory: {$ref: '#/components/schemas/StaffMemberDetail'}
+        availableActions: {type: array, items: {$ref: '#/components/schemas/CaseAction'}}
+        decidedBy: {$ref: '#/components/schemas/UserSummary'}
+        decisionReason: {type: string, description: 'Empty while the case is open.'}
+    StaffAppeal:
+      type: object
+      description: 'An appeal has the id of its notice.'
+      required: [id, member, appeal, notice]
+      properties:
+        id: {type: string, format: uuid}
+        member: {$ref: '#/components/schemas/UserSummary'}
+        appeal: {$ref: '#/components/schemas/Appeal'}
+        notice: {$ref: '#/components/schemas/ModerationNotice'}
+        caseId: {type: string, format: uuid}
+    StaffAppealPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/StaffAppeal'}}
+        nextCursor: {type: string, nullable: true}
+    AppealAction: {type: string, enum: [uphold, overturn]}
+    AppealDecisionInput:
+      type: object
+      description: 'The member reads the reason.'
+      additionalProperties: false
+      required: [action, reason]
+      properties:
+        action: {$ref: '#/components/schemas/AppealAction'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
+    ModerationTerm:
+      type: object
+      required: [id, term, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        term: {type: string}
+        createdAt: {type: string, format: date-time}
+    ModerationTermPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ModerationTerm'}}
+        nextCursor: {type: string, nullable: true}
+    ModerationTermInput:
+      type: object
+      additionalProperties: false
+      required: [term, reason]
+      properties:
+        term: {type: string, description: '1 to 60 characters.'}
+        reason: {$ref: '#/components/schemas/AuditReason'}
     NotificationKind:
       type: string
       enum:
@@ -3162,6 +3582,65 @@ components:
       properties:
         items: {type: array, items: {$ref: '#/components/schemas/Person'}}
         nextCursor: {type: string, nullable: true}
+    ReportTargetKind: {type: string, enum: [post, comment, story, message, spot, product, article, recipe, user]}
+    ReportTarget:
+      type: object
+      additionalProperties: false
+      required: [kind, id]
+      properties:
+        kind: {$ref: '#/components/schemas/ReportTargetKind'}
+        id: {type: string, format: uuid}
+    ReportReason: {type: string, enum: [spam, harassment, illegal_sale, minor, other]}
+    ReportInput:
+      type: object
+      additionalProperties: false
+      required: [target, reason]
+      properties:
+        target: {$ref: '#/components/schemas/ReportTarget'}
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        note: {type: string, description: 'At most 500 characters.'}
+    ModerationNoticeKind: {type: string, enum: [removal, warning, suspension, restoration, suspension_lifted, role_change, birth_date_correction]}
+    ModerationNotice:
+      type: object
+      description: 'A decision as the affected member reads it. It names neither reporters nor staff.'
+      required: [id, kind, reason, excerpt, reversed, canAppeal, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/ModerationNoticeKind'}
+        reason: {type: string}
+        targetKind: {$ref: '#/components/schemas/ReportTargetKind'}
+        excerpt: {type: string, description: 'The start of the text concerned. Empty without a case, or once its copies are erased.'}
+        role: {$ref: '#/components/schemas/Role'}
+        reversed: {type: boolean, description: 'Whether staff took the decision back.'}
+        canAppeal: {type: boolean}
+        appeal: {$ref: '#/components/schemas/Appeal'}
+        createdAt: {type: string, format: date-time}
+    ModerationNoticePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/ModerationNotice'}}
+        nextCursor: {type: string, nullable: true}
+    AppealStatus:
+      type: string
+      description: |
+        `upheld` means that the decision stands, and `overturned` that it was taken back.
+      enum: [open, upheld, overturned]
+    Appeal:
+      type: object
+      required: [text, status, response, createdAt]
+      properties:
+        text: {type: string}
+        status: {$ref: '#/components/schemas/AppealStatus'}
+        response: {type: string, description: 'The reason that staff gave. Empty while the appeal is open.'}
+        createdAt: {type: string, format: date-time}
+        decidedAt: {type: string, format: date-time}
+    AppealInput:
+      type: object
+      additionalProperties: false
+      required: [text]
+      properties:
+        text: {type: string, description: '1 to 1,000 characters.'}
     Latitude: {type: number, minimum: -90, maximum: 90}
     Longitude: {type: number, minimum: -180, maximum: 180}
     SpotType: {type: string, enum: [community, pharmacy, shop]}
