@@ -8,7 +8,7 @@ import { getAdapters } from '@/adapters';
 import { Chip } from '@/components/ui';
 import type { EntryFormControl } from '@/hooks/use-entry-editor';
 import { useToday } from '@/hooks/use-today';
-import { formatEntryDate, getCalendarDate, shiftDate } from '@/utils/journal/period';
+import { formatDate, formatEntryDate, getCalendarDate, shiftDate } from '@/utils/journal/period';
 
 /** Chooses today, yesterday, or an earlier day from the calendar. */
 export function EntryDateField({ control }: { control: EntryFormControl }) {
@@ -43,7 +43,7 @@ export function EntryDateField({ control }: { control: EntryFormControl }) {
         <Chip
           role="radio"
           icon={CalendarDays}
-          label={isRecent ? 'Earlier' : formatEntryDate(value, today)}
+          label={isRecent ? 'Earlier' : formatDate(value, 'd MMM yyyy')}
           selected={!isRecent}
           accessibilityHint="Opens the calendar"
           onPress={togglePicker}

@@ -52,7 +52,7 @@ export function JournalConsent({ onGranted }: { onGranted: () => Promise<unknown
         <ListRow
           icon={EyeOff}
           title="Only you see it"
-          subtitle="It never reaches members, staff tools or your feed."
+          subtitle="It never reaches other members, staff tools or your feed."
         />
         <ListRow
           icon={KeyRound}

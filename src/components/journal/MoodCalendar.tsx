@@ -28,7 +28,7 @@ function DayCell({ date, mood, today, isSelected, onPress }: DayCellProps) {
       disabled={mood === undefined}
       onPress={onPress}
       className={mergeClasses(
-        'flex-1 items-center gap-0.5 rounded-xl py-1 active:opacity-60',
+        'flex-1 items-center rounded-xl py-[5px] active:opacity-60',
         isSelected && 'bg-primary-soft',
       )}
     >

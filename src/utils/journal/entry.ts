@@ -3,6 +3,8 @@ import type { JournalAmount, JournalEntry } from '@/dtos';
 
 import { capitalise } from '../capitalise';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** What a member wrote in one entry. */
 export type EntryContent = Omit<JournalEntry, 'id' | 'version'>;
 
@@ -56,7 +58,7 @@ export function roundMood(value: number): Mood {
 }
 
 function formatAmount({ value, unit }: JournalAmount): string {
-  return `${value} ${value === 1 ? unit.replace(/s$/, '') : unit}`;
+  return `${value}${NO_BREAK_SPACE}${value === 1 ? unit.replace(/s$/, '') : unit}`;
 }
 
 /** Joins the product, method and amount, as in "Balcony lemon · Vaporised · 0.1 g". */
