@@ -14,7 +14,7 @@ export function useRealtime(): void {
   const queryClient = useQueryClient();
   const outbox = useOutbox();
   const token = useSessionStore((session) =>
-    session.user?.onboardingStep === 'done' ? session.token : null,
+    session.user?.onboardingStep === 'done' && !session.user.suspended ? session.token : null,
   );
   useTabBadge('Chats', useChatCounts({ enabled: token !== null }).badgeCount);
 

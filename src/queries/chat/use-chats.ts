@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import type { ChatCounts, ChatDetail, ChatFilter } from '@/dtos';
 import { pagedQueryOptions } from '@/queries/paged';
@@ -37,16 +37,20 @@ export function useChatCounts({ enabled = true } = {}): ChatCounts {
   return data ?? ZERO_COUNTS;
 }
 
-/** Loads a chat with its members and seen marks. */
-export function useChatDetail(chatId: string) {
-  return useQuery({
+/** Builds the options of a chat with its members and seen marks. */
+export function chatDetailQueryOptions(chatId: string) {
+  return queryOptions({
     queryKey: chatKeys.detail(chatId),
     async queryFn({ signal }): Promise<ChatDetail> {
       const detail = await getChat(chatId, signal);
       // Without lastMessage, the stored detail holds no text that a deletion would have to erase.
       return { ...detail, chat: { ...detail.chat, lastMessage: undefined } };
     },
-    refetchOnMount: 'always',
     ...persistedQueryOptions,
   });
+}
+
+/** Loads a chat with its members and seen marks. */
+export function useChatDetail(chatId: string) {
+  return useQuery({ ...chatDetailQueryOptions(chatId), refetchOnMount: 'always' });
 }
