@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import type { Spot } from '@/dtos';
+import type { Spot, SpotInput, SpotType } from '@/dtos';
 import { setCachedSpot } from '@/queries/spot/spot-cache';
 import { createSpot, updateSpot } from '@/services/spot.service';
 import { confirm } from '@/stores/dialog.store';
@@ -37,7 +37,15 @@ export function useSpotForm(position: Coordinates, savedSpot?: Spot) {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const [clientId] = useState(randomUUID);
+  const [isRetry, setIsRetry] = useState(false);
   const { type, name, city, address, description, visibility } = savedSpot ?? NEW_SPOT_VALUES;
+
+  async function addSpot(type: SpotType, fields: Omit<SpotInput, 'type' | 'clientId'>) {
+    setIsRetry(true);
+    const spot = await createSpot({ ...fields, type, clientId });
+    // An attempt that timed out may have stored values that the member has changed since.
+    return isRetry ? updateSpot(spot.id, fields) : spot;
+  }
 
   async function saveSpot({ type, ...values }: SpotValues) {
     const visibility = type === 'community' ? values.visibility : 'public';
@@ -45,9 +53,7 @@ export function useSpotForm(position: Coordinates, savedSpot?: Spot) {
     if (becomesPublic && !(await confirmPublication())) return;
 
     const fields = { ...values, visibility, lat: position.lat, lon: position.lon };
-    const spot = await (savedSpot
-      ? updateSpot(savedSpot.id, fields)
-      : createSpot({ ...fields, type, clientId }));
+    const spot = await (savedSpot ? updateSpot(savedSpot.id, fields) : addSpot(type, fields));
     setCachedSpot(queryClient, spot.id, spot);
     showToast(savedSpot ? 'Your spot is updated.' : 'Your spot is on the map.', { tone: 'success' });
     if (!navigation.isFocused()) return;

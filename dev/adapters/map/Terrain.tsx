@@ -16,12 +16,12 @@ const TERRAIN_COLORS = {
     border: '#9DB5A8',
   },
   dark: {
-    water: '#1B2D38',
-    abroad: '#1C201F',
-    land: '#262D2A',
-    town: '#2B3631',
-    line: '#38423E',
-    border: '#55685F',
+    water: '#1A2C37',
+    abroad: '#101312',
+    land: '#171B1A',
+    town: '#19201D',
+    line: '#2A322F',
+    border: '#46574F',
   },
 };
 const KILOMETERS_PER_DEGREE = 111;

@@ -39,7 +39,7 @@ export function MapToolbar({ isOverMap, canShowMap }: { isOverMap: boolean; canS
       <ChipRow
         options={TYPE_FILTERS}
         value={typeFilter}
-        onChange={(type) => updateMapState({ typeFilter: type })}
+        onChange={(type) => updateMapState({ typeFilter: type, selectedPin: undefined })}
       />
     </View>
   );

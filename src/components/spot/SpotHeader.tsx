@@ -16,6 +16,7 @@ import { showSpotOnMap } from '@/stores/map.store';
 import { updatePostDraft } from '@/stores/post-draft.store';
 import { formatCoordinates } from '@/utils/geo';
 
+import { SPOT_TYPES } from './spot-types';
 import { SpotAccessTag, SpotFacts } from './SpotSummary';
 
 const NOTICES: Record<SpotType, string> = {
@@ -45,7 +46,8 @@ export function SpotHeader({ spot }: { spot: Spot }) {
       <View className="-mx-4 -mt-1">
         <CoverHeader
           url={spot.coverUrl}
-          height={spot.coverUrl ? 190 : undefined}
+          fallbackImage={SPOT_TYPES[type].cover}
+          height={190}
           actions={
             <>
               <ShareButton contentRef={{ kind: 'spot', id }} variant="overlay" />

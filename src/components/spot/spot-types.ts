@@ -6,6 +6,10 @@ import Trees from 'lucide-react-native/icons/trees';
 import type { SpotType } from '@/dtos';
 import type { ColorToken } from '@/theme';
 
+import communityCover from '../../../assets/spots/community.jpg';
+import pharmacyCover from '../../../assets/spots/pharmacy.jpg';
+import shopCover from '../../../assets/spots/shop.jpg';
+
 interface SpotTypeStyle {
   label: string;
   icon: LucideIcon;
@@ -13,6 +17,8 @@ interface SpotTypeStyle {
   pinColor: ColorToken;
   /** The fill behind the pin where a spot has no picture. */
   tileClass: string;
+  /** The drawing at the top of the page of a spot that has no picture. */
+  cover: number;
 }
 
 /** How each type of spot is named and drawn. */
@@ -23,6 +29,7 @@ export const SPOT_TYPES: Record<SpotType, SpotTypeStyle> = {
     pinClass: 'bg-primary',
     pinColor: 'on-primary',
     tileClass: 'bg-primary-soft',
+    cover: communityCover,
   },
   pharmacy: {
     label: 'Pharmacy',
@@ -30,6 +37,7 @@ export const SPOT_TYPES: Record<SpotType, SpotTypeStyle> = {
     pinClass: 'bg-pharmacy',
     pinColor: 'on-picture',
     tileClass: 'bg-pharmacy/20',
+    cover: pharmacyCover,
   },
   shop: {
     label: 'Shop',
@@ -37,5 +45,6 @@ export const SPOT_TYPES: Record<SpotType, SpotTypeStyle> = {
     pinClass: 'bg-accent',
     pinColor: 'on-accent',
     tileClass: 'bg-accent-soft',
+    cover: shopCover,
   },
 };

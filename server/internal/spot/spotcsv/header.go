@@ -30,7 +30,7 @@ type header struct {
 }
 
 // findHeader returns the first row that has every required column under one of the delimiters, and a reader of the rows below it.
-func findHeader(content []byte) (*recordReader, header, error) {
+func findHeader(content string) (*recordReader, header, error) {
 	fewestMissing := requiredColumns
 	for _, delimiter := range delimiters {
 		records := newRecordReader(content, delimiter)

@@ -1,7 +1,6 @@
 package spotcsv
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"strings"
@@ -19,8 +18,8 @@ type recordReader struct {
 	cellBreakCount int
 }
 
-func newRecordReader(content []byte, delimiter rune) *recordReader {
-	reader := csv.NewReader(bytes.NewReader(content))
+func newRecordReader(content string, delimiter rune) *recordReader {
+	reader := csv.NewReader(strings.NewReader(content))
 	reader.Comma = delimiter
 	reader.FieldsPerRecord = -1
 	// With tabs, trimming would swallow the delimiter of an empty cell.

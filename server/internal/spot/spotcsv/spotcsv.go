@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"strings"
 
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
@@ -19,6 +20,9 @@ const (
 	maxProblemCount = 20
 )
 
+// Excel for Mac ends lines with a lone carriage return, which encoding/csv does not accept.
+var lineBreakNormalizer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+
 // CleanFunc cleans the details of one row, or refuses them with an error on a field.
 type CleanFunc func(openapi.StaffSpotDetails) (openapi.StaffSpotDetails, error)
 
@@ -28,7 +32,7 @@ func ParseFile(file []byte, clean CleanFunc) (openapi.SpotImport, error) {
 	if err != nil {
 		return openapi.SpotImport{}, refuseFile(encodingAdvice)
 	}
-	records, header, err := findHeader(norm.NFC.Bytes(content))
+	records, header, err := findHeader(lineBreakNormalizer.Replace(norm.NFC.String(string(content))))
 	if err != nil {
 		return openapi.SpotImport{}, err
 	}

@@ -20,6 +20,7 @@ var equivalentFiles = map[string]string{
 	"semicolons, decimal commas": "name;type;lat;lon\r\nGrün;shop;50,5;7,25\r\n",
 	"tabs with an empty cell":    "name\ttype\tcity\tlat\tlon\nGrün\tshop\t\t50.5\t7.25",
 	"quoted decimal commas":      header + `"Grün",shop,"50,5","7,25"`,
+	"carriage returns":           "name,type,lat,lon\rGrün,shop,50.5,7.25\r",
 	"byte-order mark":            "\uFEFF" + header + "Grün,shop,50.5,7.25",
 	"empty rows":                 "\n,,,\n" + header + ",,,\n\nGrün,shop,50.5,7.25\n , ,,\n",
 	"case, spaces and order":     " LON , Lat ,Type,NAME \n 7.25 , 50.5 , Shop , Grün ",
