@@ -1,11 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Chat } from '@/dtos';
 import { refreshChat, refreshQueries, updateCachedSeenMark } from '@/queries/chat/chat-cache';
 import { chatKeys } from '@/queries/chat/chat-keys';
 import { catchUpThread, catchUpThreads, storeMessage } from '@/queries/chat/thread-sync';
 import { chatDetailQueryOptions, chatListQueryOptions } from '@/queries/chat/use-chats';
 import { threadQueryOptions } from '@/queries/chat/use-thread';
-import { flattenPages } from '@/queries/paged';
+import { flattenPages, type PagedData } from '@/queries/paged';
 import { useSessionStore } from '@/stores/session.store';
 import { clearTyping, recordTyping } from '@/stores/typing.store';
 
@@ -15,7 +16,7 @@ const PREFETCHED_CHAT_COUNT = 5;
 
 /** Stores the most recent chats that have not been opened, so that they are readable offline too. */
 function prefetchRecentChats(queryClient: QueryClient): void {
-  const chats = flattenPages(queryClient.getQueryData(chatListQueryOptions().queryKey));
+  const chats = flattenPages(queryClient.getQueryData<PagedData<Chat>>(chatKeys.list('all', '')));
   for (const { id } of chats.slice(0, PREFETCHED_CHAT_COUNT)) {
     if (queryClient.getQueryData(chatKeys.thread(id))) continue;
     void queryClient.prefetchQuery(chatDetailQueryOptions(id));
