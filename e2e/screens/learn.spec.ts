@@ -54,7 +54,7 @@ test('hub while loading, failed and offline', async ({ openApp }) => {
   await restoreRequests();
   await failRequests(page, '/knowledge/hub');
   await reloadWithoutCache(page);
-  await page.getByText('That didn’t load').scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'learn-hub-error');
   await goOffline(page);
   await captureScreen(page, 'learn-hub-offline');

@@ -1,10 +1,9 @@
-import { buildWork } from '@tests/support/knowledge-fixtures';
-import { createNetworkFailure, mockApi } from '@tests/support/mock-api';
-import { signInTestUser } from '@tests/support/session';
-
 import { saveWorkDraft } from '@/services/work-draft.service';
 import { editWorkDraft, getWorkDraft, startWorkDraft } from '@/stores/work-draft.store';
 import type { WorkForm } from '@/utils/work-form';
+import { buildWork } from '@tests/support/knowledge-fixtures';
+import { createNetworkFailure, mockApi } from '@tests/support/mock-api';
+import { signInTestUser } from '@tests/support/session';
 
 function startEditedDraft(changes: Partial<WorkForm>): string {
   const draftId = startWorkDraft('recipe', buildWork({ kind: 'recipe' }));

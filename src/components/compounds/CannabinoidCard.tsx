@@ -12,7 +12,7 @@ function formatPath(path: Cannabinoid[]): string {
 
 /** What a cannabinoid is, and the `path` from its root down to it. */
 export function CannabinoidCard({ cannabinoid, path }: { cannabinoid: Cannabinoid; path: Cannabinoid[] }) {
-  const { name, fullName, intoxicating, conversion, notes } = cannabinoid;
+  const { name, fullName, intoxicating, notes } = cannabinoid;
   return (
     <Card className="gap-3">
       <View>

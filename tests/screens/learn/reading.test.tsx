@@ -1,8 +1,4 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { buildMedia, buildPage } from '@tests/support/fixtures';
-import { buildArticle } from '@tests/support/knowledge-fixtures';
-import { createRefusal, mockApi } from '@tests/support/mock-api';
-import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 import { addDays } from 'date-fns/addDays';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
@@ -20,6 +16,10 @@ import { LearnScreen } from '@/screens/learn/LearnScreen';
 import { MythsScreen } from '@/screens/learn/MythsScreen';
 import { SavedScreen } from '@/screens/learn/SavedScreen';
 import { VideoSeriesScreen } from '@/screens/learn/VideoSeriesScreen';
+import { buildMedia, buildPage } from '@tests/support/fixtures';
+import { buildArticle } from '@tests/support/knowledge-fixtures';
+import { createRefusal, mockApi } from '@tests/support/mock-api';
+import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 

@@ -1,14 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { buildPage } from '@tests/support/fixtures';
-import { buildRecipe } from '@tests/support/knowledge-fixtures';
-import { mockApi } from '@tests/support/mock-api';
-import { renderScreen } from '@tests/support/render';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { getAdapters } from '@/adapters';
 import { CookingScreen } from '@/screens/recipe/CookingScreen';
 import { RecipeScreen } from '@/screens/recipe/RecipeScreen';
 import { RecipesScreen } from '@/screens/recipe/RecipesScreen';
+import { buildPage } from '@tests/support/fixtures';
+import { buildRecipe } from '@tests/support/knowledge-fixtures';
+import { mockApi } from '@tests/support/mock-api';
+import { renderScreen } from '@tests/support/render';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 

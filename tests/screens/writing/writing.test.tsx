@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { buildMe, buildPage } from '@tests/support/fixtures';
-import { buildWork } from '@tests/support/knowledge-fixtures';
-import { createRefusal, mockApi } from '@tests/support/mock-api';
-import { renderScreen } from '@tests/support/render';
 
 import { MyWritingScreen } from '@/screens/writing/MyWritingScreen';
 import { WorkEditorScreen } from '@/screens/writing/WorkEditorScreen';
 import { WorkPreviewScreen } from '@/screens/writing/WorkPreviewScreen';
 import { editWorkDraft, startWorkDraft, useWorkDraftStore } from '@/stores/work-draft.store';
+import { buildMe, buildPage } from '@tests/support/fixtures';
+import { buildWork } from '@tests/support/knowledge-fixtures';
+import { createRefusal, mockApi } from '@tests/support/mock-api';
+import { renderScreen } from '@tests/support/render';
 
 const user = buildMe({ role: 'author' });
 
