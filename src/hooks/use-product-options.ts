@@ -1,4 +1,3 @@
-import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -7,6 +6,7 @@ import { useDeleteProduct } from '@/queries/product/use-products';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
+import { createBlockAction } from './common-sheet-actions';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
@@ -30,10 +30,7 @@ export function useProductOptions({ id, name, brand }: Product): SheetAction[] {
       },
     });
 
-  if (brand.id !== me.id)
-    return [
-      { label: `Block @${brand.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(brand) },
-    ];
+  if (brand.id !== me.id) return [createBlockAction(brand, blockMember)];
   return [
     {
       label: 'Edit product',

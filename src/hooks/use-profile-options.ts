@@ -1,10 +1,10 @@
-import Ban from 'lucide-react-native/icons/ban';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 
 import type { BuddyState, Person } from '@/dtos';
 import { useRelationship } from '@/queries/people/use-relationship';
 import type { SheetAction } from '@/stores/action-sheet.store';
 
+import { createBlockAction } from './common-sheet-actions';
 import { confirmBuddyRemoval } from './confirm-buddy-removal';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
@@ -25,8 +25,5 @@ export function useProfileOptions(person: Person): SheetAction[] {
     ],
   };
 
-  return [
-    ...optionsByBuddyState[relationship.buddy],
-    { label: `Block @${user.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(user) },
-  ];
+  return [...optionsByBuddyState[relationship.buddy], createBlockAction(user, blockMember)];
 }

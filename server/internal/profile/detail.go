@@ -15,6 +15,8 @@ import (
 	"sepal/server/internal/xp"
 )
 
+const maxShopCount = 3
+
 type profileRow struct {
 	person.Row
 	Bio       string
@@ -33,11 +35,27 @@ func (s *Service) GetProfile(ctx context.Context, viewerID uuid.UUID, handle str
 		return openapi.Profile{}, err
 	}
 	counts, err := countVisibleRows(db, viewerID, row.UserID)
+	if err != nil {
+		return openapi.Profile{}, err
+	}
+	shops, err := findShops(db, viewerID, row.Summary)
 	return openapi.Profile{
 		User: row.PresentUser(s.signer), Relationship: row.PresentRelationship(), Bio: row.Bio,
 		CoverURL: s.signer.SignURL(row.CoverKey), Interests: append([]string{}, row.Interests...),
-		Level: xp.CalculateLevel(row.XP), Counts: counts,
+		Level: xp.CalculateLevel(row.XP), Counts: counts, Shops: shops,
 	}, err
+}
+
+// findShops returns nil unless owner is a brand: no other public spot is ever attributed to its creator.
+func findShops(db *gorm.DB, viewerID uuid.UUID, owner person.Summary) (*[]openapi.ShopPin, error) {
+	if owner.UserRole != openapi.RoleBrand {
+		return nil, nil
+	}
+	shops, err := database.FindRows[openapi.ShopPin](visibility.QuerySpots(db, viewerID).
+		Select("spots.id, spots.name, spots.city").
+		Where("spots.author_id = ? AND spots.type = 'shop'", owner.UserID).
+		Order("spots.created_at, spots.id").Limit(maxShopCount))
+	return &shops, err
 }
 
 // countVisibleRows counts the rows of the profile's lists. The stored totals would reveal hidden posts and blocks.

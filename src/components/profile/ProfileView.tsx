@@ -12,6 +12,7 @@ import { useThemeScheme } from '@/theme';
 import { MemberPosts } from './MemberPosts';
 import type { ProfileContent } from './profile-props';
 import { ProfileHeader } from './ProfileHeader';
+import { ShopLinks } from './ShopLinks';
 
 const COVER_HEIGHT = 124;
 /** The scroll offset in px at which the cover's buttons have left the screen. */
@@ -68,6 +69,7 @@ export function ProfileView({ profile, isTab, coverActions, onRefresh, children 
         <ProfileHeader profile={profile} />
         <OfflineBanner />
         {children}
+        <ShopLinks profile={profile} />
         {isBrand && (
           <ChipRow
             options={BRAND_SECTIONS}
