@@ -3256,6 +3256,17 @@ components:
         interests: {type: array, items: {type: string}, description: Interest ids.}
         level: {type: integer}
         counts: {$ref: '#/components/schemas/ProfileCounts'}
+        shops:
+          type: array
+          description: A brand's first shop pins. Absent for other roles.
+          items: {$ref: '#/components/schemas/ShopPin'}
+    ShopPin:
+      type: object
+      required: [id, name, city]
+      properties:
+        id: {type: string, format: uuid, description: The spot's id.}
+        name: {type: string}
+        city: {type: string}
     ProfileCounts:
       type: object
       required: [posts, followers, following]
