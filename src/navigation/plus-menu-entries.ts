@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+
 import { WRITER_ROLES } from '@/constants/writing';
 import type { Role } from '@/dtos';
 import { openWorkEditor } from '@/hooks/open-work-editor';
