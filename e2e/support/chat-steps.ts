@@ -21,10 +21,11 @@ export async function createDirectChat(sender: Member, recipient: Member): Promi
   return chat.id;
 }
 
-/** Creates the buddies Ada and Ben, and their empty chat. */
+/** Creates the buddies Ada and Ben, and their empty chat, which both have opened. */
 export async function createBuddyChat() {
   const ada = await createMember({ displayName: 'Ada' });
   const ben = await createBuddy(ada, 'Ben');
+  await createDirectChat(ben, ada);
   return { ada, ben, chatId: await createDirectChat(ada, ben) };
 }
 

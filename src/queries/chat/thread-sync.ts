@@ -7,7 +7,7 @@ import { isApiError } from '@/services/api-error';
 import { listChatChanges } from '@/services/chat.service';
 import { mergeChanges, mergeMessage, replaceMessages, type MessageChanges } from '@/utils/thread';
 
-import { removeCachedChat, updateCachedPreview } from './chat-cache';
+import { refreshQueries, removeCachedChat, updateCachedPreview } from './chat-cache';
 import { chatKeys } from './chat-keys';
 import { threadQueryOptions } from './use-thread';
 
@@ -67,6 +67,8 @@ export async function storeMessage(queryClient: QueryClient, message: Message): 
     void updateCachedHistory(queryClient, chatId, { messages: [message], removedMessageIds: [] });
 
   const thread = await updateCachedThread(queryClient, chatId, (cached) => mergeMessage(cached, message));
-  if (thread && thread.changeSequenceNumber < message.changeSequenceNumber)
+  // The chat's screen may be open in its error or not-found state, which a message proves outdated.
+  if (!thread) void refreshQueries(queryClient, chatKeys.detail(chatId));
+  if (!thread || thread.changeSequenceNumber < message.changeSequenceNumber)
     void catchUpThread(queryClient, chatId);
 }

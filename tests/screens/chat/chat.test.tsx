@@ -28,7 +28,7 @@ import {
   ownSummary,
 } from '../../support/chat-fixtures';
 import { buildPage, buildUserSummary } from '../../support/fixtures';
-import { mockApi } from '../../support/mock-api';
+import { createRefusal, mockApi } from '../../support/mock-api';
 import { renderScreen } from '../../support/render';
 import { getFakeSocket } from '../../support/socket-mock';
 
@@ -125,6 +125,19 @@ describe('a thread', () => {
 
     await screen.findByText(/^Sent /);
     expect(screen.queryByText('Sending')).not.toBeOnTheScreen();
+  });
+
+  it('leaves its not-found state when the first message arrives', async () => {
+    mockApi.get('/chats/{id}', createRefusal(404));
+    mockApi.get('/chats/{id}/messages', createRefusal(404));
+    await renderScreen(<ConnectedChatScreen />, { user: me });
+    await screen.findByText('This chat isn’t available');
+    mockApi.get('/chats/{id}', buildChatDetail());
+    mockApi.get('/chats/{id}/messages', buildThread([buildMessage(1)]));
+
+    await act(async () => getFakeSocket().receiveEvent('message:new', buildMessage(1)));
+
+    expect(await screen.findByText('Text 1')).toBeOnTheScreen();
   });
 
   it('shows the address of a link before opening it', async () => {
@@ -244,7 +257,7 @@ it('disables the eleventh chat of the share sheet when ten are selected', async 
   await act(async () => openShareSheet({ kind: 'post', id: 'post-1' }));
   const checkboxes = await screen.findAllByRole('checkbox');
 
-  checkboxes.slice(0, 10).forEach((checkbox) => fireEvent.press(checkbox));
+  for (const checkbox of checkboxes.slice(0, 10)) await fireEventAsync.press(checkbox);
 
   expect(checkboxes[10]).toBeDisabled();
 });
