@@ -108,3 +108,22 @@ test('older messages load above the visible ones without moving them', async ({ 
   await page.mouse.wheel(0, -10_000);
   await expect(getLine(1)).toBeInViewport();
 });
+
+test('when the admin leaves a group, the next member takes over and can rename it', async ({ openApp }) => {
+  const ada = await createMember({ displayName: 'Ada' });
+  const ben = await createBuddy(ada, 'Ben');
+  const group = await ada.api.post('/chats', { body: { type: 'group', name: 'Seeds', memberIds: [ben.id] } });
+  const [adaPage, benPage] = await Promise.all(
+    [ada, ben].map((member) => openApp(member, `/chats/${group.id}`)),
+  );
+  for (const page of [adaPage, benPage]) await pressButton(page, /^Seeds/);
+
+  await pressButton(adaPage, 'Leave group');
+  await pressButton(adaPage, 'Leave');
+  await pressButton(benPage, 'Rename');
+  await benPage.getByRole('textbox', { name: 'Group name' }).fill('Sprouts');
+  await pressButton(benPage, 'Save');
+
+  await expect(adaPage.getByText('No chats yet')).toBeVisible();
+  await expect(benPage.getByRole('heading', { name: 'Sprouts' })).toBeVisible();
+});

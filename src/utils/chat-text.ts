@@ -31,7 +31,7 @@ export function describeStoryMessage(
   isOwn: boolean,
 ): string | undefined {
   if (card?.kind !== 'story') return undefined;
-  if (isStoryTag) return isOwn ? 'Tagged them in your story' : 'Tagged you in a story';
+  if (isStoryTag) return isOwn ? 'You tagged them in your story' : 'Tagged you in a story';
   return text ? 'Replied to a story' : undefined;
 }
 
@@ -44,7 +44,7 @@ export function formatChatPreview({ type, lastMessage: message }: Chat, ownId: s
   const cardSummary =
     describeStoryMessage(message, isOwn) ?? (message.card ? describeShare(message.card.kind) : '');
   const summary = message.text ? message.text.replace(/\s+/g, ' ') : cardSummary;
-  if (isOwn) return `You: ${summary}`;
+  if (isOwn && !message.isStoryTag) return `You: ${summary}`;
   return type === 'group' ? `${getFirstName(message.sender.displayName)}: ${summary}` : summary;
 }
 

@@ -25,7 +25,7 @@ function SenderAvatar({ sender }: { sender: UserSummary }) {
   );
 }
 
-/** A stored message. The sender's name opens a group of bubbles, and the avatar and time close it. */
+/** A stored message. Each group of bubbles shows its time once, and with `showsSender` its sender. */
 export function SentMessage({ row, showsSender }: { row: MessageRow; showsSender: boolean }) {
   const { message, isOwn, startsGroup, endsGroup, receipt } = row;
   const alignmentClass = mergeClasses(
@@ -34,17 +34,22 @@ export function SentMessage({ row, showsSender }: { row: MessageRow; showsSender
   );
 
   return (
-    <View className="gap-1 pb-1">
+    <View className={mergeClasses('gap-1 pb-1', showsSender && endsGroup && 'pb-3')}>
       <View className={mergeClasses('gap-1', alignmentClass)}>
         {showsSender && startsGroup && (
-          <Text variant="caption" color="primary" numberOfLines={1} className="max-w-full px-1 font-semibold">
-            {message.sender.displayName}
-          </Text>
+          <View className="max-w-full flex-row gap-1.5 px-1">
+            <Text variant="caption" color="primary" numberOfLines={1} className="shrink font-semibold">
+              {message.sender.displayName}
+            </Text>
+            <Text variant="caption" color="foreground-muted">
+              {formatClockTime(message.sentAt)}
+            </Text>
+          </View>
         )}
         <MessageContent message={message} isOwn={isOwn} />
         {showsSender && endsGroup && <SenderAvatar sender={message.sender} />}
       </View>
-      {(endsGroup || receipt) && (
+      {!showsSender && (endsGroup || receipt) && (
         <View className={alignmentClass}>
           <View className="flex-row items-center gap-1 px-1 pb-1">
             {receipt && (
