@@ -52,7 +52,9 @@ export const nativePush: PushAdapter = {
   subscribeToTaps(listener) {
     function reportTap({ notification }: Notifications.NotificationResponse) {
       Notifications.clearLastNotificationResponse();
-      listener(notification.request.content.data);
+      const { data } = notification.request.content;
+      // A cooking timer's alarm is a local notification, whose tap only returns to the app.
+      if (!data?.isAlarm) listener(data);
     }
 
     const launchResponse = Notifications.getLastNotificationResponse();

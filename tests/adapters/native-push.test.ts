@@ -31,3 +31,12 @@ it('reports the tap that launched the app to the first subscriber only', () => {
 
   expect(listener.mock.calls).toEqual([[data]]);
 });
+
+it('ignores a tap on the alarm of a cooking timer', () => {
+  mockSystem.lastResponse = { notification: { request: { content: { data: { isAlarm: true } } } } };
+  const listener = jest.fn();
+
+  nativePush.subscribeToTaps(listener);
+
+  expect(listener).not.toHaveBeenCalled();
+});
