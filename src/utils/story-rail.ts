@@ -1,5 +1,7 @@
 import type { StoryRailEntry, UserSummary } from '@/dtos';
 
+import { getFirstName } from './chat-text';
+
 /** Splits a cached rail into the entry of `ownId` and the others, unseen first, without expired entries. */
 export function splitStoryRail(entries: StoryRailEntry[], ownId: string, now = new Date()) {
   const activeEntries = entries.filter((entry) => new Date(entry.expiresAt) > now);
@@ -12,5 +14,5 @@ export function splitStoryRail(entries: StoryRailEntry[], ownId: string, now = n
 
 /** Returns a member's first name, or a brand's whole name. */
 export function getShortName({ displayName, role }: UserSummary): string {
-  return role === 'brand' ? displayName : displayName.split(' ')[0];
+  return role === 'brand' ? displayName : getFirstName(displayName);
 }

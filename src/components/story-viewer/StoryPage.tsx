@@ -9,9 +9,9 @@ import type { Story } from '@/dtos';
 import { flattenPages } from '@/queries/paged';
 import { isApiError } from '@/services/api-error';
 
-import type { StoryPageState } from './viewer-state';
 import { StoryNotice } from './StoryNotice';
 import { StorySequence } from './StorySequence';
+import type { StoryPageState } from './viewer-state';
 
 interface StoryPageProps {
   query: PagedQuery<Story>;

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { Story } from '@/dtos';
 
-import type { StoryPageState } from './viewer-state';
 import { StorySlide } from './StorySlide';
+import type { StoryPageState } from './viewer-state';
 
 interface StorySequenceProps {
   stories: Story[];

@@ -14,13 +14,13 @@ import { useDialogStore } from '@/stores/dialog.store';
 import { useSheetStore } from '@/stores/sheet.store';
 import { computeStoryLayout } from '@/utils/story-layout';
 
-import type { MediaStatus, StoryPageState, StorySequenceState } from './viewer-state';
+import { StoryNotice } from './StoryNotice';
 import { StoryFooter } from './StoryFooter';
 import { StoryHeader } from './StoryHeader';
 import { StoryImage, StoryVideo } from './StoryMedia';
 import { StoryTagLink } from './StoryTagLink';
 import { StoryTapZones, type TouchState } from './StoryTapZones';
-import { StoryNotice } from './StoryNotice';
+import type { MediaStatus, StoryPageState, StorySequenceState } from './viewer-state';
 
 function useIsScreenCovered(): boolean {
   const isScreenActive = useIsScreenActive();

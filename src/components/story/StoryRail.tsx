@@ -2,12 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useCallback } from 'react';
-import { FlatList, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { Avatar, IconBadge, Text } from '@/components/ui';
 import type { StoryRailEntry } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useOutboxItems } from '@/outbox/use-outbox';
 import { flattenPages } from '@/queries/paged';
 import { storyKeys } from '@/queries/story/story-keys';
 import { useStoryRail } from '@/queries/story/use-stories';
@@ -36,7 +37,11 @@ function RailSkeleton() {
 }
 
 function RailPlaceholder({ query }: { query: ReturnType<typeof useStoryRail> }) {
+  const hasQueuedStory = useOutboxItems('story').length > 0;
+
   if (query.data) {
+    // The hint does not fit beside a second tile.
+    if (hasQueuedStory) return null;
     return (
       <View className="min-h-16 w-56 justify-center pl-2">
         <Text variant="small" color="foreground-muted">
@@ -92,20 +97,16 @@ export function StoryRail() {
   );
 
   return (
-    <FlatList
-      horizontal
-      data={otherEntries}
-      keyExtractor={(entry) => entry.author.id}
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="px-2.5"
-      ListHeaderComponent={<OwnStoryTiles entry={ownEntry} />}
-      ListEmptyComponent={<RailPlaceholder query={query} />}
-      renderItem={({ item, index }) => (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="px-2.5">
+      <OwnStoryTiles entry={ownEntry} />
+      {otherEntries.length === 0 && <RailPlaceholder query={query} />}
+      {otherEntries.map((entry, index) => (
         <AuthorTile
-          entry={item}
+          key={entry.author.id}
+          entry={entry}
           onPress={() => navigation.navigate('MemberStories', { authorIds, initialIndex: index })}
         />
-      )}
-    />
+      ))}
+    </ScrollView>
   );
 }
