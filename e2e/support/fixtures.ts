@@ -30,7 +30,7 @@ export const test = baseTest.extend<Fixtures>({
       const context = await browser.newContext({ storageState: { cookies: [], origins } });
       contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       page.on('console', (message) => {
         if (message.text().startsWith('[crash report]')) pageErrors.push(message.text());
       });

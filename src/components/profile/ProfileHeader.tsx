@@ -1,7 +1,8 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { View } from 'react-native';
 
-import { Avatar, Tag, Text } from '@/components/ui';
+import { ProfileStoryAvatar } from '@/components/story/ProfileStoryAvatar';
+import { Tag, Text } from '@/components/ui';
 import { useInterests } from '@/queries/profile/use-interests';
 import { useMe } from '@/stores/session.store';
 
@@ -33,9 +34,8 @@ export function ProfileHeader({ profile }: { profile: ProfileContent }) {
     <View className="gap-1">
       <View className="-ml-1 -mt-9 mb-1 flex-row items-end gap-3">
         <View className={isBrand ? 'rounded-[26px] bg-background p-1' : 'rounded-full bg-background p-1'}>
-          <Avatar
-            name={user.displayName}
-            url={user.avatarUrl}
+          <ProfileStoryAvatar
+            user={user}
             size={84}
             className={isBrand ? 'rounded-[22px]' : undefined}
           />

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import History from 'lucide-react-native/icons/history';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
@@ -15,5 +16,6 @@ interface ProfileShortcut {
 export const profileShortcuts: ProfileShortcut[] = [
   { label: 'Journal', icon: NotebookPen, openScreen: (navigation) => navigation.navigate('Journal') },
   { label: 'Buddies', icon: UsersRound, openScreen: (navigation) => navigation.navigate('Buddies') },
+  { label: 'Archive', icon: History, openScreen: (navigation) => navigation.navigate('StoryArchive') },
   { label: 'Saved', icon: Bookmark, openScreen: (navigation) => navigation.navigate('Saved') },
 ];
