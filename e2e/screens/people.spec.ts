@@ -87,6 +87,9 @@ test('scanner and invitation', async ({ openApp }) => {
 test('brand and product', async ({ openApp }) => {
   const page = await openApp(await logInDemoMember(), '/people/clay_and_kiln');
   await captureWhenShown(page, 'Stone planter', 'brand');
+  await page.getByText('Stone planter').hover();
+  await page.mouse.wheel(0, 300);
+  await captureScreen(page, 'brand-scrolled');
   await pressButton(page, 'Stone planter');
   await captureWhenShown(page, 'See all products', 'brand-product');
 

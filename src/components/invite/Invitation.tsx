@@ -59,7 +59,7 @@ export function Invitation({ owner: { user, relationship }, code, source }: Invi
       <View className="grow items-center justify-center gap-2 px-2 py-6">
         <View className="mb-4 flex-row items-center">
           <Avatar name={me.displayName} url={me.avatarUrl} size={AVATAR_SIZE} />
-          <IconBadge icon={icon} tone="accent" size={52} className="z-10 -mx-5 border-4 border-background" />
+          <IconBadge icon={icon} tone="accent" size={52} className="z-10 -mx-3 border-4 border-background" />
           <Avatar name={user.displayName} url={user.avatarUrl} size={AVATAR_SIZE} />
         </View>
         <Text role="heading" aria-live="polite" variant="title" className="text-center">

@@ -1,17 +1,37 @@
 import Link from 'lucide-react-native/icons/link';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FollowThenHelloButton } from '@/components/chat/HelloButton';
 import { PagedList } from '@/components/containers';
 import { Button, EmptyState, SectionHeading } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useShareInviteLink } from '@/queries/invite/use-invite';
-import { useSuggestions } from '@/queries/people/use-suggestions';
+import { useSuggestions, type SuggestedPerson } from '@/queries/people/use-suggestions';
 
 import { BuddyRequestsCard } from './BuddyRequestsCard';
 import { SuggestionCard } from './SuggestionCard';
+
+/** Below this window width, at normal text size, a button beside the reason would leave it one word a line. */
+const MIN_SINGLE_ROW_WIDTH = 360;
+
+function SuggestionRow({ person }: { person: SuggestedPerson }) {
+  const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const controlProps =
+    width / fontScale < MIN_SINGLE_ROW_WIDTH
+      ? { children: <FollowThenHelloButton person={person} className="flex-1" /> }
+      : { trailing: <FollowThenHelloButton person={person} /> };
+
+  return (
+    <SuggestionCard
+      person={person}
+      onPress={() => navigation.push('Profile', { handle: person.user.handle })}
+      {...controlProps}
+    />
+  );
+}
 
 /** Suggested members, below the open requests and the ways to invite someone. */
 export function SuggestedPeople() {
@@ -54,13 +74,7 @@ export function SuggestedPeople() {
           message="Search for someone you know, or send them your invite link."
         />
       }
-      renderItem={({ item: person }) => (
-        <SuggestionCard
-          person={person}
-          trailing={<FollowThenHelloButton person={person} />}
-          onPress={() => navigation.push('Profile', { handle: person.user.handle })}
-        />
-      )}
+      renderItem={({ item }) => <SuggestionRow person={item} />}
     />
   );
 }

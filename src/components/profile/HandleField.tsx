@@ -5,6 +5,7 @@ import { Icon, Spinner, TextField } from '@/components/ui';
 import { ACCOUNT_LIMITS } from '@/constants/account';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useHandleAvailability } from '@/queries/profile/use-handle-availability';
+import { useMe } from '@/stores/session.store';
 import { handleSchema } from '@/utils/account-schemas';
 
 const FORMAT_HINT = `${ACCOUNT_LIMITS.minHandleLength} to ${ACCOUNT_LIMITS.maxHandleLength} characters: a–z, 0–9 and _.`;
@@ -14,9 +15,10 @@ export function HandleField() {
   const { field, fieldState } = useController<{ handle: string }>({ name: 'handle' });
   const { ref, value, onChange, onBlur } = field;
   const { data: handle, error: formatError } = handleSchema.safeParse(value);
+  const currentHandle = useMe().handle;
   const debouncedHandle = useDebouncedValue(handle);
   const { data: isAvailable, isLoading } = useHandleAvailability(
-    handle === debouncedHandle ? handle : undefined,
+    handle === debouncedHandle && handle !== currentHandle ? handle : undefined,
   );
   // A short handle is no error while the member is still typing.
   const formatMessage = formatError?.issues.find(({ code }) => code !== 'too_small')?.message;

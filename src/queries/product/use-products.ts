@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Product, ProductInput } from '@/dtos';
 import { pagedQueryOptions } from '@/queries/paged';
@@ -36,11 +36,19 @@ export function useProduct(productId: string) {
 export function useSaveProduct(productId?: string) {
   const queryClient = useQueryClient();
   const [clientId] = useState(randomUUID);
+  const hasSentCreation = useRef(false);
+
+  async function saveProduct(fields: Omit<ProductInput, 'clientId'>) {
+    if (productId) return updateProduct(productId, { ...fields, imageKey: fields.imageKey || undefined });
+    const isRepeat = hasSentCreation.current;
+    hasSentCreation.current = true;
+    const created = await createProduct({ ...fields, clientId });
+    // After a lost response, the server returns the first attempt's product, without the edits made since.
+    return isRepeat ? updateProduct(created.id, fields) : created;
+  }
+
   return useMutation({
-    mutationFn: (fields: Omit<ProductInput, 'clientId'>) =>
-      productId
-        ? updateProduct(productId, { ...fields, imageKey: fields.imageKey || undefined })
-        : createProduct({ ...fields, clientId }),
+    mutationFn: saveProduct,
     onSuccess: (stored) => storeCachedProduct(queryClient, stored),
   });
 }

@@ -87,7 +87,7 @@ export function MyCodeScreen() {
             <Notice
               tone="plain"
               icon={ShieldCheck}
-              message="Members with your code can see your profile and ask to be your buddy. You decide who becomes one."
+              message="Anyone with your code can ask to be your buddy. You decide who becomes one."
               className="mt-1"
             />
           </>

@@ -15,7 +15,7 @@ import { useProductOptions } from '@/hooks/use-product-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
 
 const TITLE = 'Product';
-const NO_SALES_MESSAGE = 'Nothing is sold on Sepal.';
+const NO_SALES_MESSAGE = 'Brands show their products here, but nothing is sold on Sepal.';
 
 function ProductDetails({ product }: { product: Product }) {
   const { id, name, category, description, brand, promoted, status } = product;
