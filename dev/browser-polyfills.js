@@ -18,3 +18,9 @@ if (Platform.OS === 'web') {
   style.textContent = 'textarea { field-sizing: content }';
   document.head.append(style);
 }
+
+// A browser rejects play() when the video is paused or removed before it starts, and expo-video drops that promise.
+// The phones' players treat this as normal.
+globalThis.addEventListener?.('unhandledrejection', (event) => {
+  if (event.reason?.name === 'AbortError' && event.reason.message.includes('play()')) event.preventDefault();
+});
