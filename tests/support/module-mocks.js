@@ -19,4 +19,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/src'),
   // The real one needs a native view handle, which jest's ScrollView lacks.
   BottomSheetScrollView: require('react-native').ScrollView,
+  // The real one sets state from a Reanimated microtask, outside any act() of the test.
+  BottomSheetBackdrop: () => null,
 }));
