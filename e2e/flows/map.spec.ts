@@ -1,6 +1,7 @@
 import { connectBuddies, createMember, expect, test } from '../support';
+import { createBuddyChat } from '../support/chat-steps';
 import { chooseFiles, DEMO_PHOTO_PATHS } from '../support/composer-steps';
-import { createSpot, locateInBerlin, selectSearchResult, setTilesFailing } from '../support/spots';
+import { createSpot, selectSearchResult, setTilesFailing } from '../support/spots';
 
 test('a buddy finds the spot that a member added by long-press', async ({ openApp }) => {
   const [author, buddy] = await Promise.all([createMember(), createMember()]);
@@ -50,15 +51,17 @@ test('a cluster expands into its pins', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Spot: Dune 8', exact: true })).toBeInViewport();
 });
 
-test('the list shows distances once the member is located', async ({ openApp }) => {
-  const member = await createMember();
-  await createSpot(member);
-  const page = await openApp(member, '/map');
+test('a spot shared to a chat opens for the buddy', async ({ openApp }) => {
+  const { ada, ben, chatId } = await createBuddyChat();
+  const page = await openApp(ada, `/spots/${(await createSpot(ada)).id}`);
 
-  await page.getByRole('button', { name: 'Show list' }).click();
-  await locateInBerlin(page);
+  await page.getByRole('button', { name: 'Share' }).click();
+  await page.getByRole('checkbox', { name: 'Ben' }).click();
+  await page.getByRole('button', { name: 'Send to' }).click();
+  const buddyPage = await openApp(ben, `/chats/${chatId}`);
+  await buddyPage.getByRole('button', { name: 'Willow bank' }).click();
 
-  await expect(page.getByRole('button', { name: /Willow bank.*2\.6 km/ })).toBeVisible();
+  await expect(buddyPage.getByText('Added by Ada')).toBeVisible();
 });
 
 test('a denied location is explained, with a way to the settings', async ({ openApp }) => {

@@ -5,11 +5,10 @@ import { locateInBerlin, selectSearchResult, setTilesFailing } from '../support/
 
 test('map and spot', async ({ openApp }) => {
   const page = await openApp(await logInDemoMember(), '/map');
-  await page.getByRole('button', { name: 'Show 8 places' }).waitFor();
+  await page.getByRole('button', { name: 'Spot: Pebble beach' }).waitFor();
   await captureScreen(page, 'map');
 
-  await page.getByRole('button', { name: 'Show 8 places' }).click();
-  await page.getByRole('button', { name: 'Spot: Sunset jetty' }).click();
+  await selectSearchResult(page, 'Sunset jetty');
   await page.getByText('Buddies only').waitFor();
   await captureScreen(page, 'map-preview');
 
