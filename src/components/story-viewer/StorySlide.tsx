@@ -14,10 +14,10 @@ import { useDialogStore } from '@/stores/dialog.store';
 import { useSheetStore } from '@/stores/sheet.store';
 import { computeStoryLayout } from '@/utils/story-layout';
 
-import { StoryNotice } from './StoryNotice';
 import { StoryFooter } from './StoryFooter';
 import { StoryHeader } from './StoryHeader';
 import { StoryImage, StoryVideo } from './StoryMedia';
+import { StoryNotice } from './StoryNotice';
 import { StoryTagLink } from './StoryTagLink';
 import { StoryTapZones, type TouchState } from './StoryTapZones';
 import type { MediaStatus, StoryPageState, StorySequenceState } from './viewer-state';
