@@ -17,10 +17,10 @@ if (Platform.OS === 'web') {
   const style = document.createElement('style');
   style.textContent = 'textarea { field-sizing: content }';
   document.head.append(style);
-}
 
-// A browser rejects play() when the video is paused or removed before it starts, and expo-video drops that promise.
-// The phones' players treat this as normal.
-globalThis.addEventListener?.('unhandledrejection', (event) => {
-  if (event.reason?.name === 'AbortError' && event.reason.message.includes('play()')) event.preventDefault();
-});
+  // A browser rejects play() when the video is paused or removed before it starts; expo-video drops that promise.
+  window.addEventListener('unhandledrejection', (event) => {
+    const { name, message } = event.reason ?? {};
+    if (name === 'AbortError' && message.includes('play()')) event.preventDefault();
+  });
+}
