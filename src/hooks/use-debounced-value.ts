@@ -7,9 +7,10 @@ export function useDebouncedValue<Value>(value: Value, delayMs = DEFAULT_DELAY_M
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (value === debouncedValue) return undefined;
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value, debouncedValue, delayMs]);
 
   return debouncedValue;
 }
