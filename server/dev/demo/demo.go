@@ -29,6 +29,7 @@ var steps = []func(*seeder, context.Context) error{
 	(*seeder).seedChats,
 	(*seeder).seedStories,
 	(*seeder).seedJournals,
+	(*seeder).seedModeration,
 }
 
 type seeder struct {

@@ -15,6 +15,7 @@ import (
 	"sepal/server/internal/journal"
 	"sepal/server/internal/knowledge"
 	"sepal/server/internal/media"
+	"sepal/server/internal/moderation"
 	"sepal/server/internal/notification"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/post"
@@ -45,6 +46,7 @@ type Services struct {
 	Knowledge     *knowledge.Service
 	Limiter       *ratelimit.Limiter
 	Media         *media.Service
+	Moderation    *moderation.Service
 	Notifications *notification.Service
 	Posts         *post.Service
 	Products      *product.Service
@@ -74,11 +76,15 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Chats = chat.NewService(chat.Dependencies{
 		DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Emitter: s.Hub,
 	})
+	s.Moderation = moderation.NewService(moderation.Dependencies{
+		DB: db, Clock: clock, Queue: s.Jobs, Signer: signer, Sessions: s.Sessions, Notifications: s.Notifications, Chats: s.Chats,
+		Mailer: dependencies.Mailer, IsPromotionEnabled: settings.PromotedProductsEnabled,
+	})
 	s.Relationships = relationship.NewService(db, clock, s.Notifications)
 	s.Invites = relationship.NewInviteService(db, s.Relationships, signer, settings.PublicURL)
 	s.Products = product.NewService(db, clock, signer, settings.PromotedProductsEnabled)
-	s.Posts = post.NewService(db, clock, s.Jobs, signer, s.Notifications)
-	s.Comments = comment.NewService(db, clock, signer, s.Notifications)
+	s.Posts = post.NewService(db, clock, s.Jobs, signer, s.Notifications, s.Moderation)
+	s.Comments = comment.NewService(db, clock, signer, s.Notifications, s.Moderation)
 	s.Spots = spot.NewService(db, clock, signer)
 	s.Audit = audit.NewService(db, signer)
 	s.Knowledge = knowledge.NewService(db, clock, signer)
@@ -116,6 +122,7 @@ func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 		JournalHandlers:      httpapi.JournalHandlers{Journal: s.Journal},
 		KnowledgeHandlers:    httpapi.KnowledgeHandlers{Knowledge: s.Knowledge},
 		MediaHandlers:        httpapi.MediaHandlers{Media: s.Media},
+		ModerationHandlers:   httpapi.ModerationHandlers{Moderation: s.Moderation},
 		NotificationHandlers: httpapi.NotificationHandlers{Notifications: s.Notifications},
 		OperatorHandlers:     httpapi.OperatorHandlers{Operator: operator},
 		PeopleHandlers:       httpapi.PeopleHandlers{Profiles: s.Profiles},

@@ -7,7 +7,8 @@ import (
 )
 
 var (
-	errUnderAge             = apperror.New(apperror.Forbidden, "under_age", "Sepal is only for adults aged 18 or over.")
+	// ErrUnderAge refuses the birth date of someone who is not yet 18.
+	ErrUnderAge             = apperror.New(apperror.Forbidden, "under_age", "Sepal is only for adults aged 18 or over.")
 	errImplausibleBirthDate = apperror.NewInvalidField("birthDate", "Please check your date of birth.")
 	errBirthDateRequired    = apperror.New(apperror.Invalid, "birth_date_required", "Enter your date of birth.").WithField("birthDate")
 

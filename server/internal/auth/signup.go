@@ -42,7 +42,7 @@ func (s *Service) SignUp(ctx context.Context, input openapi.SignUpRequest) (star
 
 // buildUser is the only way to a new account, so that every kind of sign-up applies the age rule.
 func (s *Service) buildUser(birthDate time.Time) (model.User, error) {
-	if err := validateBirthDate(birthDate, s.Clock.Today()); err != nil {
+	if err := ValidateBirthDate(birthDate, s.Clock.Today()); err != nil {
 		return model.User{}, err
 	}
 	now := s.Clock.Now()

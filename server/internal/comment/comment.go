@@ -36,11 +36,12 @@ type Service struct {
 	clock         clock.Clock
 	signer        *media.Signer
 	notifications *notification.Service
+	screener      post.TextScreener
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, notifications *notification.Service) *Service {
-	return &Service{db: db, clock: clock, signer: signer, notifications: notifications}
+func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, notifications *notification.Service, screener post.TextScreener) *Service {
+	return &Service{db: db, clock: clock, signer: signer, notifications: notifications, screener: screener}
 }
 
 // ListComments returns the visible comments of a visible post, newest first.
@@ -84,6 +85,9 @@ func (s *Service) insertComment(tx *gorm.DB, comment model.Comment) error {
 	if err := addToCommentCount(tx, comment.PostID, 1); err != nil {
 		return err
 	}
+	if err := s.screener.ScreenText(tx, openapi.ReportTarget{Kind: openapi.ReportTargetKindComment, ID: comment.ID}, comment.Text); err != nil {
+		return err
+	}
 	if err := s.notifications.RecordComment(tx, comment, parent.AuthorID); err != nil {
 		return err
 	}
@@ -105,11 +109,12 @@ func (s *Service) DeleteComment(ctx context.Context, viewerID, commentID uuid.UU
 		if viewerID != comment.AuthorID && viewerID != parent.AuthorID {
 			return apperror.ErrForbidden
 		}
-		result := tx.Delete(&comment)
-		if result.Error != nil {
-			return fmt.Errorf("delete comment %s: %w", commentID, result.Error)
+		// The count holds visible comments only, and the status may have changed before the post was locked.
+		deleted, err := database.FindRow[model.Comment](tx.Raw("DELETE FROM comments WHERE id = ? RETURNING *", commentID))
+		if err != nil || deleted.Status != openapi.ContentStatusVisible {
+			return apperror.IgnoreNotFound(err)
 		}
-		return addToCommentCount(tx, comment.PostID, -result.RowsAffected)
+		return addToCommentCount(tx, comment.PostID, -1)
 	})
 }
 

@@ -16,6 +16,7 @@ type Handlers struct {
 	JournalHandlers
 	KnowledgeHandlers
 	MediaHandlers
+	ModerationHandlers
 	NotificationHandlers
 	OperatorHandlers
 	PeopleHandlers

@@ -25,8 +25,7 @@ func TestHiddenArticleIsAbsentFromEveryRead(t *testing.T) {
 		"under review":         setModerationStatus("hidden"),
 		"removed":              setModerationStatus("removed"),
 		"reported by reader": func(t *testing.T, f fixture, workID uuid.UUID) {
-			require.NoError(t, f.DB.Exec(`INSERT INTO reports (id, reporter_id, target_kind, target_id, reason, created_at)
-				VALUES (?, ?, 'article', ?, 'spam', ?)`, uuid.New(), f.reader.ID, workID, f.Clock.Now()).Error)
+			f.reader.ReportSpam(t, openapi.ReportTarget{Kind: openapi.ReportTargetKindArticle, ID: workID})
 		},
 	}
 	for name, hideArticle := range cases {

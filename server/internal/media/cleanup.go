@@ -18,9 +18,12 @@ const (
 	deletionBatchSize   = 200
 )
 
-// DeleteOwnerFiles deletes every file of ownerID. Call it before deleting the user row,
-// whose cascade would remove the media rows and orphan their objects.
+// DeleteOwnerFiles deletes every file of ownerID that no moderation case holds. Call it before deleting
+// the user row, whose cascade would remove the media rows and orphan their objects.
 func (s *Service) DeleteOwnerFiles(ctx context.Context, ownerID uuid.UUID) error {
+	if err := disownEvidence(s.db.WithContext(ctx), ownerID); err != nil {
+		return err
+	}
 	return s.deleteFiles(ctx, s.db.Where("owner_id = ?", ownerID))
 }
 
@@ -32,7 +35,7 @@ func (s *Service) deleteUnusedFiles(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("mark expired uploads as detached: %w", err)
 	}
-	return s.deleteFiles(ctx, s.db.Where("attachment_count = 0 AND detached"))
+	return s.deleteFiles(ctx, s.db.Where("attachment_count = 0 AND detached AND NOT "+isEvidence))
 }
 
 func (s *Service) deleteFiles(ctx context.Context, query *gorm.DB) error {

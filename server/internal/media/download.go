@@ -27,14 +27,9 @@ type File struct {
 	MaxAge time.Duration
 }
 
-// OpenFile opens the file of a signed URL. A detached file, or one of a deleted account, is not found.
+// OpenFile opens the file of a signed URL.
 func (s *Service) OpenFile(ctx context.Context, key string, variant Variant, query openapi.GetMediaFileParams) (File, error) {
-	if query.Expires == nil || query.Signature == nil || !s.signer.IsValidSignature(key, *query.Expires, *query.Signature) {
-		return File{}, errInvalidSignature
-	}
-	row, err := database.FindRow[model.Media](s.db.WithContext(ctx).
-		Joins("LEFT JOIN users ON users.id = media.owner_id").
-		Where("media.key = ? AND NOT media.detached AND users.deleted_at IS NULL", key))
+	row, err := s.findSignedFile(ctx, key, query)
 	if err != nil {
 		return File{}, err
 	}
@@ -47,4 +42,20 @@ func (s *Service) OpenFile(ctx context.Context, key string, variant Variant, que
 		return File{}, apperror.ErrNotFound
 	}
 	return file, err
+}
+
+// findSignedFile returns the row that the signature in query grants. A member's signature does not find a file
+// that is detached, withheld or of a deleted account. An evidence signature finds one while a case holds it.
+func (s *Service) findSignedFile(ctx context.Context, key string, query openapi.GetMediaFileParams) (model.Media, error) {
+	file := s.db.WithContext(ctx).Where("media.key = ?", key)
+	switch {
+	case query.Expires == nil || query.Signature == nil:
+		return model.Media{}, errInvalidSignature
+	case s.signer.IsValidSignature(key, *query.Expires, *query.Signature):
+		return database.FindRow[model.Media](file.Joins("LEFT JOIN users ON users.id = media.owner_id").
+			Where("NOT media.detached AND users.deleted_at IS NULL AND NOT " + isWithheld))
+	case s.signer.DeriveEvidenceSigner().IsValidSignature(key, *query.Expires, *query.Signature):
+		return database.FindRow[model.Media](file.Where(isEvidence))
+	}
+	return model.Media{}, errInvalidSignature
 }

@@ -22,11 +22,13 @@ const (
 type Signer struct {
 	clock  clock.Clock
 	secret []byte
+	// scope keeps the signatures for members apart from those for staff.
+	scope string
 }
 
 // NewSigner returns a Signer that signs with secret.
 func NewSigner(clock clock.Clock, secret string) *Signer {
-	return &Signer{clock: clock, secret: []byte(secret)}
+	return &Signer{clock: clock, secret: []byte(secret), scope: "media"}
 }
 
 // SignURL returns the relative URL of a file, or nil for a nil key.
@@ -73,6 +75,6 @@ func (s *Signer) buildQuery(key string) string {
 
 func (s *Signer) computeSignature(key string, expires int64) string {
 	digest := hmac.New(sha256.New, s.secret)
-	digest.Write([]byte("media:" + key + ":" + strconv.FormatInt(expires, 10)))
+	digest.Write([]byte(s.scope + ":" + key + ":" + strconv.FormatInt(expires, 10)))
 	return base64.RawURLEncoding.EncodeToString(digest.Sum(nil)[:signatureSize])
 }

@@ -22,17 +22,23 @@ import (
 // Page is a page of posts.
 type Page = pagination.Page[openapi.Post]
 
+// TextScreener sends stored text that holds a listed term to the moderation queue.
+type TextScreener interface {
+	ScreenText(tx *gorm.DB, target openapi.ReportTarget, value string) error
+}
+
 // Service reads and writes posts.
 type Service struct {
 	db            *gorm.DB
 	clock         clock.Clock
 	signer        *media.Signer
 	notifications *notification.Service
+	screener      TextScreener
 }
 
 // NewService returns a Service and schedules its timed work.
-func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, signer *media.Signer, notifications *notification.Service) *Service {
-	service := &Service{db: db, clock: clock, signer: signer, notifications: notifications}
+func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, signer *media.Signer, notifications *notification.Service, screener TextScreener) *Service {
+	service := &Service{db: db, clock: clock, signer: signer, notifications: notifications, screener: screener}
 	queue.Schedule("20 4 * * *", "post:deleteUnusedHashtags", service.deleteUnusedHashtags)
 	return service
 }

@@ -61,6 +61,9 @@ func (s *Service) insertPost(tx *gorm.DB, post model.Post, input openapi.PostInp
 	if err := tx.Create(&post).Error; err != nil {
 		return fmt.Errorf("insert post %s: %w", post.ID, err)
 	}
+	if err := s.screenCaption(tx, post); err != nil {
+		return err
+	}
 	if err := insertHashtags(tx, post); err != nil {
 		return err
 	}
@@ -81,6 +84,7 @@ func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, up
 		if err := notification.RetractPostMentions(tx, post); err != nil {
 			return err
 		}
+		previousCaption := post.Caption
 		if err := applyUpdate(&post, update); err != nil {
 			return err
 		}
@@ -94,12 +98,19 @@ func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, up
 		if err := s.notifications.RecordPostMentions(tx, post); err != nil {
 			return err
 		}
-		return replaceHashtags(tx, post)
+		if err := replaceHashtags(tx, post); err != nil || post.Caption == previousCaption {
+			return err
+		}
+		return s.screenCaption(tx, post)
 	})
 	if err != nil {
 		return openapi.Post{}, err
 	}
 	return s.GetPost(ctx, authorID, postID)
+}
+
+func (s *Service) screenCaption(tx *gorm.DB, post model.Post) error {
+	return s.screener.ScreenText(tx, openapi.ReportTarget{Kind: openapi.ReportTargetKindPost, ID: post.ID}, post.Caption)
 }
 
 func applyUpdate(post *model.Post, update openapi.PostUpdate) (err error) {

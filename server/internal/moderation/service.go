@@ -1,0 +1,83 @@
+// Package moderation handles reports, the cases that staff decide, appeals and staff's actions on members.
+package moderation
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"sepal/server/internal/apperror"
+	"sepal/server/internal/chat"
+	"sepal/server/internal/clock"
+	"sepal/server/internal/database"
+	"sepal/server/internal/jobs"
+	"sepal/server/internal/mail"
+	"sepal/server/internal/media"
+	"sepal/server/internal/notification"
+	"sepal/server/internal/session"
+)
+
+// maxDetailRowCount limits each list inside a case or member detail.
+const maxDetailRowCount = 100
+
+var errOwnCase = apperror.New(apperror.Forbidden, "own_case", "This is about you, so another moderator has to handle it.")
+
+// Dependencies is what a Service works with.
+type Dependencies struct {
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Queue         *jobs.Queue
+	Signer        *media.Signer
+	Sessions      *session.Service
+	Notifications *notification.Service
+	Chats         *chat.Service
+	Mailer        mail.Sender
+	// IsPromotionEnabled tells whether members see, and so can report, promoted products.
+	IsPromotionEnabled bool
+}
+
+// Service takes reports and applies staff's decisions.
+type Service struct {
+	Dependencies
+	evidenceSigner *media.Signer
+	alertJob       jobs.Job[alertPayload]
+}
+
+// NewService returns a Service, and registers its jobs and timed work.
+func NewService(dependencies Dependencies) *Service {
+	s := &Service{Dependencies: dependencies, evidenceSigner: dependencies.Signer.DeriveEvidenceSigner()}
+	s.alertJob = jobs.Register(s.Queue, "moderation:mailAlert", s.mailAlert)
+	s.Queue.Schedule("10 4 * * *", "moderation:eraseExpiredCopies", s.eraseExpiredCopies)
+	return s
+}
+
+// transaction collects the socket events that are sent once db has committed.
+type transaction struct {
+	db     *gorm.DB
+	events chat.PendingEvents
+}
+
+// runTransaction runs change in one transaction. Unless suspendedID is nil, that member's sessions end with it.
+// Rows are locked in this order: post, case, chat, member, notice.
+func (s *Service) runTransaction(ctx context.Context, suspendedID *uuid.UUID, change func(*transaction) error) (err error) {
+	var tx transaction
+	runChange := func(db *gorm.DB) error {
+		tx.db = db
+		return change(&tx)
+	}
+	if suspendedID == nil {
+		err = s.DB.WithContext(ctx).Transaction(runChange)
+	} else {
+		err = s.Sessions.RevokeAllSessions(ctx, *suspendedID, runChange)
+	}
+	if err == nil {
+		s.Chats.EmitEvents(tx.events)
+	}
+	return err
+}
+
+// buildSearchPattern returns the LIKE pattern of the values that contain phrase.
+func buildSearchPattern(phrase string) string {
+	return "%" + database.EscapeLike(phrase) + "%"
+}
