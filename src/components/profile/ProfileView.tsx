@@ -15,8 +15,8 @@ import { ProfileHeader } from './ProfileHeader';
 import { ShopLinks } from './ShopLinks';
 
 const COVER_HEIGHT = 124;
-/** The scroll offset in px at which the cover's buttons have left the screen. */
-const TITLE_BAR_OFFSET = 64;
+/** The scroll offset in px at which half of the cover's back button is out of reach. */
+const TITLE_BAR_OFFSET = 30;
 const BRAND_SECTIONS = [
   { value: 'products', label: 'Products' },
   { value: 'posts', label: 'Posts' },
