@@ -11,8 +11,9 @@ export function openNotificationLink(navigation: RouteOpener, { kind, id }: Noti
       return navigation.navigate('Buddies', { list: 'incoming' });
     // A profile opens by handle, which a push must not carry. The list names the member and leads on.
     case 'profile':
-    case 'moderationNotice':
       return navigation.navigate('Notifications');
+    case 'moderationNotice':
+      return navigation.navigate('ModerationNotice', { noticeId: id });
     case 'ownWork':
       return navigation.navigate('MyWriting');
     default:

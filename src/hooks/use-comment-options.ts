@@ -6,6 +6,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
 import { createBlockAction, createCopyAction } from './common-sheet-actions';
+import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useBlockMember } from './use-block-member';
 
@@ -30,7 +31,10 @@ export function useCommentOptions(comment: Comment, postAuthorId: string): Sheet
     options.push({ label: 'Delete comment', icon: Trash, destructive: true, onPress: confirmDeletion });
   }
   if (author.id !== me.id) {
-    options.push(createBlockAction(author, blockMember));
+    options.push(
+      createReportAction({ kind: 'comment', id: comment.id, author }),
+      createBlockAction(author, blockMember),
+    );
   }
   return options;
 }

@@ -7,6 +7,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
 import { createBlockAction } from './common-sheet-actions';
+import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
@@ -31,6 +32,9 @@ export function usePostOptions(post: Post): SheetAction[] {
     { label: 'Edit post', icon: Pencil, onPress: () => navigation.navigate('EditPost', { postId: post.id }) },
     { label: 'Delete post', icon: Trash, destructive: true, onPress: confirmDeletion },
   ];
-  const readerOptions: SheetAction[] = [createBlockAction(post.author, blockMember)];
+  const readerOptions: SheetAction[] = [
+    createReportAction({ kind: 'post', id: post.id, author: post.author }),
+    createBlockAction(post.author, blockMember),
+  ];
   return post.author.id === me.id ? authorOptions : readerOptions;
 }

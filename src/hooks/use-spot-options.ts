@@ -11,6 +11,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 import { showToast } from '@/stores/toast.store';
 import { formatCoordinates } from '@/utils/geo';
 
+import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 
@@ -38,7 +39,7 @@ export function useSpotOptions(spot: Spot): SheetAction[] {
     });
 
   const copyOption: SheetAction = { label: 'Copy coordinates', icon: Copy, onPress: copyCoordinates };
-  if (!spot.isOwn) return [copyOption];
+  if (!spot.isOwn) return [copyOption, createReportAction({ kind: 'spot', id: spot.id })];
   return [
     { label: 'Edit spot', icon: Pencil, onPress: () => navigation.navigate('EditSpot', { spotId: spot.id }) },
     copyOption,

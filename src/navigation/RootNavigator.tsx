@@ -8,6 +8,7 @@ import { palettes, useThemeScheme, type ColorScheme } from '@/theme';
 import { navigationRef } from './navigation-ref';
 import { rootStack } from './root-stack';
 import { onboardingRoutes, signedOutRoutes } from './routes/accounts';
+import { suspendedRoutes } from './routes/moderation';
 import { useAccountStage, type AccountStage } from './use-account-stage';
 import { usePushTaps } from './use-push-taps';
 
@@ -16,6 +17,7 @@ const Navigation = createStaticNavigation(rootStack);
 // A deep link opens above this route, so that its screen has somewhere to go back to.
 const initialRouteNames: Record<AccountStage, string> = {
   signedOut: Object.keys(signedOutRoutes)[0],
+  suspended: Object.keys(suspendedRoutes)[0],
   onboarding: Object.keys(onboardingRoutes)[0],
   member: 'Tabs',
 };

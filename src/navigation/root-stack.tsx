@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { OverlayProvider } from '@/components/containers';
+import { ReportSheetHost } from '@/components/moderation/ReportSheetHost';
 import { ShareSheetHost } from '@/components/share/ShareSheetHost';
 import { setPlusButtonHidden } from '@/stores/plus-button.store';
 
@@ -9,11 +10,13 @@ import { PendingInviteOpener } from './PendingInviteOpener';
 import { memberRoutes } from './routes';
 import { onboardingRoutes, publicRoutes, signedOutRoutes } from './routes/accounts';
 import { firstAidRoutes } from './routes/learn';
+import { suspendedRoutes } from './routes/moderation';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
 import { useAccountStage } from './use-account-stage';
 
 const useIsSignedOut = () => useAccountStage() === 'signedOut';
+const useIsSuspended = () => useAccountStage() === 'suspended';
 const useIsOnboarding = () => useAccountStage() === 'onboarding';
 const useIsMember = () => useAccountStage() === 'member';
 
@@ -32,11 +35,13 @@ export const rootStack = createNativeStackNavigator({
     <OverlayProvider>
       {children}
       <ShareSheetHost />
+      <ReportSheetHost />
     </OverlayProvider>
   ),
   screenOptions: { headerShown: false },
   groups: {
     SignedOut: { if: useIsSignedOut, screens: signedOutRoutes },
+    Suspended: { if: useIsSuspended, screens: suspendedRoutes },
     Onboarding: { if: useIsOnboarding, screens: onboardingRoutes },
     Member: { if: useIsMember, screens: { Tabs: tabNavigator, ...memberRoutes } },
     Public: { screens: { ...publicRoutes, ...firstAidRoutes } },

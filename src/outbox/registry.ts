@@ -5,6 +5,7 @@ import { journalHandler } from './handlers/journal';
 import { likeHandler } from './handlers/like';
 import { messageHandler } from './handlers/message';
 import { postHandler } from './handlers/post';
+import { reportHandler } from './handlers/report';
 import { shareHandler } from './handlers/share';
 import { storyHandler } from './handlers/story';
 import { storyHeartHandler } from './handlers/story-heart';
@@ -20,6 +21,7 @@ const handlers = {
   like: likeHandler,
   message: messageHandler,
   post: postHandler,
+  report: reportHandler,
   share: shareHandler,
   story: storyHandler,
   storyHeart: storyHeartHandler,

@@ -19,7 +19,12 @@ export function EpisodeView({ article, episode }: { article: Article; episode: E
   const navigation = useAppNavigation();
   const { nextEpisode } = article;
   const actions = (
-    <WorkActions work={createArticleListing(article)} bookmarked={article.bookmarked} variant="muted" />
+    <WorkActions
+      work={createArticleListing(article)}
+      author={article.author}
+      bookmarked={article.bookmarked}
+      variant="muted"
+    />
   );
 
   return (

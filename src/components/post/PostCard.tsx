@@ -2,6 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { memo } from 'react';
 
+import { ReviewBanner } from '@/components/moderation/ReviewBanner';
 import { Card, IconButton } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -23,21 +24,28 @@ interface PostCardProps {
 export const PostCard = memo(function PostCard({ post, isVisible, onCommentPress }: PostCardProps) {
   const navigation = useAppNavigation();
   const [mediaIndex, setMediaIndex] = useRecyclingState(0, [post.id]);
+  const hasMedia = post.status === 'visible';
   const openViewer = () => navigation.push('PostViewer', { postId: post.id, mediaIndex });
   const openComments = () => navigation.push('Post', { postId: post.id, startsAtComments: true });
 
   return (
     <Card role="article" className="pb-1 pt-2.5">
       <PostHeader post={post} />
-      <PostCarousel
-        post={post}
-        isVisible={isVisible}
-        mediaIndex={mediaIndex}
-        onMediaIndexChange={setMediaIndex}
-        onOpen={openViewer}
-      />
+      {hasMedia ? (
+        <PostCarousel
+          post={post}
+          isVisible={isVisible}
+          mediaIndex={mediaIndex}
+          onMediaIndexChange={setMediaIndex}
+          onOpen={openViewer}
+        />
+      ) : (
+        <ReviewBanner />
+      )}
       <PostActions post={post} onCommentPress={onCommentPress ?? openComments}>
-        <IconButton variant="plain" icon={Maximize2} label="Open full screen" onPress={openViewer} />
+        {hasMedia && (
+          <IconButton variant="plain" icon={Maximize2} label="Open full screen" onPress={openViewer} />
+        )}
       </PostActions>
       <PostCaption key={post.id} caption={post.caption} />
     </Card>

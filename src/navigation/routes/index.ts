@@ -4,6 +4,7 @@ import { composerRoutes } from './composer';
 import { feedRoutes } from './feed';
 import { journalRoutes } from './journal';
 import { learnRoutes } from './learn';
+import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
 import { peopleRoutes } from './people';
@@ -19,6 +20,7 @@ export const memberRoutes = {
   ...composerRoutes,
   ...feedRoutes,
   ...journalRoutes,
+  ...moderationRoutes,
   ...notificationRoutes,
   ...learnRoutes,
   ...outboxRoutes,

@@ -8,8 +8,10 @@ export const knowledgeKeys = {
   terpenes: ['knowledge', 'terpenes'] as const,
   cannabinoids: ['knowledge', 'cannabinoids'] as const,
   bookmarks: ['knowledge', 'bookmarks'] as const,
+  articleLists: ['knowledge', 'articles'] as const,
+  searches: ['knowledge', 'search'] as const,
   details: ['knowledge', 'detail'] as const,
   detail: (kind: WorkKind, id: string) => [...knowledgeKeys.details, kind, id] as const,
-  articles: (section?: ArticleSection) => ['knowledge', 'articles', section ?? 'all'] as const,
-  search: (query: string) => ['knowledge', 'search', query] as const,
+  articles: (section?: ArticleSection) => [...knowledgeKeys.articleLists, section ?? 'all'] as const,
+  search: (query: string) => [...knowledgeKeys.searches, query] as const,
 };

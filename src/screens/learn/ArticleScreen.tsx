@@ -17,7 +17,12 @@ function ArticleView({ article }: { article: Article }) {
       title={article.title}
       coverUrl={article.cover?.url}
       renderActions={(variant) => (
-        <WorkActions work={createArticleListing(article)} bookmarked={article.bookmarked} variant={variant} />
+        <WorkActions
+          work={createArticleListing(article)}
+          author={article.author}
+          bookmarked={article.bookmarked}
+          variant={variant}
+        />
       )}
     >
       <ArticleContent article={article} />

@@ -25,6 +25,7 @@ export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>)
           renderActions={(variant) => (
             <WorkActions
               work={createRecipeListing(recipe)}
+              author={recipe.author}
               bookmarked={recipe.bookmarked}
               variant={variant}
             />

@@ -4,6 +4,7 @@ import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
+import { CommunitySection } from '@/components/settings/CommunitySection';
 import { NotificationsSection } from '@/components/settings/NotificationsSection';
 import { PeopleSection } from '@/components/settings/PeopleSection';
 import { SignOutSection } from '@/components/settings/SignOutSection';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
     <ScrollScreen header={<ScreenHeader title="Settings" />}>
       <AccountSection />
       <PeopleSection />
+      <CommunitySection />
       <NotificationsSection />
       <AppearanceSection />
       <AboutSection />
