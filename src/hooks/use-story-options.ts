@@ -8,6 +8,7 @@ import { useDeleteStory, useRemoveOwnStoryTag } from '@/queries/story/use-story-
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
+import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
@@ -47,6 +48,7 @@ export function useStoryOptions(story: Story): SheetAction[] {
   const isTagged = story.tags.some((tag) => tag.targetId === me.id);
   return [
     ...(isTagged ? [{ label: 'Remove my tag', icon: AtSign, onPress: confirmTagRemoval }] : []),
+    createReportAction({ kind: 'story', id: story.id, author }),
     { label: `Block @${author.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(author) },
   ];
 }
