@@ -1,4 +1,4 @@
-import type { ArticleSection } from '@/dtos';
+import type { ArticleSection, MythVerdict } from '@/dtos';
 
 /** What an article of each section is labelled. */
 export const SECTION_LABELS: Record<ArticleSection, string> = {
@@ -15,3 +15,12 @@ export const SECTION_LABELS: Record<ArticleSection, string> = {
 export const TOPIC_SECTIONS = ['basics', 'health', 'law', 'safety', 'extracts'] as const;
 
 export type TopicSection = (typeof TOPIC_SECTIONS)[number];
+
+/** What each verdict of a myth check is labelled. */
+export const VERDICT_LABELS: Record<MythVerdict, string> = {
+  untrue: 'Not true',
+  mostly_untrue: 'Mostly untrue',
+  unsupported: 'Not proven',
+  partly_true: 'Partly true',
+  confirmed: 'True',
+};

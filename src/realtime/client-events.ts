@@ -1,6 +1,6 @@
 import type { Message, MessageDeletionInput, MessageInput, SeenInput, SocketAck } from '@/dtos';
 import { ApiError } from '@/services/api-error';
-import { createNoResponseError } from '@/services/http-client';
+import { createNoResponseError } from '@/services/request-errors';
 import { expireSession } from '@/stores/session.store';
 
 import { useSocketStore, type ChatSocket } from './socket';

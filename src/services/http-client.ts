@@ -1,25 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
-import { z } from 'zod';
 
 import { expireSession, useSessionStore } from '@/stores/session.store';
 
-import { ApiError, FALLBACK_ERROR_MESSAGE, NO_RESPONSE_STATUS } from './api-error';
 import { getApiUrl } from './api-url';
+import { convertAxiosError, createNoResponseError } from './request-errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const GATEWAY_STATUSES = [502, 503, 504];
-const NO_RESPONSE_MESSAGES = {
-  offline: 'This needs a connection. Check yours and try again.',
-  timeout: 'That took too long. Please try again.',
-  cancelled: 'That was cancelled.',
-};
-
-const refusalSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  fields: z.record(z.string(), z.string()).catch({}),
-});
 
 /** The app's one axios instance. Services call it through `api`. */
 export const httpClient = create({
@@ -29,22 +17,6 @@ export const httpClient = create({
   transitional: { clarifyTimeoutError: true },
   paramsSerializer: { indexes: null },
 });
-
-/** Creates the error of a request that got no response. The outbox retries such an error. */
-export function createNoResponseError(code: keyof typeof NO_RESPONSE_MESSAGES): ApiError {
-  return new ApiError(NO_RESPONSE_STATUS, { code, message: NO_RESPONSE_MESSAGES[code] });
-}
-
-function convertAxiosError({ response, code }: AxiosError): ApiError {
-  if (code === AxiosError.ERR_CANCELED) return createNoResponseError('cancelled');
-  if (code === AxiosError.ETIMEDOUT) return createNoResponseError('timeout');
-  if (!response) return createNoResponseError('offline');
-  const refusal = refusalSchema.safeParse(response.data).data;
-  return new ApiError(
-    response.status,
-    refusal ?? { code: 'unexpected_response', message: FALLBACK_ERROR_MESSAGE },
-  );
-}
 
 function isConnectionFailure(error: unknown): boolean {
   if (!isAxiosError(error)) return false;

@@ -5,7 +5,7 @@ import type { DraftFile } from '@/utils/draft-media';
 
 import { api } from './api';
 import { UserFacingError } from './api-error';
-import { createNoResponseError } from './http-client';
+import { createNoResponseError } from './request-errors';
 
 const MISSING_FILE_MESSAGE = 'A photo or video is no longer on this phone. Please add it again.';
 

@@ -26,6 +26,9 @@ export function createColorVariables(colorScheme: ColorScheme): Record<string, s
 export const tailwindTheme = {
   colors: mapValues(palettes.light, (_, token) => `rgb(var(--color-${token}) / <alpha-value>)`),
   fontFamily: fontFamilies,
-  fontSize: mapValues(typeScale, ({ fontSize, lineHeight }) => [`${fontSize}px`, `${lineHeight}px`]),
+  fontSize: mapValues(typeScale, ({ fontSize, lineHeight }): [string, string] => [
+    `${fontSize}px`,
+    `${lineHeight}px`,
+  ]),
   borderRadius: mapValues(radii, (radius) => `${radius}px`),
 };

@@ -17,6 +17,7 @@ import (
 	"sepal/server/internal/media"
 	"sepal/server/internal/notification"
 	"sepal/server/internal/realtime"
+	"sepal/server/internal/webconsole"
 )
 
 // Dependencies holds everything that reaches outside the process. Each entry point hands in its own.
@@ -55,6 +56,9 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		TrustedProxies: settings.TrustedProxies,
 	})
 	if err != nil {
+		return nil, err
+	}
+	if err := webconsole.RegisterRoutes(router, settings.ConsoleDirectory); err != nil {
 		return nil, err
 	}
 	gateway, err := realtime.NewGateway(realtime.Options{

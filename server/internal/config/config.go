@@ -28,6 +28,8 @@ type Config struct {
 	EncryptionSecret string         `env:"ENCRYPTION_SECRET,notEmpty"`
 	TimeZone         *time.Location `env:"TIME_ZONE" envDefault:"Europe/Berlin"`
 	TrustedProxies   []string       `env:"TRUSTED_PROXIES"`
+	// ConsoleDirectory holds the build of the staff console. Without it, the console is not served.
+	ConsoleDirectory string `env:"CONSOLE_DIRECTORY"`
 	// RateLimitFactor multiplies every rate limit.
 	RateLimitFactor int `env:"RATE_LIMIT_FACTOR" envDefault:"1"`
 	PasswordCost    int `env:"PASSWORD_COST" envDefault:"12"`
