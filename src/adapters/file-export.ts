@@ -1,15 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 /** Hands generated files to the share sheet without keeping them. */
 export interface FileExportAdapter {
-  /** Resolves once the share sheet has closed and the file is deleted. */
+  /** Resolves once the share sheet has closed. */
   exportFile(file: {
     name: string;
     mimeType: string;
     content: string | Uint8Array<ArrayBuffer>;
   }): Promise<void>;
-  /** Deletes the file of an export during which the app was terminated. */
+  /** Deletes the files that `exportFile` left, on Android or because the app was terminated. */
   deleteLeftoverFiles(): Promise<void>;
 }
 
@@ -28,9 +29,12 @@ export const nativeFileExport: FileExportAdapter = {
       file.create({ intermediates: true, overwrite: true });
       file.write(content);
       await shareAsync(file.uri, { mimeType });
-    } finally {
+    } catch (error) {
       await deleteLeftoverFiles();
+      throw error;
     }
+    // On Android, shareAsync can resolve before the chosen app has read the file.
+    if (Platform.OS !== 'android') await deleteLeftoverFiles();
   },
   deleteLeftoverFiles,
 };

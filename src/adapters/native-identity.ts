@@ -1,4 +1,5 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
+import { Platform } from 'react-native';
 import { GoogleOneTapSignIn, isSuccessResponse } from 'react-native-nitro-google-signin';
 
 import type { IdentityAdapter, IdentityCredential, IdentityProvider } from './identity';
@@ -9,7 +10,7 @@ const APPLE_CANCELLATION_CODE = 'ERR_REQUEST_CANCELED';
 
 async function listProviders(): Promise<IdentityProvider[]> {
   const providers: IdentityProvider[] = [];
-  if (GOOGLE_WEB_CLIENT_ID) providers.push('google');
+  if (GOOGLE_WEB_CLIENT_ID && (Platform.OS !== 'ios' || GOOGLE_IOS_CLIENT_ID)) providers.push('google');
   if (await AppleAuthentication.isAvailableAsync()) providers.push('apple');
   return providers;
 }

@@ -6,6 +6,7 @@ import { reportError } from '@/adapters/report-error';
 import { useAccountJournal } from '@/queries/journal/use-journal';
 import type { JournalState } from '@/stores/journal/local-journal';
 import { useSessionStore } from '@/stores/session.store';
+import { watchDraftWrite } from '@/stores/storage-failure.store';
 import { showToast } from '@/stores/toast.store';
 import { getEditBase, type Entry } from '@/utils/journal/entry';
 import {
@@ -45,7 +46,10 @@ function useStoredDraft(draftKey: string, draft: EntryDraft, values: EntryFormVa
   const settledValues = useDebouncedValue(values);
 
   useEffect(() => {
-    journal.saveDraft(draftKey, settledValues && { ...draft, values: settledValues }).catch(reportError);
+    watchDraftWrite(
+      'journal',
+      journal.saveDraft(draftKey, settledValues && { ...draft, values: settledValues }),
+    );
   }, [journal, draftKey, draft, settledValues]);
 
   useEffect(

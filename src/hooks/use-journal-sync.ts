@@ -6,6 +6,10 @@ import { journalHandler } from '@/outbox/handlers/journal';
 import { useOutbox } from '@/outbox/use-outbox';
 import { useAccountJournal, useJournalPull } from '@/queries/journal/use-journal';
 
+function deleteExportFiles(): void {
+  getAdapters().fileExport.deleteLeftoverFiles().catch(reportError);
+}
+
 /** Keeps the journal in sync whichever screen is open, and finishes what a termination of the app interrupted. */
 export function useJournalSync(): void {
   const outbox = useOutbox();
@@ -24,6 +28,7 @@ export function useJournalSync(): void {
   }, [isFetching, journal, outbox]);
 
   useEffect(() => {
-    getAdapters().fileExport.deleteLeftoverFiles().catch(reportError);
+    deleteExportFiles();
+    return deleteExportFiles;
   }, []);
 }

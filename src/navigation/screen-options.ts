@@ -8,5 +8,8 @@ export const modalOptions: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
+/** For a screen with a horizontal drag, which the full-width back swipe of iOS 26 would take. */
+export const horizontalDragOptions: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+
 /** For a full-screen picture or story that fades in. */
-export const viewerOptions: NativeStackNavigationOptions = { animation: 'fade' };
+export const viewerOptions: NativeStackNavigationOptions = { ...horizontalDragOptions, animation: 'fade' };

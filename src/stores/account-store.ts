@@ -1,10 +1,9 @@
 import { create } from 'zustand';
 
-import { reportError } from '@/adapters/report-error';
-
 import { openAccountStorage } from './account-storage';
 import type { RecordStorage } from './record-storage';
 import { useSessionStore } from './session.store';
+import { watchDraftWrite } from './storage-failure.store';
 
 const STATE_KEY = 'state';
 
@@ -38,7 +37,7 @@ export function createAccountStore<State extends object>(options: {
   });
 
   useStore.subscribe((state) => {
-    storage?.write(STATE_KEY, state).catch(reportError);
+    if (storage) watchDraftWrite(name, storage.write(STATE_KEY, state));
   });
 
   return useStore;

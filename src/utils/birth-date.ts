@@ -1,4 +1,6 @@
-import { isExists, isFuture, parseISO } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
+import { isFuture } from 'date-fns/isFuture';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import { ACCOUNT_LIMITS } from '@/constants/account';

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { nativeFileExport } from '@/adapters/file-export';
 
@@ -9,7 +10,8 @@ const file = { name: 'journal.csv', mimeType: 'text/csv', content: 'date,mood' }
 
 const getSharedFile = () => new File(jest.mocked(shareAsync).mock.calls[0][0]);
 
-it('keeps the file only while the share sheet is open', async () => {
+it('keeps the file only while the share sheet is open on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   let sharedContent = '';
   jest.mocked(shareAsync).mockImplementationOnce(async (uri) => {
     sharedContent = await new File(uri).text();
@@ -18,6 +20,23 @@ it('keeps the file only while the share sheet is open', async () => {
   await nativeFileExport.exportFile(file);
 
   expect(sharedContent).toBe(file.content);
+  expect(getSharedFile().exists).toBe(false);
+});
+
+it('leaves the file for the chosen app on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await nativeFileExport.exportFile(file);
+
+  expect(await getSharedFile().text()).toBe(file.content);
+});
+
+it('deletes a leftover file on request', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await nativeFileExport.exportFile(file);
+
+  await nativeFileExport.deleteLeftoverFiles();
+
   expect(getSharedFile().exists).toBe(false);
 });
 

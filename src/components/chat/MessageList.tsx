@@ -54,8 +54,13 @@ export function MessageList({ detail, thread }: { detail: ChatDetail; thread: Me
     if (lastQueuedId) listRef.current?.scrollToEnd();
   }, [lastQueuedId]);
 
+  // FlashList follows a shrinking viewport with an animated scroll, which falls behind the opening keyboard.
+  function keepEndVisible() {
+    if (isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         testID="message-list"

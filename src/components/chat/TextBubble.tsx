@@ -28,12 +28,19 @@ interface TextBubbleProps {
 export function TextBubble({ text, isOwn, accessibilityHint, onLongPress }: TextBubbleProps) {
   const color = isOwn ? 'on-primary' : 'foreground';
   const linkColor = isOwn ? 'on-primary' : 'primary';
+  const segments = splitWebLinks(text);
+  // VoiceOver reads the bubble as one element, so it reaches a link only as an action.
+  const linkActions = segments.flatMap(({ text: run, url }) =>
+    url ? { name: url, label: `Open ${run}` } : [],
+  );
 
   return (
     <Pressable
       accessibilityHint={accessibilityHint}
-      accessibilityActions={[{ name: 'longpress', label: 'Options' }]}
-      onAccessibilityAction={onLongPress}
+      accessibilityActions={[{ name: 'longpress', label: 'Options' }, ...linkActions]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        actionName === 'longpress' ? onLongPress() : void confirmAndOpenLink(actionName)
+      }
       onLongPress={onLongPress}
       className={mergeClasses(
         'min-h-11 min-w-11 max-w-full justify-center rounded-bubble px-3.5 py-2.5 active:opacity-80',
@@ -41,7 +48,7 @@ export function TextBubble({ text, isOwn, accessibilityHint, onLongPress }: Text
       )}
     >
       <Text color={color}>
-        {splitWebLinks(text).map(({ text: run, url }, index) =>
+        {segments.map(({ text: run, url }, index) =>
           url ? (
             <Text
               key={index}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -28,7 +29,7 @@ export function PositionPicker({ initialCamera, onPick, onCancel }: PositionPick
   const [typedText, setTypedText] = useState<string>();
   const [refusedText, setRefusedText] = useState<string>();
   const text = typedText ?? (isAvailable ? centerText : '');
-  useBackHandler(true, onCancel);
+  useBackHandler(useIsFocused(), onCancel);
 
   function followCamera({ center }: MapCamera) {
     if (formatCoordinates(center) === centerText) return;

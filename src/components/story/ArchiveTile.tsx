@@ -1,4 +1,5 @@
-import { format, isThisYear } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import Eye from 'lucide-react-native/icons/eye';
 import Play from 'lucide-react-native/icons/play';
 import { Pressable, View } from 'react-native';

@@ -45,7 +45,9 @@ function Playback({ media, contentFit, renderControls }: PlaybackProps) {
   const player = useMutedVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   return (
     <>

@@ -100,7 +100,9 @@ export function MediaPager({
 
   return (
     <GestureDetector gesture={Gesture.Race(pageGesture, dismissGesture)}>
-      <Animated.View style={[{ position: 'absolute', flexDirection: 'row' }, rowStyle]}>
+      <Animated.View
+        style={[{ position: 'absolute', flexDirection: 'row', width: width * post.media.length }, rowStyle]}
+      >
         {post.media.map(({ key }, index) => (
           <View
             key={key}

@@ -12,7 +12,7 @@ import { CookingScreen } from '@/screens/recipe/CookingScreen';
 import { RecipeScreen } from '@/screens/recipe/RecipeScreen';
 import { RecipesScreen } from '@/screens/recipe/RecipesScreen';
 
-import { modalOptions } from '../screen-options';
+import { horizontalDragOptions, modalOptions } from '../screen-options';
 
 /** The routes for reading the knowledge area. */
 export const learnRoutes = {
@@ -20,7 +20,7 @@ export const learnRoutes = {
   Article: { screen: ArticleScreen, linking: 'articles/:articleId' },
   Myths: { screen: MythsScreen, linking: 'learn/myths' },
   VideoSeries: { screen: VideoSeriesScreen, linking: 'learn/videos' },
-  AromaWheel: { screen: AromaWheelScreen, linking: 'learn/aromas' },
+  AromaWheel: { screen: AromaWheelScreen, linking: 'learn/aromas', options: horizontalDragOptions },
   Cannabinoids: { screen: CannabinoidsScreen, linking: 'learn/cannabinoids' },
   KnowledgeSearch: { screen: KnowledgeSearchScreen, linking: 'learn/search' },
   Saved: { screen: SavedScreen, linking: 'saved' },

@@ -34,7 +34,7 @@ export function MapScreen() {
   return (
     <Screen>
       {/* The map stays mounted behind the list, so that it keeps its position and its tiles. */}
-      <View aria-hidden={!showsMap} className="absolute inset-0">
+      <View aria-hidden={!showsMap} collapsable={false} className="absolute inset-0">
         <SpotMap key={attemptCount} {...loadProps} />
       </View>
       {!showsMap && <View className="absolute inset-0 bg-background" />}
