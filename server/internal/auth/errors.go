@@ -18,9 +18,10 @@ var (
 	errInvalidLogin = apperror.New(apperror.Unauthenticated, "invalid_credentials", "That email and password don’t match.")
 	errInvalidCode  = apperror.New(apperror.Invalid, "invalid_code", "That code is wrong or has expired. Check it, or ask for a new one.").WithField("code")
 
-	errProviderDisabled = apperror.New(apperror.Unavailable, "provider_unavailable", "That sign-in isn’t available. Please use your email.")
-	errProviderRejected = apperror.New(apperror.Unauthenticated, "invalid_id_token", "That sign-in didn’t go through. Please try again.")
-	errDeletionPending  = apperror.New(apperror.Conflict, "deletion_pending", "Your old account is still being deleted. Please try again later.")
+	errProviderDisabled    = apperror.New(apperror.Unavailable, "provider_unavailable", "That sign-in isn’t available. Please use your email.")
+	errProviderUnreachable = apperror.New(apperror.Unavailable, "provider_unreachable", "That sign-in isn’t working right now. Please try again in a moment.")
+	errProviderRejected    = apperror.New(apperror.Unauthenticated, "invalid_id_token", "That sign-in didn’t go through. Please try again.")
+	errDeletionPending     = apperror.New(apperror.Conflict, "deletion_pending", "Your old account is still being deleted. Please try again later.")
 )
 
 // replaceNotFound returns refusal in place of apperror.ErrNotFound, and any other err unchanged.

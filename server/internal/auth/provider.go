@@ -116,7 +116,7 @@ func (s *Service) storeLogin(tx *gorm.DB, login providerLogin) error {
 	if err == nil && !isInserted {
 		return errProviderRejected
 	}
-	return err
+	return fmt.Errorf("%w: %w", errProviderUnreachable, err)
 }
 
 func translateProviderError(err error) error {

@@ -7,18 +7,12 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
-	"time"
 
-	"github.com/MicahParks/keyfunc/v3"
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/jonboulle/clockwork"
 )
 
-const (
-	issuer = "https://appleid.apple.com"
-	// keyRefreshTimeout replaces keyfunc's default of one minute, which exceeds the app's request timeout.
-	keyRefreshTimeout = 5 * time.Second
-)
+const issuer = "https://appleid.apple.com"
 
 // Config identifies the app and its Sign in with Apple key.
 type Config struct {
@@ -34,7 +28,7 @@ type Config struct {
 type Client struct {
 	config     Config
 	privateKey *ecdsa.PrivateKey
-	publicKeys keyfunc.Keyfunc
+	publicKeys *keySet
 	httpClient *http.Client
 	clock      clockwork.Clock
 }
@@ -49,12 +43,9 @@ func NewClient(ctx context.Context, config Config, httpClient *http.Client, cloc
 	if err != nil {
 		return nil, fmt.Errorf("parse APPLE_PRIVATE_KEY: %w", err)
 	}
-	publicKeys, err := keyfunc.NewDefaultOverrideCtx(ctx, []string{issuer + "/auth/keys"}, keyfunc.Override{
-		Client:           httpClient,
-		RateLimitWaitMax: keyRefreshTimeout,
-	})
+	publicKeys, err := newKeySet(ctx, httpClient, clock)
 	if err != nil {
-		return nil, fmt.Errorf("create Apple key set: %w", err)
+		return nil, err
 	}
 	return &Client{config: config, privateKey: privateKey, publicKeys: publicKeys, httpClient: httpClient, clock: clock}, nil
 }

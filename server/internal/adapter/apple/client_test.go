@@ -21,7 +21,10 @@ import (
 	"sepal/server/internal/auth"
 )
 
-const issuer = "https://appleid.apple.com"
+const (
+	issuer      = "https://appleid.apple.com"
+	keysPattern = "appleid.apple.com/auth/keys"
+)
 
 type fixture struct {
 	provider   *identitytest.Provider
@@ -31,11 +34,15 @@ type fixture struct {
 
 func startProvider(t *testing.T) fixture {
 	t.Helper()
+	return connectClient(t, identitytest.StartProvider(t, issuer, keysPattern))
+}
+
+func connectClient(t *testing.T, provider *identitytest.Provider) fixture {
+	t.Helper()
 	privateKey, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
 	require.NoError(t, err)
 	encodedKey, err := x509.MarshalPKCS8PrivateKey(privateKey)
 	require.NoError(t, err)
-	provider := identitytest.StartProvider(t, issuer, "appleid.apple.com/auth/keys")
 	client, err := apple.NewClient(t.Context(), apple.Config{
 		ClientID:   identitytest.ClientID,
 		TeamID:     "TEAM",
@@ -62,6 +69,20 @@ func TestVerifierContract(t *testing.T) {
 	f := startProvider(t)
 
 	identitytest.RunVerifierContract(t, f.provider, f.client)
+}
+
+func TestUnreachableKeyServerIsNotAnInvalidCredential(t *testing.T) {
+	provider := identitytest.StartProvider(t, issuer, keysPattern)
+	provider.Server.Close()
+	f := connectClient(t, provider)
+
+	// The first attempt refreshes the key set; the second falls under the refresh rate limit.
+	for range 2 {
+		_, err := f.client.VerifyIDToken(t.Context(), provider.SignToken(t, nil), identitytest.Nonce)
+
+		require.Error(t, err)
+		assert.NotErrorIs(t, err, auth.ErrInvalidCredential)
+	}
 }
 
 func TestEmailVerifiedIsReadFromBooleanOrString(t *testing.T) {

@@ -2,6 +2,7 @@ package apple
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -26,6 +27,9 @@ func (c *Client) VerifyIDToken(ctx context.Context, idToken, nonce string) (auth
 		jwt.WithAudience(c.config.ClientID),
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(c.clock.Now))
+	if errors.Is(err, jwt.ErrTokenUnverifiable) && c.publicKeys.hasRecentFailure() {
+		return auth.Identity{}, errors.New("verify Apple id token: its key is unknown and the key set could not be fetched")
+	}
 	if err != nil {
 		return auth.Identity{}, fmt.Errorf("%w: %w", auth.ErrInvalidCredential, err)
 	}
