@@ -56,13 +56,15 @@ func detectFileKind(content io.Reader) (fileKind, error) {
 	}
 }
 
-// useTemporaryFile calls use with an empty file, and deletes the file afterwards.
+// useTemporaryFile calls use with an empty file. It unlinks the file first, so that a crash leaves no upload behind.
 func useTemporaryFile(use func(*os.File) error) error {
 	file, err := os.CreateTemp("", "sepal-upload-*")
 	if err != nil {
 		return wrapStorageError(err)
 	}
-	defer os.Remove(file.Name())
 	defer file.Close()
+	if err := os.Remove(file.Name()); err != nil {
+		return wrapStorageError(err)
+	}
 	return use(file)
 }

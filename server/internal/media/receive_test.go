@@ -19,3 +19,12 @@ func TestTemporaryFileIsDeletedAfterRefusal(t *testing.T) {
 	require.ErrorIs(t, err, errUnsupportedFile)
 	assert.NoFileExists(t, path)
 }
+
+func TestTemporaryFileIsUnlinkedWhileInUse(t *testing.T) {
+	err := useTemporaryFile(func(file *os.File) error {
+		assert.NoFileExists(t, file.Name())
+		return nil
+	})
+
+	require.NoError(t, err)
+}

@@ -11,7 +11,12 @@ import (
 	"path/filepath"
 )
 
-const directoryMode = 0o700
+const (
+	directoryMode = 0o700
+	fileMode      = 0o600
+	// partialSuffix marks an object that is being written, or whose writer crashed.
+	partialSuffix = ".partial"
+)
 
 // Storage keeps one file per object name under a directory.
 type Storage struct {
@@ -32,7 +37,7 @@ func (s *Storage) Put(_ context.Context, name string, content io.ReadSeeker) err
 	if err != nil {
 		return err
 	}
-	file, err := os.CreateTemp(s.directory, ".partial-*")
+	file, err := os.OpenFile(path+partialSuffix, os.O_WRONLY|os.O_CREATE|os.O_TRUNC, fileMode)
 	if err != nil {
 		return fmt.Errorf("create temporary file for object %q: %w", name, err)
 	}
@@ -45,7 +50,16 @@ func (s *Storage) Put(_ context.Context, name string, content io.ReadSeeker) err
 	if err := os.Rename(file.Name(), path); err != nil {
 		return fmt.Errorf("rename temporary file to object %q: %w", name, err)
 	}
-	return nil
+	return s.syncDirectory()
+}
+
+// syncDirectory makes a rename survive a power failure.
+func (s *Storage) syncDirectory() error {
+	directory, err := os.Open(s.directory)
+	if err != nil {
+		return fmt.Errorf("open storage directory: %w", err)
+	}
+	return errors.Join(directory.Sync(), directory.Close())
 }
 
 // Open returns the object's content, or an error that wraps fs.ErrNotExist.
@@ -61,14 +75,16 @@ func (s *Storage) Open(_ context.Context, name string) (io.ReadSeekCloser, error
 	return file, nil
 }
 
-// Delete removes the object, and succeeds if it is already absent.
+// Delete removes the object, complete or partial, and succeeds if it is already absent.
 func (s *Storage) Delete(_ context.Context, name string) error {
 	path, err := s.resolvePath(name)
 	if err != nil {
 		return err
 	}
-	if err := os.Remove(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
-		return fmt.Errorf("delete object %q: %w", name, err)
+	for _, filePath := range []string{path, path + partialSuffix} {
+		if err := os.Remove(filePath); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return fmt.Errorf("delete object %q: %w", name, err)
+		}
 	}
 	return nil
 }

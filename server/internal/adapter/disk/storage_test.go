@@ -38,3 +38,13 @@ func TestPutRefusesNameOutsideDirectory(t *testing.T) {
 
 	assert.Error(t, storage.Put(t.Context(), "../outside.jpg", strings.NewReader("content")))
 }
+
+func TestDeleteRemovesPartialFileOfCrashedPut(t *testing.T) {
+	directory := t.TempDir()
+	partialPath := filepath.Join(directory, "photo.jpg.partial")
+	require.NoError(t, os.WriteFile(partialPath, []byte("content"), 0o600))
+
+	require.NoError(t, newStorage(t, directory).Delete(t.Context(), "photo.jpg"))
+
+	assert.NoFileExists(t, partialPath)
+}
