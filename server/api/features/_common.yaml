@@ -26,6 +26,16 @@ paths:
           description: The process is running.
           content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
         default: { $ref: '#/components/responses/Refusal' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Answers 503 while PostgreSQL is unreachable or the instance is shutting down.
+      security: []
+      responses:
+        '200':
+          description: The instance can serve requests.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+        default: { $ref: '#/components/responses/Refusal' }
 
 components:
   securitySchemes:

@@ -2,6 +2,7 @@ package apptest
 
 import (
 	"regexp"
+	"slices"
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -19,6 +20,10 @@ type Operation struct {
 	Method string
 	// Path has a random id in place of each parameter.
 	Path string
+	// Pattern is the path as the contract declares it.
+	Pattern string
+	// AllParameters includes the parameters that the path declares for all of its operations.
+	AllParameters openapi3.Parameters
 }
 
 // ListOperations returns every operation of the contract.
@@ -30,7 +35,10 @@ func ListOperations(t *testing.T) []Operation {
 	for pattern, pathItem := range contract.Paths.Map() {
 		for method, operation := range pathItem.Operations() {
 			path := pathParameterPattern.ReplaceAllString(pattern, uuid.NewString())
-			operations = append(operations, Operation{Operation: operation, Method: method, Path: path})
+			operations = append(operations, Operation{
+				Operation: operation, Method: method, Path: path, Pattern: pattern,
+				AllParameters: slices.Concat(pathItem.Parameters, operation.Parameters),
+			})
 		}
 	}
 	require.NotEmpty(t, operations)

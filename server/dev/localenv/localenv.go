@@ -26,6 +26,8 @@ func NewDefaults() map[string]string {
 		"PUBLIC_URL":        "http://localhost:8080",
 		"SIGNING_SECRET":    "signing secret for development only",
 		"ENCRYPTION_SECRET": "encryption secret for development only",
+		"METRICS_ADDRESS":   "127.0.0.1:0",
+		"SHUTDOWN_DELAY":    "0s",
 		"RATE_LIMIT_FACTOR": "1000",
 		"PASSWORD_COST":     "4",
 		"OPERATOR_NAME":     "Example Operator GmbH",

@@ -2,6 +2,7 @@
 package app
 
 import (
+	"fmt"
 	"log/slog"
 	"net/http"
 
@@ -15,6 +16,7 @@ import (
 	"sepal/server/internal/httpapi"
 	"sepal/server/internal/mail"
 	"sepal/server/internal/media"
+	"sepal/server/internal/metrics"
 	"sepal/server/internal/notification"
 	"sepal/server/internal/realtime"
 	"sepal/server/internal/webconsole"
@@ -43,6 +45,8 @@ type App struct {
 	settings     config.Config
 	dependencies Dependencies
 	gateway      *realtime.Gateway
+	metrics      *metrics.Registry
+	readiness    *readiness
 }
 
 // New constructs the server. It starts nothing.
@@ -51,9 +55,17 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	router, err := httpapi.NewRouter(newHandlers(services, settings.Operator), httpapi.Options{
+	pool, err := dependencies.DB.DB()
+	if err != nil {
+		return nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	registry := metrics.NewRegistry(metrics.Sources{Pool: pool, Queue: services.Jobs, CountSockets: services.Hub.CountSockets})
+	probe := &readiness{pool: pool}
+	handlers := newHandlers(services, settings.Operator)
+	handlers.CheckReadiness = probe.checkReadiness
+	router, err := httpapi.NewRouter(handlers, httpapi.Options{
 		Logger: dependencies.Logger, Sessions: services.Sessions, Limiter: services.Limiter,
-		TrustedProxies: settings.TrustedProxies,
+		Metrics: registry, TrustedProxies: settings.TrustedProxies,
 	})
 	if err != nil {
 		return nil, err
@@ -69,5 +81,8 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	router.Any(realtime.Route, gin.WrapH(gateway))
-	return &App{Services: services, Handler: router, settings: settings, dependencies: dependencies, gateway: gateway}, nil
+	return &App{
+		Services: services, Handler: router,
+		settings: settings, dependencies: dependencies, gateway: gateway, metrics: registry, readiness: probe,
+	}, nil
 }

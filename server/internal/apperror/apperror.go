@@ -12,6 +12,7 @@ const (
 	Unauthenticated
 	Forbidden
 	NotFound
+	Timeout
 	Conflict
 	TooLarge
 	UnsupportedMedia
@@ -38,6 +39,7 @@ var (
 	ErrRateLimited     = New(RateLimited, "rate_limited", "That was a lot at once. Please try again later.")
 	ErrMalformed       = New(Malformed, "malformed_request", "We couldn’t read that request.")
 	ErrTooLarge        = New(TooLarge, "too_large", "That is too large to send.")
+	ErrUnavailable     = New(Unavailable, "unavailable", "Sepal isn’t available right now. Please try again in a moment.")
 )
 
 // New returns a refusal that concerns the whole request.

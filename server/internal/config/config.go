@@ -20,6 +20,10 @@ type Config struct {
 	DatabaseURL      string `env:"DATABASE_URL,notEmpty"`
 	DatabasePoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"16"`
 	RedisURL         string `env:"REDIS_URL,notEmpty"`
+	// MetricsAddress is the host and port of the Prometheus endpoint, which has no authentication.
+	MetricsAddress string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
+	// ShutdownDelay is how long an instance keeps serving after it turns unready, so that a load balancer can notice.
+	ShutdownDelay time.Duration `env:"SHUTDOWN_DELAY" envDefault:"5s"`
 	// RedisPrefix separates deployments that share one Redis.
 	RedisPrefix string `env:"REDIS_PREFIX" envDefault:"sepal"`
 	// SigningSecret signs tokens and media URLs. Changing it signs everyone out.

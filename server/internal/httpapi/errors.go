@@ -10,6 +10,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sepal/server/internal/apperror"
+	"sepal/server/internal/database"
 	"sepal/server/internal/openapi"
 )
 
@@ -21,6 +22,7 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.Unauthenticated:  http.StatusUnauthorized,
 	apperror.Forbidden:        http.StatusForbidden,
 	apperror.NotFound:         http.StatusNotFound,
+	apperror.Timeout:          http.StatusRequestTimeout,
 	apperror.Conflict:         http.StatusConflict,
 	apperror.TooLarge:         http.StatusRequestEntityTooLarge,
 	apperror.UnsupportedMedia: http.StatusUnsupportedMediaType,
@@ -36,10 +38,7 @@ func writeError(c *gin.Context, err error) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
-	refusal := apperror.ConvertError(err)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		refusal = apperror.ErrTooLarge
-	}
+	refusal := convertError(err)
 	status := statusByKind[refusal.Kind]
 	if status >= http.StatusInternalServerError {
 		_ = c.Error(err)
@@ -49,6 +48,28 @@ func writeError(c *gin.Context, err error) {
 		return
 	}
 	c.AbortWithStatusJSON(status, openapi.Error{Code: refusal.Code, Message: refusal.Message, Fields: refusal.Fields})
+}
+
+func convertError(err error) *apperror.Error {
+	if refusal := findBodyLimitRefusal(err); refusal != nil {
+		return refusal
+	}
+	refusal := apperror.ConvertError(err)
+	if refusal.Kind == apperror.Internal && database.IsOutage(err) {
+		return apperror.ErrUnavailable
+	}
+	return refusal
+}
+
+// findBodyLimitRefusal returns nil unless err comes from a request body that was too large or too slow.
+func findBodyLimitRefusal(err error) *apperror.Error {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return apperror.ErrTooLarge
+	}
+	if errors.Is(err, errBodyTimeout) {
+		return errBodyTimeout
+	}
+	return nil
 }
 
 func writePanic(c *gin.Context, recovered any) {

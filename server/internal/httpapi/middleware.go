@@ -5,6 +5,8 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+
+	"sepal/server/internal/metrics"
 )
 
 // logRequests logs the route pattern and never the path, query, address or account, which identify members.
@@ -24,6 +26,14 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 			attributes = append(attributes, slog.String("error", failure.Error()))
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+	}
+}
+
+func measureRequests(registry *metrics.Registry) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		startedAt := time.Now()
+		c.Next()
+		registry.ObserveRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), time.Since(startedAt))
 	}
 }
 

@@ -8,6 +8,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sepal/server/internal/apperror"
+	"sepal/server/internal/metrics"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/ratelimit"
 	"sepal/server/internal/session"
@@ -22,6 +23,7 @@ type Options struct {
 	Logger         *slog.Logger
 	Sessions       *session.Service
 	Limiter        *ratelimit.Limiter
+	Metrics        *metrics.Registry
 	TrustedProxies []string
 }
 
@@ -36,7 +38,8 @@ func NewRouter(handlers Handlers, options Options) (*gin.Engine, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, writePanic), setSecurityHeaders)
+	router.Use(logRequests(options.Logger), measureRequests(options.Metrics))
+	router.Use(gin.CustomRecoveryWithWriter(nil, writePanic), setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.ErrNotFound) })
 	registerPages(router)
 

@@ -5,7 +5,6 @@ import (
 
 	"github.com/getkin/kin-openapi/routers"
 
-	"sepal/server/internal/apperror"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/session"
 )
@@ -17,6 +16,6 @@ func CheckSocketAccess(principal session.Principal) error {
 
 // DescribeSocketError returns the status and body with which a request would report err.
 func DescribeSocketError(err error) openapi.SocketError {
-	refusal := apperror.ConvertError(err)
+	refusal := convertError(err)
 	return openapi.SocketError{Status: statusByKind[refusal.Kind], Code: refusal.Code, Message: refusal.Message, Fields: refusal.Fields}
 }

@@ -1,13 +1,9 @@
 package httpapi
 
 import (
-	"errors"
-	"net/http"
-
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
 
-	"sepal/server/internal/apperror"
 	"sepal/server/internal/validation"
 )
 
@@ -23,8 +19,8 @@ func validateRequest(c *gin.Context, operation operation) error {
 		input.PathParams[parameter.Key] = parameter.Value
 	}
 	if err := openapi3filter.ValidateRequest(c.Request.Context(), input); err != nil {
-		if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-			return apperror.ErrTooLarge
+		if refusal := findBodyLimitRefusal(err); refusal != nil {
+			return refusal
 		}
 		return validation.DescribeError(err)
 	}

@@ -126,7 +126,7 @@ func (g *Gateway) authenticateSocket(ctx context.Context, client *socket.Socket)
 // describeError returns what the client may know of err. The cause of a server failure goes to the log only.
 func (g *Gateway) describeError(err error) openapi.SocketError {
 	refusal := httpapi.DescribeSocketError(err)
-	if refusal.Status == http.StatusInternalServerError {
+	if refusal.Status >= http.StatusInternalServerError {
 		g.options.Logger.Error("socket operation", "error", err)
 	}
 	return refusal

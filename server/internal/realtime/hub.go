@@ -65,6 +65,11 @@ func (h *Hub) CloseSessionSockets(sessionIDs []uuid.UUID) {
 	h.dispatchCommand(command{Action: actionClose, Rooms: buildRooms(sessionIDs...)})
 }
 
+// CountSockets returns the number of authenticated sockets on this instance.
+func (h *Hub) CountSockets() int {
+	return h.sockets.Sockets().Sockets().Len()
+}
+
 func (h *Hub) dispatchCommand(next command) {
 	// The library reads an empty list of rooms as all sockets.
 	if len(next.Rooms) == 0 {
