@@ -116,12 +116,12 @@ func (s *Service) storeLogin(tx *gorm.DB, login providerLogin) error {
 	if err == nil && !isInserted {
 		return errProviderRejected
 	}
-	return fmt.Errorf("%w: %w", errProviderUnreachable, err)
+	return err
 }
 
 func translateProviderError(err error) error {
 	if errors.Is(err, ErrInvalidCredential) {
 		return errProviderRejected
 	}
-	return err
+	return fmt.Errorf("%w: %w", errProviderUnreachable, err)
 }
