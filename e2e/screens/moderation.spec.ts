@@ -13,7 +13,7 @@ test('report sheet and a post under review', async ({ openApp }) => {
 
   await Promise.all(Array.from({ length: 3 }, async () => reportPost(await createMember(), post)));
   const authorPage = await openApp(author, `/posts/${post.id}`);
-  await expect(authorPage.getByText('Hidden for now.')).toBeVisible();
+  await expect(authorPage.getByRole('article').getByText('Hidden for now.')).toBeVisible();
   await captureScreen(authorPage, 'report-under-review');
 });
 
