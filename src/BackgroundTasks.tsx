@@ -1,6 +1,6 @@
 import { useJournalSync } from '@/hooks/use-journal-sync';
 import { usePushSync } from '@/hooks/use-push-sync';
-import { useQueuedBlockFilter } from '@/hooks/use-queued-block-filter';
+import { useQueuedRemovalFilter } from '@/hooks/use-queued-removal-filter';
 import { useStepTimerAlerts } from '@/hooks/use-step-timer';
 import { useWorkAutosave } from '@/hooks/use-work-autosave';
 import { useBookmarkDownload } from '@/queries/knowledge/use-bookmarks';
@@ -11,7 +11,7 @@ import { useRealtime } from '@/realtime/use-realtime';
 export function BackgroundTasks() {
   useSessionRefresh();
   useJournalSync();
-  useQueuedBlockFilter();
+  useQueuedRemovalFilter();
   useBookmarkDownload();
   useStepTimerAlerts();
   useWorkAutosave();

@@ -8,6 +8,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
 import { createBlockAction, createCopyAction } from './common-sheet-actions';
+import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useBlockMember } from './use-block-member';
 
@@ -31,7 +32,10 @@ export function useMessageOptions({ id, chatId, sender, text, deletedForAll }: M
   if (sender.id === me.id) {
     options.push({ label: 'Delete for everyone', icon: Trash, destructive: true, onPress: confirmDeletion });
   } else {
-    options.push(createBlockAction(sender, blockMember));
+    options.push(
+      createReportAction({ kind: 'message', id, author: sender }),
+      createBlockAction(sender, blockMember),
+    );
   }
   return options;
 }

@@ -7,6 +7,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
 import { createBlockAction } from './common-sheet-actions';
+import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
@@ -30,7 +31,11 @@ export function useProductOptions({ id, name, brand }: Product): SheetAction[] {
       },
     });
 
-  if (brand.id !== me.id) return [createBlockAction(brand, blockMember)];
+  if (brand.id !== me.id)
+    return [
+      createReportAction({ kind: 'product', id, author: brand }),
+      createBlockAction(brand, blockMember),
+    ];
   return [
     {
       label: 'Edit product',

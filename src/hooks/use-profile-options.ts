@@ -6,6 +6,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 
 import { createBlockAction } from './common-sheet-actions';
 import { confirmBuddyRemoval } from './confirm-buddy-removal';
+import { createReportAction } from './report-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
 
@@ -25,5 +26,9 @@ export function useProfileOptions(person: Person): SheetAction[] {
     ],
   };
 
-  return [...optionsByBuddyState[relationship.buddy], createBlockAction(user, blockMember)];
+  return [
+    ...optionsByBuddyState[relationship.buddy],
+    createReportAction({ kind: 'user', id: user.id, author: user }),
+    createBlockAction(user, blockMember),
+  ];
 }

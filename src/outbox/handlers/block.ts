@@ -14,7 +14,7 @@ export const blockHandler: OutboxHandler<Pick<UserSummary, 'id' | 'handle'>> = {
 
   async send(user, { queryClient, signal }) {
     await blockUser(user.id, signal);
-    // A fetch that reached the server before the block must settle while the item is queued: see useQueuedBlockFilter.
+    // A fetch that reached the server before the block must settle while the item is queued: see useQueuedRemovalFilter.
     await waitForRunningFetches(queryClient, []);
     removeCachedMember(queryClient, user);
     void queryClient.invalidateQueries();
