@@ -1,4 +1,4 @@
-import { createMember, expect, logInDemoMember, PHOTO_PATH, test } from '../support';
+import { chooseFromLibrary, createMember, expect, logInDemoMember, PHOTO_PATH, test } from '../support';
 
 const PURCHASE_PATTERN = /\b(buy|cart|basket|order|checkout|price)\b|€/i;
 
@@ -27,9 +27,7 @@ test('a product that a brand adds appears on its profile', async ({ openApp }) =
 
   await page.getByRole('button', { name: 'Add product' }).click();
   await page.getByRole('button', { name: 'Add a picture' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /library/i }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFromLibrary(page, PHOTO_PATH);
   await expect(page.getByRole('button', { name: 'Change picture' })).toBeEnabled();
   await page.getByRole('textbox', { name: 'Name' }).fill('Lavender pot');
   await page.getByRole('radio', { name: 'Garden' }).click();

@@ -1,12 +1,10 @@
-import { createMember, expect, goOffline, goOnline, test } from '../support';
+import { createBuddy, createMember, expect, goOffline, goOnline, pressButton, test } from '../support';
 import {
-  createBuddy,
   createBuddyChat,
   getMessageField,
   getMessageList,
   openMessageOptions,
   postMessage,
-  pressButton,
   typeAndSend,
 } from '../support/chat-steps';
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createUniqueName, expect, test, VIDEO_PATH } from '../support';
+import { createUniqueName, DEMO_PHOTO_PATHS, expect, test, VIDEO_PATH } from '../support';
 import { completeOnboarding, signUpThroughUi } from '../support/account-steps';
-import { DEMO_PHOTO_PATHS, sharePost } from '../support/composer-steps';
+import { sharePost } from '../support/composer-steps';
 
 async function registerMember(page: Page, displayName: string): Promise<void> {
   const handle = createUniqueName('user');

@@ -1,11 +1,10 @@
-import { connectBuddies, createMember, expect, test } from '../support';
+import { createBuddies, createMember, DEMO_PHOTO_PATHS, expect, test } from '../support';
 import { createBuddyChat } from '../support/chat-steps';
-import { chooseFiles, DEMO_PHOTO_PATHS } from '../support/composer-steps';
+import { chooseFiles } from '../support/composer-steps';
 import { createSpot, selectSearchResult, setTilesFailing } from '../support/spots';
 
 test('a buddy finds the spot that a member added by long-press', async ({ openApp }) => {
-  const [author, buddy] = await Promise.all([createMember(), createMember()]);
-  await connectBuddies(author, buddy);
+  const [author, buddy] = await createBuddies();
   const page = await openApp(author, '/map');
   await page
     .getByRole('button', { name: /^Show \d+ places/ })

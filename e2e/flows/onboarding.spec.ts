@@ -1,4 +1,4 @@
-import { createMember, createUniqueName, expect, PHOTO_PATH, test } from '../support';
+import { chooseFromLibrary, createMember, createUniqueName, expect, PHOTO_PATH, test } from '../support';
 import { completeProfileStep, expectHome, signUpThroughUi } from '../support/account-steps';
 
 test('resumes at the interests step after a relaunch', async ({ openApp }) => {
@@ -27,9 +27,7 @@ test('saves a profile photo from the library', async ({ openApp }) => {
   const page = await openApp(member);
 
   await page.getByRole('button', { name: 'Add a photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /library/i }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFromLibrary(page, PHOTO_PATH);
 
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
   expect(await member.api.get('/me')).toHaveProperty('avatarUrl');

@@ -1,14 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { createMember, createPost, expect, test, uploadMedia } from '../support';
-import {
-  createBuddy,
-  createBuddyChat,
-  createDirectChat,
-  getMessageList,
-  postMessage,
-  pressButton,
-} from '../support/chat-steps';
+import { createBuddy, createMember, createPost, expect, pressButton, test, uploadMedia } from '../support';
+import { createBuddyChat, createDirectChat, getMessageList, postMessage } from '../support/chat-steps';
 
 test('a post shared to ten chats reaches all ten, and an eleventh cannot be selected', async ({
   openApp,

@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { API_URL } from '../support/environment';
-import { connectBuddies, createMember, type Member } from '../support/members';
+import { createBuddies, createMember, type Member } from '../support/members';
 import { test } from '../support/sockets';
 
 async function createChat(url: string) {
-  const [sender, reader] = await Promise.all([createMember({}, url), createMember({}, url)]);
-  await connectBuddies(sender, reader);
+  const [sender, reader] = await createBuddies(url);
   const chat = await sender.api.post('/chats', { body: { type: 'group', memberIds: [reader.id] } });
   return { sender, reader, chatId: chat.id };
 }

@@ -1,21 +1,23 @@
-import { connectBuddies, createMember, expect, test, uploadMedia, VIDEO_PATH } from '../support';
 import {
-  addStoryTag,
-  ageStory,
-  chooseStoryFile,
-  createStory,
-  createStoryMembers,
-  getRailTile,
-  startDrag,
-} from '../support/stories';
+  chooseFromLibrary,
+  connectBuddies,
+  createBuddies,
+  createMember,
+  expect,
+  PORTRAIT_PHOTO_PATH,
+  test,
+  uploadMedia,
+  VIDEO_PATH,
+} from '../support';
+import { addStoryTag, ageStory, createStory, getRailTile, startDrag } from '../support/stories';
 
 test('the author sees who hearted a story, and finds it in the archive after 24 hours', async ({
   openApp,
 }) => {
-  const { author, viewer } = await createStoryMembers();
+  const [author, viewer] = await createBuddies();
   const authorPage = await openApp(author);
   await authorPage.getByRole('button', { name: 'Add a story' }).click();
-  await chooseStoryFile(authorPage);
+  await chooseFromLibrary(authorPage, PORTRAIT_PHOTO_PATH);
   await authorPage.getByRole('button', { name: 'Share story' }).click();
   await expect(authorPage.getByText('Added to your story.')).toBeVisible();
 
@@ -38,7 +40,7 @@ test('the author sees who hearted a story, and finds it in the archive after 24 
 });
 
 test('blocking a member closes their story and takes them off the rail', async ({ openApp }) => {
-  const { author, viewer } = await createStoryMembers();
+  const [author, viewer] = await createBuddies();
   await createStory(author);
   const page = await openApp(viewer);
   await getRailTile(page, author.handle).click();
@@ -52,9 +54,9 @@ test('blocking a member closes their story and takes them off the rail', async (
 });
 
 test('a dragged and restyled tag is published where it was dropped', async ({ openApp }) => {
-  const { author, viewer } = await createStoryMembers();
+  const [author, viewer] = await createBuddies();
   const page = await openApp(author, '/new-story');
-  await chooseStoryFile(page);
+  await chooseFromLibrary(page, PORTRAIT_PHOTO_PATH);
   const tag = await addStoryTag(page, viewer.handle);
 
   await startDrag(tag, 120, 211);
@@ -70,7 +72,7 @@ test('a dragged and restyled tag is published where it was dropped', async ({ op
 
 test('a tag dropped on the bin is removed', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/new-story');
-  await chooseStoryFile(page);
+  await chooseFromLibrary(page, PORTRAIT_PHOTO_PATH);
   const tag = await addStoryTag(page, 'clay_and_kiln');
 
   await startDrag(tag, 195, 800);
@@ -83,7 +85,7 @@ test('a tag dropped on the bin is removed', async ({ openApp }) => {
 test('a sideways swipe shows the next member, and a downward swipe closes the viewer', async ({
   openApp,
 }) => {
-  const [{ author, viewer }, nextAuthor] = await Promise.all([createStoryMembers(), createMember()]);
+  const [[author, viewer], nextAuthor] = await Promise.all([createBuddies(), createMember()]);
   await connectBuddies(nextAuthor, viewer);
   await createStory(nextAuthor, { altText: 'Second member' });
   await createStory(author, { altText: 'First member' });
@@ -102,7 +104,7 @@ test('a sideways swipe shows the next member, and a downward swipe closes the vi
 });
 
 test('a video story plays muted and is followed by the next story', async ({ openApp }) => {
-  const { author, viewer } = await createStoryMembers();
+  const [author, viewer] = await createBuddies();
   await createStory(author, { mediaKey: (await uploadMedia(author, VIDEO_PATH)).key });
   await createStory(author);
   const page = await openApp(viewer);

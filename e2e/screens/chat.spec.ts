@@ -5,6 +5,7 @@ import {
   failRequests,
   goOffline,
   logInDemoMember,
+  pressButton,
   reloadWithoutCache,
   stallRequests,
   test,
@@ -15,7 +16,6 @@ import {
   getMessageList,
   openMessageOptions,
   postMessage,
-  pressButton,
   typeAndSend,
 } from '../support/chat-steps';
 

@@ -2,6 +2,7 @@ import {
   captureScreen,
   createMember,
   createPost,
+  DEMO_PHOTO_PATHS,
   expect,
   failRequests,
   goOffline,
@@ -10,7 +11,7 @@ import {
   test,
   VIDEO_PATH,
 } from '../support';
-import { chooseFiles, DEMO_PHOTO_PATHS, sharePost } from '../support/composer-steps';
+import { chooseFiles, sharePost } from '../support/composer-steps';
 import { API_URL } from '../support/environment';
 
 test('new post', async ({ openApp }) => {

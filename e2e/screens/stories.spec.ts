@@ -1,21 +1,18 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
+  chooseFromLibrary,
   createMember,
   expect,
   failRequests,
   goOffline,
   logInDemoMember,
+  PORTRAIT_PHOTO_PATH,
+  pressButton,
   reloadWithoutCache,
   stallRequests,
   test,
 } from '../support';
-import { addStoryTag, chooseStoryFile, createStory, getRailTile } from '../support/stories';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { addStoryTag, createStory, getRailTile } from '../support/stories';
 
 test('story rail and viewer', async ({ openApp }) => {
   const page = await openApp(await logInDemoMember());
@@ -56,7 +53,7 @@ test('story editor', async ({ openApp }) => {
   await pressButton(page, 'Add a story');
   await captureScreen(page, 'story-source');
 
-  await chooseStoryFile(page);
+  await chooseFromLibrary(page, PORTRAIT_PHOTO_PATH);
   await addStoryTag(page, 'mira_grows');
   await addStoryTag(page, 'clay_and_kiln');
   await captureScreen(page, 'story-editor');

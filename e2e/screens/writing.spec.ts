@@ -1,4 +1,12 @@
-import { captureScreen, createMember, expect, logInDemoMember, PHOTO_PATH, test } from '../support';
+import {
+  captureScreen,
+  chooseFromLibrary,
+  createMember,
+  expect,
+  logInDemoMember,
+  PHOTO_PATH,
+  test,
+} from '../support';
 
 test('my writing, a returned article and its preview', async ({ openApp }) => {
   const page = await openApp(await logInDemoMember('author'), '/writing');
@@ -22,9 +30,7 @@ test('no writing, then an incomplete recipe', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Start writing' }).click();
   await page.getByRole('button', { name: 'Recipe' }).click();
   await page.getByRole('button', { name: 'Add a cover' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFromLibrary(page, PHOTO_PATH);
   await expect(page.getByRole('button', { name: 'Change cover' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Title' }).fill('Lavender shortbread');
   await page.getByRole('button', { name: 'Send for review' }).click();

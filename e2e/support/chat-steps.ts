@@ -4,16 +4,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Message } from '@/dtos';
 
-import { connectBuddies, createMember, type Member } from './members';
+import { createBuddy, createMember, type Member } from './members';
 
 const LONG_PRESS_DURATION_MS = 900;
-
-/** Creates a buddy of `member`. */
-export async function createBuddy(member: Member, displayName: string): Promise<Member> {
-  const buddy = await createMember({ displayName });
-  await connectBuddies(member, buddy);
-  return buddy;
-}
 
 /** Opens the direct chat of two members through the API, and returns its id. */
 export async function createDirectChat(sender: Member, recipient: Member): Promise<string> {
@@ -54,9 +47,4 @@ export async function typeAndSend(page: Page, text: string): Promise<void> {
 /** Opens the long-press menu of the message with `text`. */
 export async function openMessageOptions(page: Page, text: string): Promise<void> {
   await getMessageList(page).getByText(text).click({ delay: LONG_PRESS_DURATION_MS });
-}
-
-/** Presses the button whose whole name is `name`. */
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }

@@ -1,21 +1,13 @@
-import path from 'node:path';
-
-import { expect, type FileChooser, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Post } from '@/dtos';
 
+import { chooseFromLibrary, type ChosenFiles } from './controls';
 import type { Member } from './members';
 
-/** Two different photos from the demo data. */
-export const DEMO_PHOTO_PATHS = ['cannabis-plant-sunlight.jpg', 'cannabis-seedling.jpg'].map((fileName) =>
-  path.join(__dirname, '../../server/dev/demo/media', fileName),
-);
-
 /** Picks the first files of a post in the open composer, and waits until they are prepared. */
-export async function chooseFiles(page: Page, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles(files);
+export async function chooseFiles(page: Page, files: ChosenFiles): Promise<void> {
+  await chooseFromLibrary(page, files);
   await expect(page.getByRole('button', { name: 'Share post' })).toBeEnabled();
 }
 

@@ -1,6 +1,8 @@
 export { expect } from '@playwright/test';
 
+export * from './controls';
 export * from './fixtures';
+export * from './media-files';
 export * from './members';
 export * from './network';
 export * from './screenshots';

@@ -8,6 +8,7 @@ import type { Media, Post, PostInput, ProfileUpdate, Role, Session } from '@/dto
 import { createApi } from '@/services/create-api';
 
 import { API_URL } from './environment';
+import { PHOTO_PATH } from './media-files';
 
 /** An account on the flows' server, with a typed client that calls the API as that account. */
 export interface Member {
@@ -21,12 +22,6 @@ export interface Member {
 }
 
 type Credentials = Pick<Member, 'email' | 'password'>;
-
-/** A JPEG file for uploads and file choosers. */
-export const PHOTO_PATH = path.join(__dirname, '../../server/dev/demo/media/lavender-bee.jpg');
-
-/** A short MP4 file for uploads and file choosers. */
-export const VIDEO_PATH = path.join(__dirname, '../../server/dev/demo/media/lake-sunset.mp4');
 
 const INTEREST_COUNT = 3;
 
@@ -102,6 +97,20 @@ export async function logInDemoMember(role: Role = 'member'): Promise<Member> {
 export async function connectBuddies(requester: Member, recipient: Member): Promise<void> {
   await requester.api.put('/users/{id}/buddy', { path: { id: recipient.id } });
   await recipient.api.put('/users/{id}/buddy', { path: { id: requester.id } });
+}
+
+/** Signs up two members who are buddies. */
+export async function createBuddies(baseURL = API_URL): Promise<[Member, Member]> {
+  const members = await Promise.all([createMember({}, baseURL), createMember({}, baseURL)]);
+  await connectBuddies(...members);
+  return members;
+}
+
+/** Signs up a buddy of `member`. */
+export async function createBuddy(member: Member, displayName: string): Promise<Member> {
+  const buddy = await createMember({ displayName });
+  await connectBuddies(member, buddy);
+  return buddy;
 }
 
 /** Uploads a file as `member`. */

@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Comment, Post, PostInput } from '@/dtos';
 
-import { connectBuddies, createMember, createPost, type Member } from './members';
+import { createBuddies, createPost, type Member } from './members';
 
 /** Creates two buddies and a post by `author`, which is then the only post in the buddies feed of `reader`. */
 export async function createBuddyPost(input: Partial<PostInput> = {}) {
-  const [author, reader] = await Promise.all([createMember(), createMember()]);
-  await connectBuddies(author, reader);
+  const [author, reader] = await createBuddies();
   return { author, reader, post: await createPost(author, input) };
 }
 

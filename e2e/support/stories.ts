@@ -1,25 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Story, StoryInput } from '@/dtos';
 
 import { API_URL } from './environment';
-import { connectBuddies, createMember, uploadMedia, type Member } from './members';
-
-/** A 9:16 photo from the demo data. */
-export const PORTRAIT_PHOTO_PATH = path.join(
-  __dirname,
-  '../../server/dev/demo/media/forest-bluebells-portrait.jpg',
-);
-
-/** Creates two buddies who have no stories. */
-export async function createStoryMembers() {
-  const [author, viewer] = await Promise.all([createMember(), createMember()]);
-  await connectBuddies(author, viewer);
-  return { author, viewer };
-}
+import { PORTRAIT_PHOTO_PATH } from './media-files';
+import { uploadMedia, type Member } from './members';
 
 /** Publishes a story as `member`, with a photo unless `input` has a media key. */
 export async function createStory(member: Member, input: Partial<StoryInput> = {}): Promise<Story> {
@@ -36,15 +23,6 @@ export async function ageStory(storyId: string): Promise<void> {
 /** Locates the rail tile of the member with `handle`. */
 export function getRailTile(page: Page, handle: string): Locator {
   return page.getByRole('button', { name: `Story by @${handle}` });
-}
-
-/** Picks the file of a story in the open editor. */
-export async function chooseStoryFile(page: Page, filePath = PORTRAIT_PHOTO_PATH): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: 'Choose from library' }).click(),
-  ]);
-  await fileChooser.setFiles(filePath);
 }
 
 /** Tags `handle` in the open editor, and locates the tag. */

@@ -6,6 +6,7 @@ import type { Me } from '@/dtos';
 import { navigationRef } from '@/navigation/navigation-ref';
 import { buildMe } from '@tests/support/fixtures';
 import { renderApp } from '@tests/support/render-app';
+import { pressButton } from '@tests/support/user-actions';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 
@@ -57,7 +58,7 @@ it('opens the composer from the plus menu', async () => {
   await launchApp(buildMe());
 
   await userEvent.press(screen.getByRole('button', { name: 'Create' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Post' }));
+  await pressButton('Post');
 
   expect(listOpenRoutes()).toEqual(['Tabs', 'NewPost']);
 });

@@ -5,6 +5,7 @@ import { useSaveProduct } from '@/queries/product/use-products';
 import { createNetworkFailure, mockApi } from '@tests/support/mock-api';
 import { buildProduct } from '@tests/support/people-fixtures';
 import { renderScreen } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 function SaveButton() {
   const { mutate, data, isError } = useSaveProduct();
@@ -23,7 +24,7 @@ it('keeps an edit made after the response to a creation was lost', async () => {
   await renderScreen(<SaveButton />);
 
   await userEvent.press(screen.getByRole('button', { name: 'Original' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Edited' }));
+  await pressButton('Edited');
 
   expect(await screen.findByText('Stored as Edited')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { PagedList } from '@/components/containers';
@@ -9,6 +9,7 @@ import { pagedQueryOptions } from '@/queries/paged';
 import { createDeferred } from '@tests/support/deferred';
 import { buildPage } from '@tests/support/fixtures';
 import { renderScreen, setOnline } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 type HerbPage = Page<{ id: string }>;
 
@@ -25,7 +26,7 @@ function HerbList({ fetchPage }: { fetchPage: () => Promise<HerbPage> }) {
 
 const renderList = (fetchPage: () => Promise<HerbPage>) => renderScreen(<HerbList fetchPage={fetchPage} />);
 const pullToRefresh = () => act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-const pressRetry = async () => userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+const pressRetry = async () => pressButton('Try again');
 
 const firstPage = buildPage([{ id: 'Basil' }], 'cursor');
 const lastPage = buildPage([{ id: 'Mint' }]);

@@ -16,6 +16,7 @@ import { GroupDetailsScreen } from '@/screens/chat/GroupDetailsScreen';
 import { NewChatScreen } from '@/screens/chat/NewChatScreen';
 import { NewGroupScreen } from '@/screens/chat/NewGroupScreen';
 import { openShareSheet } from '@/stores/share-sheet.store';
+import { pressButton } from '@tests/support/user-actions';
 
 import {
   buildChat,
@@ -53,10 +54,6 @@ async function renderThread(messages: Message[], chat: Partial<Chat> = {}) {
   mockApi.get('/chats/{id}/messages', buildThread(messages));
   await renderScreen(<ConnectedChatScreen />, { user: me });
   await screen.findByTestId('message-list');
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function sendText(text: string) {

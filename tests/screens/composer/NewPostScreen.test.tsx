@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters';
 import { NewPostScreen } from '@/screens/composer/NewPostScreen';
@@ -6,6 +6,7 @@ import { getPostDraft, updatePostDraft } from '@/stores/post-draft.store';
 import type { DraftMedia } from '@/utils/draft-media';
 import { buildAsset, countStoredFiles, storeDraftMedia } from '@tests/support/media';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
+import { pressButton, pressControl } from '@tests/support/user-actions';
 
 jest.mock('expo-image-manipulator', () => jest.requireActual('@tests/support/image-manipulator-mock'));
 
@@ -15,10 +16,6 @@ async function renderComposer(media: DraftMedia[] = []) {
   await setOnline(false);
   await act(async () => updatePostDraft({ media }));
   return result;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function listQueuedPosts() {
@@ -87,7 +84,7 @@ describe('NewPostScreen', () => {
   it('starts the next post with the last audience', async () => {
     await renderComposer([await storeDraftMedia()]);
     await pressButton(/Who can see this/);
-    await userEvent.press(await screen.findByRole('radio', { name: /^Buddies/ }));
+    await pressControl('radio', /^Buddies/);
 
     await pressButton('Share post');
 

@@ -10,15 +10,12 @@ import type { Me, Post, PostPage } from '@/dtos';
 import { flattenPages } from '@/queries/paged';
 import { postKeys } from '@/queries/post/post-keys';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { pressButton } from '@tests/support/user-actions';
 
 async function renderFeed(posts: Post[], user?: Me) {
   mockApi.get('/feeds/{feed}', buildPage(posts));
   await renderScreen(<HomeScreen />, { user });
   await screen.findByText(posts[0].caption);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 /** Serves posts captioned `newestNumber` down to 1, in pages of 20 with keyset cursors. */

@@ -16,16 +16,13 @@ import { buildJournalEntry, FakeJournalServer } from '@tests/support/journal';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { renderScreen, setOnline } from '@tests/support/render';
 import { signInTestUser } from '@tests/support/session';
+import { pressControl } from '@tests/support/user-actions';
 
 /** Renders `element` on a phone that has already downloaded the journal. */
 async function renderWithJournal(element: ReactNode) {
   const user = await signInTestUser();
   await getAccountJournal().sync.pullChanges(new AbortController().signal);
   await renderScreen(element, { user });
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 async function enterText(label: string, text: string) {

@@ -20,6 +20,7 @@ import { buildMedia, buildPage } from '@tests/support/fixtures';
 import { buildArticle } from '@tests/support/knowledge-fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
+import { pressButton, pressControl } from '@tests/support/user-actions';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
@@ -33,10 +34,6 @@ function buildAlert(title: string, remainingDayCount: number): SafetyAlert {
 
 function buildTerpene(name: string): Terpene {
   return { id: name, name, aromaSegment: 'citrus', aromas: [], alsoFoundIn: [], notes: '' };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function renderArticle(article: Article) {
@@ -111,7 +108,7 @@ describe('article', () => {
     jest.mocked(openBrowserAsync).mockReturnValue(new Promise(() => {}));
     await renderArticle(buildArticle({ sources: [SOURCE] }));
 
-    await userEvent.press(await screen.findByRole('link', { name: /City laboratory/ }));
+    await pressControl('link', /City laboratory/);
 
     expect(openBrowserAsync).toHaveBeenCalledWith(SOURCE.url);
   });

@@ -6,6 +6,7 @@ import { usePushSync } from '@/hooks/use-push-sync';
 import { NotificationSettingsScreen } from '@/screens/notification/NotificationSettingsScreen';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { renderScreen } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 function SyncedSettingsScreen() {
   usePushSync();
@@ -35,7 +36,7 @@ it('registers the token after consent and permission', async () => {
   const { pushSwitch, registerToken } = await renderSettings({ granted: false, permission: 'undetermined' });
 
   await userEvent.press(pushSwitch);
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   await waitFor(() => expect(registerToken).toHaveBeenCalledTimes(1));
 });
@@ -52,7 +53,7 @@ it('unregisters the phone after a withdrawal', async () => {
 it('offers the system settings when the permission is denied', async () => {
   await renderSettings({ granted: true, permission: 'denied' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await pressButton('Open Settings');
 
   expect(getAdapters().system.openSettings).toHaveBeenCalled();
 });

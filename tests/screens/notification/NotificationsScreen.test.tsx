@@ -6,6 +6,7 @@ import { buildPage } from '@tests/support/fixtures';
 import { mockApi } from '@tests/support/mock-api';
 import { buildActor, buildNotification } from '@tests/support/notification-fixtures';
 import { renderScreen } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 const buddyRequest = buildNotification({
   kind: 'buddyRequest',
@@ -32,7 +33,7 @@ it('opens the post of a like', async () => {
   const like = buildNotification();
   const { onNavigate } = await renderNotifications([like]);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Aylin liked your post/ }));
+  await pressButton(/^Aylin liked your post/);
 
   expect(onNavigate).toHaveBeenCalledWith('Post', { postId: like.link.id });
 });
@@ -40,7 +41,7 @@ it('opens the post of a like', async () => {
 it('offers a greeting after following back', async () => {
   await renderNotifications([buildNotification({ kind: 'follow' })]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Follow' }));
+  await pressButton('Follow');
 
   expect(await screen.findByRole('button', { name: 'Say hello' })).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ it('offers a greeting after following back', async () => {
 it('confirms an accepted buddy request in its row', async () => {
   await renderNotifications([buddyRequest]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
 
   expect(await screen.findByText('Theo is now your buddy')).toBeOnTheScreen();
 });
@@ -56,7 +57,7 @@ it('confirms an accepted buddy request in its row', async () => {
 it('removes a declined buddy request', async () => {
   await renderNotifications([buddyRequest]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+  await pressButton('Decline');
 
   expect(await screen.findByText('All quiet for now')).toBeOnTheScreen();
 });

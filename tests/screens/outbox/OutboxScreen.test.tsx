@@ -4,6 +4,7 @@ import { OfflineBanner } from '@/components/ui';
 import { OutboxScreen } from '@/screens/outbox/OutboxScreen';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 function enqueueComment() {
   return act(() =>
@@ -60,7 +61,7 @@ describe('OutboxScreen', () => {
     await renderScreen(<OutboxScreen />);
     await enqueueComment();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(createComment).toHaveBeenCalledTimes(2);
   });

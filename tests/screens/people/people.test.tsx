@@ -9,6 +9,7 @@ import { buildPage } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { buildPerson } from '@tests/support/people-fixtures';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 async function renderBuddyList(person: Person, tabName: string) {
   mockApi.get('/me/buddies/{state}', ({ path }) =>
@@ -26,7 +27,7 @@ it.each([
   async (state, tabName, action, expectedTitle) => {
     await renderBuddyList(buildPerson(state), tabName);
 
-    await userEvent.press(await screen.findByRole('button', { name: action }));
+    await pressButton(action);
 
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   },
@@ -36,7 +37,7 @@ it('restores a request whose acceptance was refused', async () => {
   mockApi.put('/users/{id}/buddy', createRefusal(429, { message: 'Try again later.' }));
   await renderBuddyList(buildPerson('incoming'), 'Requests');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
 
   await screen.findByText('Try again later.');
   expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();

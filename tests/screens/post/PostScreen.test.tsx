@@ -1,16 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildMe, buildPage } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { buildComment, buildPost } from '@tests/support/post-fixtures';
 import { renderScreen } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 import { PostScreen } from '@/screens/post/PostScreen';
 
 const getCommentField = () => screen.getByLabelText('Add a comment…');
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderPostWithComment({ isOwnPost = false } = {}) {
   const post = buildPost();

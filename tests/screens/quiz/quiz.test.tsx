@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPage, buildUserSummary } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { renderScreen } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 import type { QuizQuestion, QuizResult } from '@/dtos';
 import { DailyQuestionScreen } from '@/screens/quiz/DailyQuestionScreen';
@@ -23,10 +24,6 @@ const correctResult: QuizResult = {
   explanation: 'Basil has it too.',
   xp: 5,
 };
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('marks the right option and the chosen one after a wrong answer', async () => {
   const result = { ...correctResult, optionIndex: 0, correct: false, xp: 0 };

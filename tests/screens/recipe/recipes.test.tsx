@@ -9,6 +9,7 @@ import { buildPage } from '@tests/support/fixtures';
 import { buildRecipe } from '@tests/support/knowledge-fixtures';
 import { mockApi } from '@tests/support/mock-api';
 import { renderScreen } from '@tests/support/render';
+import { pressButton, pressControl } from '@tests/support/user-actions';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -16,7 +17,7 @@ const route = { params: { recipeId: 'pesto' } };
 
 async function startFirstTimer() {
   await renderScreen(<CookingScreen route={route} />);
-  await userEvent.press(await screen.findByRole('button', { name: 'Start timer' }));
+  await pressButton('Start timer');
 }
 
 beforeEach(() => {
@@ -34,7 +35,7 @@ it('lists a long recipe in hours and minutes', async () => {
 it('checks off an ingredient', async () => {
   await renderScreen(<RecipeScreen route={route} />);
 
-  await userEvent.press(await screen.findByRole('checkbox', { name: /Basil/ }));
+  await pressControl('checkbox', /Basil/);
 
   expect(screen.getByRole('checkbox', { name: /Basil/ })).toBeChecked();
 });

@@ -17,12 +17,9 @@ import { createNetworkFailure, createRefusal, mockApi } from '@tests/support/moc
 import { buildPost } from '@tests/support/post-fixtures';
 import { renderScreen } from '@tests/support/render';
 import { buildSpot } from '@tests/support/spot-fixtures';
+import { pressButton, pressControl } from '@tests/support/user-actions';
 
 const POSITION = { lat: 52.5, lon: 13.4 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function mockSpotRoute(spot: Spot) {
   mockApi.get('/spots/{id}', spot);
@@ -120,7 +117,7 @@ describe('the spot form', () => {
     const updateSpot = mockApi.patch('/spots/{id}', buildSpot());
     await renderScreen(<EditSpotScreen route={mockSpotRoute(buildSpot())} />);
 
-    await userEvent.press(await screen.findByRole('radio', { name: /Public/ }));
+    await pressControl('radio', /Public/);
     await pressButton('Save changes');
     await pressButton(answer);
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters';
 import { NewStoryScreen } from '@/screens/story/NewStoryScreen';
@@ -6,14 +6,11 @@ import { buildPage, buildUserSummary } from '@tests/support/fixtures';
 import { buildAsset } from '@tests/support/media';
 import { mockApi } from '@tests/support/mock-api';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
+import { pressButton, pressControl } from '@tests/support/user-actions';
 
 jest.mock('expo-image-manipulator', () => jest.requireActual('@tests/support/image-manipulator-mock'));
 
 const taggedUser = buildUserSummary({ handle: 'aylin' });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderEditor() {
   await renderScreen(<NewStoryScreen />);
@@ -47,7 +44,7 @@ describe('NewStoryScreen', () => {
     await renderEditor();
 
     await pressButton(/^Who can see this/);
-    await userEvent.press(await screen.findByRole('radio', { name: /^Buddies/ }));
+    await pressControl('radio', /^Buddies/);
 
     expect(await shareStory()).toMatchObject({ media: [{ type: 'image' }], audience: 'buddies' });
   });

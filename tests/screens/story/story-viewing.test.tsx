@@ -11,12 +11,9 @@ import { buildMe, buildPage, buildUserSummary } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 import { buildRailEntry, buildStory } from '@tests/support/story-fixtures';
+import { pressButton } from '@tests/support/user-actions';
 
 jest.mock('expo-haptics');
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderViewer(stories: Story[], user?: Me) {
   mockApi.get('/users/{id}/stories', buildPage(stories));

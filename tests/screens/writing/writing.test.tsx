@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MyWritingScreen } from '@/screens/writing/MyWritingScreen';
 import { WorkEditorScreen } from '@/screens/writing/WorkEditorScreen';
@@ -8,6 +8,7 @@ import { buildMe, buildPage } from '@tests/support/fixtures';
 import { buildWork } from '@tests/support/knowledge-fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { renderScreen } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 const user = buildMe({ role: 'author' });
 
@@ -19,10 +20,6 @@ function NewestDraft({ Screen }: { Screen: typeof WorkEditorScreen }) {
 async function renderDraft(Screen: typeof WorkEditorScreen, work = buildWork()) {
   await renderScreen(<NewestDraft Screen={Screen} />, { user });
   act(() => void startWorkDraft(work.kind, work));
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('editor', () => {
