@@ -33,6 +33,7 @@ CREATE TABLE notification_settings (
     user_id             uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
     muted_topics        text[] NOT NULL,
     show_names          boolean NOT NULL,
+    social_paused_at    timestamptz,
     social_paused_until timestamptz
 );
 

@@ -139,6 +139,7 @@ components:
       properties:
         mutedTopics: { type: array, items: { $ref: '#/components/schemas/NotificationTopic' } }
         showNames: { type: boolean, description: Whether a push says who did what. It never quotes content. }
+        socialPausedAt: { type: string, format: date-time, description: When the current pause began. }
         socialPausedUntil:
           type: string
           format: date-time

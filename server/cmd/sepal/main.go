@@ -24,6 +24,7 @@ var commands = []command{
 	serveCommand,
 	migrateCommand,
 	grantModeratorCommand,
+	deleteAccountCommand,
 	importContentCommand,
 }
 

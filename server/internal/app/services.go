@@ -1,6 +1,7 @@
 package app
 
 import (
+	"sepal/server/internal/account"
 	"sepal/server/internal/audit"
 	"sepal/server/internal/auth"
 	"sepal/server/internal/chat"
@@ -32,6 +33,7 @@ import (
 
 // Services holds every service, for the transports and for commands that work without HTTP.
 type Services struct {
+	Accounts      *account.Service
 	Audit         *audit.Service
 	Auth          *auth.Service
 	Cards         *contentref.Resolver
@@ -107,11 +109,16 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	if s.Journal, err = journal.NewService(db, clock, s.Jobs, settings.EncryptionSecret); err != nil {
 		return Services{}, err
 	}
+	s.Accounts = account.NewService(account.Dependencies{
+		DB: db, Clock: clock, Logger: dependencies.Logger, Queue: s.Jobs, Mailer: dependencies.Mailer,
+		Auth: s.Auth, Chats: s.Chats, Journal: s.Journal, Media: s.Media, Sessions: s.Sessions,
+	})
 	return s, nil
 }
 
 func newHandlers(s Services, operator config.Operator) httpapi.Handlers {
 	return httpapi.Handlers{
+		AccountHandlers:      httpapi.AccountHandlers{Accounts: s.Accounts},
 		AuditHandlers:        httpapi.AuditHandlers{Audit: s.Audit},
 		AuthHandlers:         httpapi.AuthHandlers{Auth: s.Auth},
 		ChatHandlers:         httpapi.ChatHandlers{Chats: s.Chats},

@@ -5,6 +5,7 @@ import "sepal/server/internal/openapi"
 // Handlers implements the generated server interface with one embedded type per feature.
 type Handlers struct {
 	unimplementedHandlers
+	AccountHandlers
 	AuditHandlers
 	AuthHandlers
 	ChatHandlers

@@ -41,7 +41,7 @@ func NewRouter(handlers Handlers, options Options) (*gin.Engine, error) {
 	router.Use(logRequests(options.Logger), measureRequests(options.Metrics))
 	router.Use(gin.CustomRecoveryWithWriter(nil, writePanic), setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.ErrNotFound) })
-	registerPages(router)
+	registerPages(router, handlers.Operator)
 
 	writeMalformed := func(c *gin.Context, _ error) { writeError(c, apperror.ErrMalformed) }
 	strictHandlers := openapi.NewStrictHandlerWithOptions(handlers,

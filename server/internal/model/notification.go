@@ -37,6 +37,7 @@ type NotificationSettings struct {
 	UserID            uuid.UUID `gorm:"primaryKey"`
 	MutedTopics       Array[string]
 	ShowNames         bool
+	SocialPausedAt    *time.Time
 	SocialPausedUntil *time.Time
 }
 

@@ -18,7 +18,7 @@ func (s *Service) GetSettings(ctx context.Context, userID uuid.UUID) (openapi.No
 	row, err := database.FindRow[model.NotificationSettings](s.db.WithContext(ctx).Where("user_id = ?", userID))
 	settings := openapi.NotificationSettings{MutedTopics: convertStrings[openapi.NotificationTopic](row.MutedTopics), ShowNames: row.ShowNames}
 	if row.SocialPausedUntil != nil && row.SocialPausedUntil.After(s.clock.Now()) {
-		settings.SocialPausedUntil = row.SocialPausedUntil
+		settings.SocialPausedAt, settings.SocialPausedUntil = row.SocialPausedAt, row.SocialPausedUntil
 	}
 	return settings, apperror.IgnoreNotFound(err)
 }
@@ -34,7 +34,8 @@ func (s *Service) UpdateSettings(ctx context.Context, userID uuid.UUID, update o
 		row.ShowNames, columns = *update.ShowNames, append(columns, "show_names")
 	}
 	if update.SocialPausedUntil != nil {
-		row.SocialPausedUntil, columns = update.SocialPausedUntil, append(columns, "social_paused_until")
+		row.SocialPausedAt, row.SocialPausedUntil = new(s.clock.Now()), update.SocialPausedUntil
+		columns = append(columns, "social_paused_at", "social_paused_until")
 	}
 	upsert := clause.OnConflict{
 		Columns: []clause.Column{{Name: "user_id"}}, DoUpdates: clause.AssignmentColumns(columns), DoNothing: len(columns) == 0,

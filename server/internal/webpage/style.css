@@ -79,6 +79,35 @@ a {
   color: var(--primary);
 }
 
+ul,
+ol {
+  margin: 0.5rem 0 1.25rem;
+  padding-left: 1.25rem;
+}
+
+li + li {
+  margin-top: 0.5rem;
+}
+
+address {
+  display: grid;
+  margin-top: 2rem;
+  padding: 1rem;
+  border-radius: 14px;
+  background: var(--surface-muted);
+  font-style: normal;
+  white-space: pre-line;
+}
+
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 1.25rem;
+  margin-top: 1rem;
+  font-size: 0.875rem;
+  line-height: 2.75rem;
+}
+
 .wordmark {
   font-size: 1.875rem;
   font-weight: 700;
