@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { reportError } from '@/adapters/report-error';
 import { ErrorBoundary, ThemeProvider } from '@/components/containers';
+import { AppLock } from '@/components/discreet-mode/AppLock';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useSessionStore } from '@/stores/session.store';
 
@@ -26,10 +27,12 @@ export function App() {
         <KeyboardProvider>
           <ThemeProvider>
             <ErrorBoundary onError={handleRenderError}>
-              <AccountProvider>
-                {status === 'signedIn' && <BackgroundTasks />}
-                {status !== 'restoring' && <RootNavigator />}
-              </AccountProvider>
+              <AppLock>
+                <AccountProvider>
+                  {status === 'signedIn' && <BackgroundTasks />}
+                  {status !== 'restoring' && <RootNavigator />}
+                </AccountProvider>
+              </AppLock>
             </ErrorBoundary>
           </ThemeProvider>
         </KeyboardProvider>

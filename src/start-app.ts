@@ -8,7 +8,9 @@ import { setAdapters, type Adapters } from '@/adapters';
 import { reportError } from '@/adapters/report-error';
 import { setApiUrl } from '@/services/api-url';
 import { unregisterPushAfterSignOut } from '@/services/push.service';
+import { watchPendingRevocations } from '@/services/revocation.service';
 import { useCrashReportStore } from '@/stores/crash-report.store';
+import { restoreDiscreetMode } from '@/stores/discreet-mode.store';
 import { watchInviteLinks } from '@/stores/pending-invite.store';
 import { restoreSession } from '@/stores/session.store';
 import '@/theme/global.css';
@@ -33,6 +35,8 @@ export function startApp({ apiUrl, adapters }: { apiUrl: string; adapters: Adapt
   useCrashReportStore.subscribe(({ isEnabled }) => adapters.crashReport.setEnabled(isEnabled));
   unregisterPushAfterSignOut();
   watchInviteLinks().catch(reportError);
-  void restoreSession();
+  watchPendingRevocations();
+  // In this order, so that no signed-in screen renders before the lock.
+  void restoreDiscreetMode().then(restoreSession);
   registerRootComponent(App);
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Adapters } from '@/adapters';
 import { nativeAlarms } from '@/adapters/alarms';
 import { NativeDatePicker } from '@/adapters/date-picker';
+import { nativeDeviceLock } from '@/adapters/device-lock';
 import { nativeDraftFiles } from '@/adapters/draft-files';
 import { nativeFileExport } from '@/adapters/file-export';
 import { NativeHighlightedInput } from '@/adapters/highlighted-input';
@@ -17,6 +18,7 @@ import { browserAlarms } from './alarms';
 import { DemoLogins } from '../DemoLogins';
 import { consoleCrashReport } from './crash-report';
 import { BrowserDatePicker } from './date-picker';
+import { browserDeviceLock } from './device-lock';
 import { browserDraftFiles } from './draft-files';
 import { browserFileExport } from './file-export';
 import { BrowserHighlightedInput } from './highlighted-input';
@@ -38,6 +40,7 @@ export function createDevAdapters(): Adapters {
   return {
     alarms: isBrowser ? browserAlarms : nativeAlarms,
     crashReport: consoleCrashReport,
+    deviceLock: isBrowser ? browserDeviceLock : nativeDeviceLock,
     draftFiles: isBrowser ? browserDraftFiles : nativeDraftFiles,
     fileExport: isBrowser ? browserFileExport : nativeFileExport,
     identity: devIdentity,

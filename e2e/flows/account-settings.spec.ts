@@ -10,7 +10,7 @@ async function submitVerificationCode(page: Page, code: string) {
 }
 
 async function signOutThroughUi(page: Page) {
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { AlarmsAdapter } from './alarms';
 import type { CrashReportAdapter } from './crash-report';
 import type { DatePicker } from './date-picker';
+import type { DeviceLockAdapter } from './device-lock';
 import type { DraftFilesAdapter } from './draft-files';
 import type { FileExportAdapter } from './file-export';
 import type { HighlightedInput } from './highlighted-input';
@@ -20,6 +21,7 @@ import type { VideoPostersAdapter } from './video-posters';
 export interface Adapters {
   alarms: AlarmsAdapter;
   crashReport: CrashReportAdapter;
+  deviceLock: DeviceLockAdapter;
   draftFiles: DraftFilesAdapter;
   fileExport: FileExportAdapter;
   identity: IdentityAdapter;

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { nativeAlarms } from './alarms';
 import { createSentryCrashReport } from './crash-report';
 import { NativeDatePicker } from './date-picker';
+import { nativeDeviceLock } from './device-lock';
 import { nativeDraftFiles } from './draft-files';
 import { nativeFileExport } from './file-export';
 import { NativeHighlightedInput } from './highlighted-input';
@@ -25,6 +26,7 @@ export function createNativeAdapters(): Adapters {
       dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
       release: `sepal@${Constants.expoConfig?.version}`,
     }),
+    deviceLock: nativeDeviceLock,
     draftFiles: nativeDraftFiles,
     fileExport: nativeFileExport,
     identity: nativeIdentity,

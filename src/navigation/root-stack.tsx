@@ -11,10 +11,12 @@ import { memberRoutes } from './routes';
 import { onboardingRoutes, publicRoutes, signedOutRoutes } from './routes/accounts';
 import { firstAidRoutes } from './routes/learn';
 import { suspendedRoutes } from './routes/moderation';
+import { accountDataRoutes } from './routes/privacy';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
 import { useAccountStage } from './use-account-stage';
 
+const useIsSignedIn = () => useAccountStage() !== 'signedOut';
 const useIsSignedOut = () => useAccountStage() === 'signedOut';
 const useIsSuspended = () => useAccountStage() === 'suspended';
 const useIsOnboarding = () => useAccountStage() === 'onboarding';
@@ -44,6 +46,7 @@ export const rootStack = createNativeStackNavigator({
     Suspended: { if: useIsSuspended, screens: suspendedRoutes },
     Onboarding: { if: useIsOnboarding, screens: onboardingRoutes },
     Member: { if: useIsMember, screens: { Tabs: tabNavigator, ...memberRoutes } },
+    SignedIn: { if: useIsSignedIn, screens: accountDataRoutes },
     Public: { screens: { ...publicRoutes, ...firstAidRoutes } },
   },
 });

@@ -23,6 +23,7 @@ const ME_FORMAT_VERSION = 1;
 const meStorage = openRecordStorage<Me>(SESSION_KEY_PREFIX, ME_FORMAT_VERSION);
 const signOutCleanups = new Set<SignOutCleanup>();
 let pendingCleanup: Promise<unknown> = Promise.resolve();
+let expirySuppressionCount = 0;
 
 /** Who is signed in. Change it only through the functions of this module. */
 export const useSessionStore = create<SessionState>(() => ({
@@ -109,6 +110,16 @@ export function signOut(): Promise<void> {
 }
 
 /** Ends a session that the server has refused. Caches are deleted; unsent items wait for the same account. */
-export function expireSession(): Promise<void> {
-  return endSession({ hasExpired: true, extraCleanups: [] });
+export async function expireSession(): Promise<void> {
+  if (expirySuppressionCount === 0) await endSession({ hasExpired: true, extraCleanups: [] });
+}
+
+/** Disables `expireSession` while `action` revokes the session itself, as other requests may get their 401 first. */
+export async function runWithoutExpiry(action: () => Promise<void>): Promise<void> {
+  expirySuppressionCount += 1;
+  try {
+    await action();
+  } finally {
+    expirySuppressionCount -= 1;
+  }
 }

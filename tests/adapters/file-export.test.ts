@@ -47,3 +47,22 @@ it('deletes the file when sharing fails', async () => {
 
   expect(getSharedFile().exists).toBe(false);
 });
+
+it('deletes a partial download without sharing it', async () => {
+  const downloadFile = jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockRejectedValueOnce(new Error('connection lost'));
+  const download = {
+    url: 'https://api.sepal.test/me/export',
+    headers: {},
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  };
+
+  await expect(
+    nativeFileExport.exportDownload({ name: 'data.zip', mimeType: 'application/zip', ...download }),
+  ).rejects.toThrow('connection lost');
+
+  expect(downloadFile.mock.calls[0][1].exists).toBe(false);
+  expect(shareAsync).not.toHaveBeenCalled();
+});

@@ -21,9 +21,17 @@ export function createTestAdapters(): Adapters {
       cancelAlarm: jest.fn(async () => {}),
     },
     crashReport: { setEnabled: jest.fn(), reportError: jest.fn() },
+    deviceLock: {
+      authenticateOwner: jest.fn(async () => 'authenticated'),
+      setPreviewHidden: jest.fn(async () => {}),
+    },
     // jest-expo backs expo-file-system with an in-memory file system.
     draftFiles: nativeDraftFiles,
-    fileExport: { exportFile: jest.fn(async () => {}), deleteLeftoverFiles: jest.fn(async () => {}) },
+    fileExport: {
+      exportFile: jest.fn(async () => {}),
+      exportDownload: jest.fn(async () => {}),
+      deleteLeftoverFiles: jest.fn(async () => {}),
+    },
     identity: { listProviders: jest.fn(async () => []), requestCredential: jest.fn(async () => null) },
     location: { requestPosition: jest.fn(async () => null) },
     mediaPicker: { requestCameraPermission: jest.fn(async () => true), pickAssets: jest.fn(async () => []) },

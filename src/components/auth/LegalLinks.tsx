@@ -6,29 +6,28 @@ import { LEGAL_PAGES } from '@/constants/legal.gen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { mergeClasses } from '@/theme';
 
-const LINKED_PAGES = ['privacy', 'rules'] as const;
-
 type LegalLinksProps = Pick<ComponentProps<typeof Text>, 'color' | 'variant' | 'className'>;
 
-/** A row of links to the privacy text and the community rules. */
+/** A row of links to the privacy text, the community rules and the contact details. */
 export function LegalLinks({ className, ...textProps }: LegalLinksProps) {
   const navigation = useAppNavigation();
+  const links = [
+    { title: LEGAL_PAGES.privacy.title, onPress: () => navigation.navigate('Legal', { page: 'privacy' }) },
+    { title: LEGAL_PAGES.rules.title, onPress: () => navigation.navigate('Legal', { page: 'rules' }) },
+    { title: 'Contact', onPress: () => navigation.navigate('Contact') },
+  ];
 
   return (
     <View className={mergeClasses('flex-row flex-wrap items-center gap-x-1.5', className)}>
-      {LINKED_PAGES.map((page, index) => (
-        <Fragment key={page}>
+      {links.map(({ title, onPress }, index) => (
+        <Fragment key={title}>
           {index > 0 && (
             <Text {...textProps} aria-hidden>
               ·
             </Text>
           )}
-          <Pressable
-            role="link"
-            className="min-h-11 justify-center active:opacity-60"
-            onPress={() => navigation.navigate('Legal', { page })}
-          >
-            <Text {...textProps}>{LEGAL_PAGES[page].title}</Text>
+          <Pressable role="link" className="min-h-11 justify-center active:opacity-60" onPress={onPress}>
+            <Text {...textProps}>{title}</Text>
           </Pressable>
         </Fragment>
       ))}

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
+import { ThumbnailCover } from '@/components/discreet-mode/ThumbnailCover';
 import { DraftImage } from '@/components/media/DraftImage';
 import { Button, Card, IconButton, Text } from '@/components/ui';
 import { usePendingPostActions } from '@/hooks/use-pending-post-actions';
@@ -18,7 +19,7 @@ export function PendingPostCard({ item }: { item: OutboxItem<'post'> }) {
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="h-14 w-14 overflow-hidden rounded-media bg-surface-muted">
-          {media[0] && <DraftImage media={media[0]} />}
+          <ThumbnailCover postId={item.id}>{media[0] && <DraftImage media={media[0]} />}</ThumbnailCover>
         </View>
         <View className="flex-1 gap-1">
           <Text numberOfLines={1}>{caption || 'New post'}</Text>

@@ -6,7 +6,8 @@ import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormScreen } from '@/components/containers';
 import { AvatarPicker } from '@/components/profile/AvatarPicker';
 import { HandleField } from '@/components/profile/HandleField';
-import { FormTextField } from '@/components/ui';
+import { Button, FormTextField } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { updateProfile } from '@/services/profile.service';
 import { useMe } from '@/stores/session.store';
@@ -18,6 +19,7 @@ const schema = z.object({ displayName: displayNameSchema, handle: handleSchema }
 
 /** Asks for a display name, a handle and an optional avatar. */
 export function ProfileStep({ header, onComplete }: OnboardingStepProps) {
+  const navigation = useAppNavigation();
   const { displayName, handle = '' } = useMe();
   const { form, ...request } = useRequestForm({
     schema,
@@ -46,6 +48,13 @@ export function ProfileStep({ header, onComplete }: OnboardingStepProps) {
       <FormProvider {...form}>
         <HandleField />
       </FormProvider>
+      <Button
+        compact
+        variant="text"
+        label="Not for you? Delete this account"
+        className="mt-auto"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { Pressable, View, type ScrollViewProps } from 'react-native';
 
 import { PagedList } from '@/components/containers';
+import { ThumbnailCover } from '@/components/discreet-mode/ThumbnailCover';
 import { PostGridSkeleton } from '@/components/skeleton/PostGridSkeleton';
 import { Icon, RemoteImage } from '@/components/ui';
 import type { Post } from '@/dtos';
@@ -49,7 +50,9 @@ function PostTile({ post }: { post: Post }) {
       onPress={() => navigation.push('Post', { postId: post.id })}
       className="aspect-square overflow-hidden rounded-lg bg-surface-muted active:opacity-80"
     >
-      {cover.thumbnailUrl && <RemoteImage url={cover.thumbnailUrl} className="flex-1" />}
+      <ThumbnailCover postId={post.id}>
+        {cover.thumbnailUrl && <RemoteImage url={cover.thumbnailUrl} className="flex-1" />}
+      </ThumbnailCover>
       {(hasSeveralItems || cover.type === 'video') && (
         <View className="absolute right-1.5 top-1.5 rounded-full bg-scrim/60 p-1.5">
           <Icon icon={hasSeveralItems ? Images : Play} size={14} color="on-picture" />

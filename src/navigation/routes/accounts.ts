@@ -5,9 +5,11 @@ import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { ContactScreen } from '@/screens/legal/ContactScreen';
 import { LegalScreen } from '@/screens/legal/LegalScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { ChangeEmailScreen } from '@/screens/settings/ChangeEmailScreen';
+import { ChangePasswordScreen } from '@/screens/settings/ChangePasswordScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { VerifyEmailScreen } from '@/screens/settings/VerifyEmailScreen';
 
@@ -31,10 +33,12 @@ export const onboardingRoutes = {
 export const settingsRoutes = {
   Settings: { screen: SettingsScreen, linking: 'settings' },
   ChangeEmail: { screen: ChangeEmailScreen },
+  ChangePassword: { screen: ChangePasswordScreen },
   VerifyEmail: { screen: VerifyEmailScreen },
 };
 
 /** The routes that open with or without an account. */
 export const publicRoutes = {
+  Contact: { screen: ContactScreen },
   Legal: { screen: LegalScreen },
 };

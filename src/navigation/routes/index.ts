@@ -8,6 +8,7 @@ import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
 import { outboxRoutes } from './outbox';
 import { peopleRoutes } from './people';
+import { privacyRoutes } from './privacy';
 import { productRoutes } from './products';
 import { quizRoutes } from './quiz';
 import { spotRoutes } from './spots';
@@ -25,6 +26,7 @@ export const memberRoutes = {
   ...learnRoutes,
   ...outboxRoutes,
   ...peopleRoutes,
+  ...privacyRoutes,
   ...productRoutes,
   ...quizRoutes,
   ...settingsRoutes,

@@ -1,9 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { QueryView, ScreenHeader, ScrollScreen } from '@/components/containers';
 import { NoticeDetails } from '@/components/moderation/NoticeDetails';
 import { RulesRow } from '@/components/moderation/RulesRow';
+import { AccountDataRows } from '@/components/privacy/AccountDataRows';
 import { SignOutSection } from '@/components/settings/SignOutSection';
 import { NoticeSkeleton } from '@/components/skeleton/NoticeSkeleton';
 import { ListRow, Notice, RowGroup, Wordmark } from '@/components/ui';
@@ -50,6 +52,10 @@ export function SuspensionScreen() {
           onPress={() => navigation.navigate('AccountStatus')}
         />
         <RulesRow />
+        <ListRow icon={LifeBuoy} title="Contact" onPress={() => navigation.navigate('Contact')} />
+      </RowGroup>
+      <RowGroup title="Your data">
+        <AccountDataRows />
       </RowGroup>
       <SignOutSection />
     </ScrollScreen>

@@ -5,9 +5,9 @@ import { AboutSection } from '@/components/settings/AboutSection';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { CommunitySection } from '@/components/settings/CommunitySection';
-import { NotificationsSection } from '@/components/settings/NotificationsSection';
-import { PeopleSection } from '@/components/settings/PeopleSection';
+import { PrivacySection } from '@/components/settings/PrivacySection';
 import { SignOutSection } from '@/components/settings/SignOutSection';
+import { WellbeingSection } from '@/components/settings/WellbeingSection';
 import { Text } from '@/components/ui';
 
 /** Lists the settings. A feature adds its own as a section in `components/settings`. */
@@ -15,10 +15,10 @@ export function SettingsScreen() {
   return (
     <ScrollScreen header={<ScreenHeader title="Settings" />}>
       <AccountSection />
-      <PeopleSection />
-      <CommunitySection />
-      <NotificationsSection />
+      <PrivacySection />
+      <WellbeingSection />
       <AppearanceSection />
+      <CommunitySection />
       <AboutSection />
       <SignOutSection />
       <Text variant="caption" color="foreground-muted" className="py-2 text-center">
