@@ -23,7 +23,9 @@ test('deletes the account and clears the phone', async ({ openApp }) => {
 
   await expectSignedOut(page);
   await expect(author.api.get('/me')).rejects.toThrow('401');
-  await expect(reader.api.get('/users/{id}', { path: { id: author.id } })).rejects.toThrow('404');
+  await expect(reader.api.get('/handles/{handle}', { path: { handle: author.handle } })).rejects.toThrow(
+    '404',
+  );
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(author.id);
   await expect
     .poll(() => listMail(author.email))

@@ -53,13 +53,17 @@ func TestDeletionHidesContentBeforePurge(t *testing.T) {
 	member := apptest.NewServer(t).CreateMember(t)
 	buddy := member.CreateBuddy(t)
 	post, story, spot := member.CreatePost(t), member.CreateStory(t), member.CreateSpot(t)
+	paths := []string{
+		"/handles/" + member.Handle, "/posts/" + post.ID.String(), "/stories/" + story.ID.String(),
+		"/spots/" + spot.ID.String(), post.Media[0].URL,
+	}
+	for _, path := range paths {
+		buddy.Get(t, path).RequireSuccess(t)
+	}
 
 	deleteAccount(t, member)
 
-	for _, path := range []string{
-		"/users/" + member.ID.String(), "/posts/" + post.ID.String(), "/stories/" + story.ID.String(),
-		"/spots/" + spot.ID.String(), post.Media[0].URL,
-	} {
+	for _, path := range paths {
 		assert.Equal(t, http.StatusNotFound, buddy.Get(t, path).Status, path)
 	}
 }
