@@ -33,7 +33,7 @@ var impersonalTables = map[string]string{
 
 // retainedTables have rows that outlive an account.
 var retainedTables = map[string]string{
-	"audit_entries":    "the record of staff actions; the purge removes the actor and the member's label",
+	"audit_entries":    "the record of staff actions, which names no member; the purge removes the actor",
 	"case_copies":      "evidence, erased by a timed job once the appeal period is over",
 	"moderation_cases": "the record of a decision; the purge removes the author",
 	"spots":            "public spots stay without an author; a trigger deletes the others",

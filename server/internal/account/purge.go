@@ -93,7 +93,7 @@ func (s *Service) deleteRows(ctx context.Context, userID uuid.UUID) error {
 	return err
 }
 
-// deleteUser handles the rows that no foreign key reaches, then lets the user row cascade to the rest.
+// deleteUser deletes the works that were never published, then lets the user row cascade to the rest.
 func deleteUser(tx *gorm.DB, userID uuid.UUID) error {
 	err := tx.Exec(`
 		DELETE FROM works WHERE author_id = ?
@@ -101,9 +101,6 @@ func deleteUser(tx *gorm.DB, userID uuid.UUID) error {
 		userID).Error
 	if err != nil {
 		return fmt.Errorf("delete works that would have no revision: %w", err)
-	}
-	if err := tx.Exec("UPDATE audit_entries SET target_label = 'Deleted account' WHERE target_id = ?", userID).Error; err != nil {
-		return fmt.Errorf("anonymise audit entries: %w", err)
 	}
 	if err := tx.Delete(&model.User{ID: userID}).Error; err != nil {
 		return fmt.Errorf("delete user row: %w", err)
