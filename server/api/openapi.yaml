@@ -36,6 +36,56 @@ paths:
           description: The instance can serve requests.
           content: {application/json: {schema: {$ref: '#/components/schemas/Health'}}}
         default: {$ref: '#/components/responses/Refusal'}
+  /me:
+    delete:
+      operationId: deleteMe
+      summary: Deletes the account for good. It is hidden and signed out at once, and a job purges it.
+      x-allow-incomplete-profile: true
+      x-allow-suspended: true
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+    get:
+      operationId: getMe
+      summary: Returns the signed-in account.
+      x-allow-suspended: true
+      responses:
+        '200':
+          description: The signed-in account.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+    patch:
+      operationId: updateMe
+      summary: Changes the given fields of the own profile.
+      x-allow-incomplete-profile: true
+      requestBody:
+        required: true
+        content: {application/json: {schema: {$ref: '#/components/schemas/ProfileUpdate'}}}
+      responses:
+        '200':
+          description: The signed-in account.
+          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/sessions:
+    delete:
+      operationId: logOutEverywhere
+      summary: Revokes every session, including the current one.
+      x-allow-incomplete-profile: true
+      x-allow-suspended: true
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /me/export:
+    get:
+      operationId: exportMe
+      summary: Streams the account's data as a ZIP archive of JSON documents and media files.
+      x-allow-suspended: true
+      x-rate-limit: {count: 5, periodSeconds: 3600}
+      responses:
+        '200':
+          description: The archive. A failure after the first byte breaks the connection.
+          content: {application/zip: {schema: {type: string, format: binary}}}
+        default: {$ref: '#/components/responses/Refusal'}
   /staff/audit:
     get:
       operationId: listAuditEntries
@@ -1438,28 +1488,6 @@ paths:
         '200':
           description: The product.
           content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}
-        default: {$ref: '#/components/responses/Refusal'}
-  /me:
-    get:
-      operationId: getMe
-      summary: Returns the signed-in account.
-      x-allow-suspended: true
-      responses:
-        '200':
-          description: The signed-in account.
-          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
-        default: {$ref: '#/components/responses/Refusal'}
-    patch:
-      operationId: updateMe
-      summary: Changes the given fields of the own profile.
-      x-allow-incomplete-profile: true
-      requestBody:
-        required: true
-        content: {application/json: {schema: {$ref: '#/components/schemas/ProfileUpdate'}}}
-      responses:
-        '200':
-          description: The signed-in account.
-          content: {application/json: {schema: {$ref: '#/components/schemas/Me'}}}
         default: {$ref: '#/components/responses/Refusal'}
   /interests:
     get:
@@ -3229,6 +3257,7 @@ components:
       properties:
         mutedTopics: {type: array, items: {$ref: '#/components/schemas/NotificationTopic'}}
         showNames: {type: boolean, description: Whether a push says who did what. It never quotes content.}
+        socialPausedAt: {type: string, format: date-time, description: When the current pause began.}
         socialPausedUntil:
           type: string
           format: date-time
