@@ -48,7 +48,7 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/internal-regex': '^@(tests)?/' },
+    settings: { 'import/internal-regex': '^@(tests|console)?/' },
     rules: {
       'import/no-restricted-paths': [
         'error',

@@ -50,6 +50,7 @@ export default defineConfig({
       cwd: 'server',
       env: {
         PORT: API_PORT,
+        CONSOLE_DIRECTORY: path.join(__dirname, 'console/dist'),
         DATABASE_URL: getDatabaseUrl(),
         MEDIA_DIRECTORY: path.join(__dirname, 'test-results/media'),
       },

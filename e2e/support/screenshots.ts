@@ -15,9 +15,13 @@ async function waitForLayout(page: Page): Promise<void> {
   );
 }
 
-/** Writes `screenshots/<name>-<light|dark>-<320|390>.png`, and leaves the page in light mode at full size. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const viewport of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
+/** Writes `screenshots/<name>-<light|dark>-<width>.png`, and leaves the page in light mode at the last of `viewports`. */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  viewports = [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT],
+): Promise<void> {
+  for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });

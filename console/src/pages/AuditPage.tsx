@@ -1,0 +1,58 @@
+import { ScrollText } from 'lucide-react';
+
+import type { AuditEntry } from '@/dtos';
+import { PageFrame } from '@console/components/layout/PageFrame';
+import { MemberLink } from '@console/components/member/MemberLink';
+import { DataTable } from '@console/components/table/DataTable';
+import type { Column } from '@console/components/table/Table';
+import { Tag } from '@console/components/ui/Tag';
+import { Hint } from '@console/components/ui/Text';
+import { useList } from '@console/hooks/use-list';
+import { api } from '@console/services/api';
+import { formatDateTime, formatIdentifier } from '@console/utils/format';
+
+const columns: Column<AuditEntry>[] = [
+  {
+    header: 'Action',
+    renderCell: (entry) => (
+      <div className="space-y-1">
+        <Tag
+          tone="primary"
+          label={`${formatIdentifier(entry.action)} · ${formatIdentifier(entry.targetKind)}`}
+        />
+        <p className="font-semibold">{entry.targetLabel}</p>
+      </div>
+    ),
+  },
+  { header: 'Reason', renderCell: (entry) => <p className="whitespace-pre-wrap">{entry.reason}</p> },
+  {
+    header: 'By',
+    className: 'w-44 xl:w-52',
+    renderCell: ({ actor }) => (actor ? <MemberLink user={actor} /> : <Hint>A former moderator</Hint>),
+  },
+  {
+    header: 'When',
+    className: 'w-28 xl:w-44',
+    renderCell: (entry) => <Hint>{formatDateTime(entry.createdAt)}</Hint>,
+  },
+];
+
+/** Every staff action, newest first. */
+export function AuditPage() {
+  const list = useList(['audit'], (query) => api.get('/staff/audit', { query }));
+  return (
+    <PageFrame title="Audit log" subtitle="Who did what, and why.">
+      <DataTable
+        label="Entries"
+        list={list}
+        columns={columns}
+        getRowKey={(entry) => entry.id}
+        empty={{
+          icon: ScrollText,
+          title: 'Nothing on record',
+          message: 'Every staff action will be listed here.',
+        }}
+      />
+    </PageFrame>
+  );
+}
