@@ -1,18 +1,12 @@
 import type { SystemAdapter } from '@/adapters/system';
 
-/** Stands in for the settings page and the share sheet with browser dialogs and a download. */
+/** Stands in for the settings page and the share sheet with browser dialogs. */
 export const browserSystem: SystemAdapter = {
   async openSettings() {
     window.alert('On a phone, this opens the system settings for Sepal.');
   },
   async shareText(text) {
     window.prompt('On a phone, this opens the share sheet with:', text);
-  },
-  async shareFile({ uri }) {
-    const link = document.createElement('a');
-    link.href = uri;
-    link.download = '';
-    link.click();
   },
   // A page cannot clear the browser's HTTP cache.
   async clearImageCaches() {},

@@ -13,6 +13,12 @@ export interface DeviceLockAdapter {
 
 const MAX_BLUR_INTENSITY = 1;
 
+async function setScreenshotsBlocked(isBlocked: boolean): Promise<void> {
+  // The library ignores a repeated request, which would leave the window of a recreated activity unprotected.
+  await ScreenCapture.allowScreenCaptureAsync();
+  if (isBlocked) await ScreenCapture.preventScreenCaptureAsync();
+}
+
 /** The device lock on expo-local-authentication and expo-screen-capture. */
 export const nativeDeviceLock: DeviceLockAdapter = {
   async authenticateOwner(promptMessage) {
@@ -22,9 +28,7 @@ export const nativeDeviceLock: DeviceLockAdapter = {
   },
   setPreviewHidden(isHidden) {
     // Android blanks the preview only of a window that also forbids screenshots.
-    if (Platform.OS === 'android') {
-      return isHidden ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
-    }
+    if (Platform.OS === 'android') return setScreenshotsBlocked(isHidden);
     return isHidden
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
       : ScreenCapture.disableAppSwitcherProtectionAsync();

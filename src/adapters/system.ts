@@ -1,12 +1,10 @@
 import { Image } from 'expo-image';
-import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 
 /** The operating system's settings page, share sheet and image caches. */
 export interface SystemAdapter {
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
-  shareFile(file: { uri: string; mimeType: string }): Promise<void>;
   clearImageCaches(): Promise<void>;
 }
 
@@ -16,7 +14,6 @@ export const nativeSystem: SystemAdapter = {
   async shareText(text) {
     await Share.share({ message: text });
   },
-  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
   async clearImageCaches() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },

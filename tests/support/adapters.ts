@@ -52,7 +52,6 @@ export function createTestAdapters(): Adapters {
     system: {
       openSettings: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
-      shareFile: jest.fn(async () => {}),
       clearImageCaches: jest.fn(async () => {}),
     },
     videoPosters: { createPoster: jest.fn(async (videoUri) => `${videoUri}.jpg`) },

@@ -16,6 +16,8 @@ export function AppLock({ children }: PropsWithChildren) {
   const isLocked = useDiscreetModeStore((state) => state.isLocked) && isSignedIn;
 
   useEffect(() => {
+    // When Android recreates the activity, the store survives and the change to 'active' precedes this effect.
+    if (AppState.currentState === 'active') applyAppState('active');
     const subscription = AppState.addEventListener('change', applyAppState);
     return () => subscription.remove();
   }, []);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { TextInput, type AppStateStatus } from 'react-native';
+import { AppState, TextInput, type AppStateStatus } from 'react-native';
 
 import { getAdapters } from '@/adapters';
 import { AppLock } from '@/components/discreet-mode/AppLock';
@@ -57,6 +57,17 @@ it('locks at launch if the setting cannot be read', async () => {
 
 describe('while on', () => {
   beforeEach(() => saveDiscreetMode(true));
+
+  it('unlocks after the app became active while it was unmounted', async () => {
+    await changeAppState('background');
+    const { currentState } = AppState;
+    AppState.currentState = 'active';
+
+    await renderLock();
+    AppState.currentState = currentState;
+
+    expect(screen.queryByTestId('app-cover')).toBeNull();
+  });
 
   it('cannot be turned off without unlocking', async () => {
     getPromptMock().mockResolvedValue('failed');
