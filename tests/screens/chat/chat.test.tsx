@@ -1,3 +1,5 @@
+import '@tests/support/list-layout-mock';
+
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState } from 'react-native';
@@ -34,13 +36,6 @@ import { renderScreen } from '../../support/render';
 import { getFakeSocket } from '../../support/socket-mock';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
-// jest lays nothing out, and FlashList renders every row whose height is zero. This is the library's own mock.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
 
 const route = { params: { chatId: CHAT_ID } };
 
