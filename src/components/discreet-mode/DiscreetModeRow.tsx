@@ -20,7 +20,7 @@ export function DiscreetModeRow() {
     <SwitchRow
       icon={EyeOff}
       title="Discreet mode"
-      subtitle="App lock, blank preview and covered photos"
+      subtitle="App lock and covered photos"
       value={isEnabled}
       onChange={(value) => void changeDiscreetMode(value)}
     />

@@ -18,7 +18,7 @@ export function AccountSection() {
       <ListRow
         icon={UserRoundPen}
         title="Edit profile"
-        subtitle="Name, pictures and interests"
+        subtitle="Name, photos and bio"
         onPress={() => navigation.navigate('EditProfile')}
       />
       <ListRow
@@ -40,7 +40,7 @@ export function AccountSection() {
         <ListRow
           icon={KeyRound}
           title={hasPassword ? 'Change password' : 'Set a password'}
-          subtitle="For signing in with your email"
+          subtitle="For email sign-in"
           onPress={() => navigation.navigate('ChangePassword')}
         />
       )}

@@ -47,26 +47,7 @@ export function DeleteAccountScreen() {
   });
 
   return (
-    <ScrollScreen
-      header={<ScreenHeader title="Delete account" />}
-      footer={
-        <View className="gap-2">
-          <Controller
-            control={form.control}
-            name="isAcknowledged"
-            render={({ field, fieldState }) => (
-              <Checkbox
-                label="I know this can’t be undone"
-                checked={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-          <SubmitButton variant="danger" label="Delete my account" request={request} />
-        </View>
-      }
-    >
+    <ScrollScreen header={<ScreenHeader title="Delete account" />}>
       <Text color="foreground-muted">
         Your account disappears at once and you’re signed out everywhere. We erase it within 30 days, usually
         in minutes.
@@ -85,12 +66,24 @@ export function DeleteAccountScreen() {
       </RowGroup>
       <RowGroup title="What stays">
         <ListRow icon={BookOpen} title="Published work and public spots" subtitle="Without your name" />
-        <ListRow
-          icon={Flag}
-          title="Anything that was reported"
-          subtitle="For staff only, until 30 days after they decide"
-        />
+        <ListRow icon={Flag} title="Anything that was reported" subtitle="Until 30 days after staff decide" />
       </RowGroup>
+      {/* Not a fixed footer, so that a small screen scrolls past the consequences first. */}
+      <View className="mt-auto gap-2">
+        <Controller
+          control={form.control}
+          name="isAcknowledged"
+          render={({ field, fieldState }) => (
+            <Checkbox
+              label="I know this can’t be undone"
+              checked={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+        <SubmitButton variant="danger" label="Delete my account" request={request} />
+      </View>
     </ScrollScreen>
   );
 }

@@ -49,6 +49,12 @@ export function DownloadDataScreen() {
       <Text color="foreground-muted">
         You get one ZIP file and choose where it goes. Sepal keeps no copy of it.
       </Text>
+      <Notice
+        tone="accent"
+        icon={LockOpen}
+        title="The file isn’t encrypted."
+        message="Anyone who has it can read it, so keep it somewhere private."
+      />
       <RowGroup title="What’s inside">
         <ListRow icon={UserRound} title="Your account" subtitle="Profile, consents and settings" />
         <ListRow
@@ -63,12 +69,6 @@ export function DownloadDataScreen() {
           subtitle="Buddies, follows, likes, bookmarks and quiz answers"
         />
       </RowGroup>
-      <Notice
-        tone="accent"
-        icon={LockOpen}
-        title="The file isn’t encrypted."
-        message="Anyone who has it can read it, so keep it somewhere private."
-      />
     </ScrollScreen>
   );
 }

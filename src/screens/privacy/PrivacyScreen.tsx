@@ -46,7 +46,7 @@ export function PrivacyScreen() {
         <SwitchRow
           icon={Bug}
           title="Crash reports"
-          subtitle="Sent to Sentry, without your name or words"
+          subtitle="To Sentry, without your name"
           value={sendsCrashReports}
           onChange={setCrashReportsEnabled}
         />

@@ -12,8 +12,7 @@ import { useSessionStore } from '@/stores/session.store';
 import { buildMe } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { renderScreen, setOnline } from '@tests/support/render';
-
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
+import { pressButton } from '@tests/support/user-actions';
 
 it.each([
   ['Journal', false],
