@@ -336,6 +336,15 @@ paths:
       responses:
         '204': {description: Done.}
         default: {$ref: '#/components/responses/Refusal'}
+  /chats/{id}/hidden-members:
+    delete:
+      operationId: removeHiddenGroupMembers
+      summary: Lets the admin remove the members that `hiddenMemberCount` counts.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': {description: Done.}
+        default: {$ref: '#/components/responses/Refusal'}
   /chats/{id}/admin:
     put:
       operationId: transferGroupAdmin
@@ -1143,8 +1152,8 @@ paths:
           description: The term.
           content: {application/json: {schema: {$ref: '#/components/schemas/ModerationTerm'}}}
         default: {$ref: '#/components/responses/Refusal'}
-  /staff/terms/{id}:
-    delete:
+  /staff/terms/{id}/delete:
+    post:
       operationId: deleteTerm
       summary: Deletes a term. Its cases stay.
       parameters:
@@ -1906,7 +1915,8 @@ paths:
           description: The pharmacy or shop.
           content: {application/json: {schema: {$ref: '#/components/schemas/StaffSpot'}}}
         default: {$ref: '#/components/responses/Refusal'}
-    delete:
+  /staff/spots/{id}/delete:
+    post:
       operationId: deleteStaffSpot
       summary: Deletes a pharmacy or shop. Its posts stay, without a spot.
       parameters:
@@ -2364,6 +2374,9 @@ components:
           type: array
           description: Everyone whom the member may see, the member included, in order of joining.
           items: {$ref: '#/components/schemas/ChatMember'}
+        hiddenMemberCount:
+          type: integer
+          description: For a group's admin only. How many members a block or a suspension keeps out of `members`.
         seenMarks: {type: array, items: {$ref: '#/components/schemas/SeenMark'}}
     ChatMember:
       type: object

@@ -1,8 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
 
-import type { UserSummary } from '@/dtos';
+import type { ContentStatus, UserSummary } from '@/dtos';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { showToast } from '@/stores/toast.store';
 
@@ -21,4 +22,9 @@ export function createBlockAction(
   blockMember: (user: UserSummary) => unknown,
 ): SheetAction {
   return { label: `Block @${user.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(user) };
+}
+
+/** Lists the menu entry that edits own content, or none while that content is under review. */
+export function listEditActions(status: ContentStatus, label: string, onPress: () => void): SheetAction[] {
+  return status === 'visible' ? [{ label, icon: Pencil, onPress }] : [];
 }

@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Post } from '@/dtos';
@@ -6,7 +5,7 @@ import { useDeletePost } from '@/queries/post/use-delete-post';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
-import { createBlockAction } from './common-sheet-actions';
+import { createBlockAction, listEditActions } from './common-sheet-actions';
 import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
@@ -29,7 +28,7 @@ export function usePostOptions(post: Post): SheetAction[] {
     });
 
   const authorOptions: SheetAction[] = [
-    { label: 'Edit post', icon: Pencil, onPress: () => navigation.navigate('EditPost', { postId: post.id }) },
+    ...listEditActions(post.status, 'Edit post', () => navigation.navigate('EditPost', { postId: post.id })),
     { label: 'Delete post', icon: Trash, destructive: true, onPress: confirmDeletion },
   ];
   const readerOptions: SheetAction[] = [

@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Product } from '@/dtos';
@@ -6,14 +5,14 @@ import { useDeleteProduct } from '@/queries/product/use-products';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
-import { createBlockAction } from './common-sheet-actions';
+import { createBlockAction, listEditActions } from './common-sheet-actions';
 import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
 
 /** Returns the entries of a product's options menu. */
-export function useProductOptions({ id, name, brand }: Product): SheetAction[] {
+export function useProductOptions({ id, name, brand, status }: Product): SheetAction[] {
   const me = useMe();
   const navigation = useAppNavigation();
   const blockMember = useBlockMember(() => navigation.goBack());
@@ -37,11 +36,7 @@ export function useProductOptions({ id, name, brand }: Product): SheetAction[] {
       createBlockAction(brand, blockMember),
     ];
   return [
-    {
-      label: 'Edit product',
-      icon: Pencil,
-      onPress: () => navigation.navigate('EditProduct', { productId: id }),
-    },
+    ...listEditActions(status, 'Edit product', () => navigation.navigate('EditProduct', { productId: id })),
     { label: 'Delete product', icon: Trash, destructive: true, onPress: confirmDeletion },
   ];
 }

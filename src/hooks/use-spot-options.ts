@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Spot } from '@/dtos';
@@ -11,6 +10,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 import { showToast } from '@/stores/toast.store';
 import { formatCoordinates } from '@/utils/geo';
 
+import { listEditActions } from './common-sheet-actions';
 import { createReportAction } from './report-action';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
@@ -41,7 +41,7 @@ export function useSpotOptions(spot: Spot): SheetAction[] {
   const copyOption: SheetAction = { label: 'Copy coordinates', icon: Copy, onPress: copyCoordinates };
   if (!spot.isOwn) return [copyOption, createReportAction({ kind: 'spot', id: spot.id })];
   return [
-    { label: 'Edit spot', icon: Pencil, onPress: () => navigation.navigate('EditSpot', { spotId: spot.id }) },
+    ...listEditActions(spot.status, 'Edit spot', () => navigation.navigate('EditSpot', { spotId: spot.id })),
     copyOption,
     { label: 'Delete spot', icon: Trash, destructive: true, onPress: confirmDeletion },
   ];

@@ -45,6 +45,11 @@ export function removeGroupMember(id: string, userId: string) {
   return api.delete('/chats/{id}/members/{userId}', { path: { id, userId } });
 }
 
+/** Removes the members whom a block or a suspension hides from a group's admin. */
+export function removeHiddenGroupMembers(id: string) {
+  return api.delete('/chats/{id}/hidden-members', { path: { id } });
+}
+
 /** Hands the admin role to another member. */
 export function transferGroupAdmin(id: string, userId: string) {
   return api.put('/chats/{id}/admin', { path: { id }, body: { userId } });

@@ -83,6 +83,15 @@ paths:
       responses:
         '204': { description: Done. }
         default: { $ref: '#/components/responses/Refusal' }
+  /chats/{id}/hidden-members:
+    delete:
+      operationId: removeHiddenGroupMembers
+      summary: Lets the admin remove the members that `hiddenMemberCount` counts.
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': { description: Done. }
+        default: { $ref: '#/components/responses/Refusal' }
   /chats/{id}/admin:
     put:
       operationId: transferGroupAdmin
@@ -220,6 +229,9 @@ components:
           type: array
           description: Everyone whom the member may see, the member included, in order of joining.
           items: { $ref: '#/components/schemas/ChatMember' }
+        hiddenMemberCount:
+          type: integer
+          description: For a group's admin only. How many members a block or a suspension keeps out of `members`.
         seenMarks: { type: array, items: { $ref: '#/components/schemas/SeenMark' } }
     ChatMember:
       type: object

@@ -99,8 +99,8 @@ paths:
           description: The term.
           content: { application/json: { schema: { $ref: '#/components/schemas/ModerationTerm' } } }
         default: { $ref: '#/components/responses/Refusal' }
-  /staff/terms/{id}:
-    delete:
+  /staff/terms/{id}/delete:
+    post:
       operationId: deleteTerm
       summary: Deletes a term. Its cases stay.
       parameters:

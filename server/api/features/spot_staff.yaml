@@ -26,7 +26,8 @@ paths:
           description: The pharmacy or shop.
           content: { application/json: { schema: { $ref: '#/components/schemas/StaffSpot' } } }
         default: { $ref: '#/components/responses/Refusal' }
-    delete:
+  /staff/spots/{id}/delete:
+    post:
       operationId: deleteStaffSpot
       summary: Deletes a pharmacy or shop. Its posts stay, without a spot.
       parameters:

@@ -32,8 +32,8 @@ func WithSpot(spotID uuid.UUID) PostOption {
 	return func(input *openapi.PostInput) { input.SpotID = &spotID }
 }
 
-// BuildSpotInput returns the input of a community spot in Berlin, with the default visibility.
-func BuildSpotInput(options ...SpotOption) openapi.SpotInput {
+// buildSpotInput returns the input of a community spot in Berlin, with the default visibility.
+func buildSpotInput(options ...SpotOption) openapi.SpotInput {
 	input := openapi.SpotInput{Type: openapi.SpotTypeCommunity, Name: "Sunset jetty", Lat: 52.52, Lon: 13.4}
 	for _, apply := range options {
 		apply(&input)
@@ -41,10 +41,10 @@ func BuildSpotInput(options ...SpotOption) openapi.SpotInput {
 	return input
 }
 
-// CreateSpot adds the spot of BuildSpotInput.
+// CreateSpot adds the spot of buildSpotInput.
 func (m Member) CreateSpot(t *testing.T, options ...SpotOption) openapi.Spot {
 	t.Helper()
-	return Decode[openapi.Spot](t, m.Post(t, "/spots", BuildSpotInput(options...)))
+	return Decode[openapi.Spot](t, m.Post(t, "/spots", buildSpotInput(options...)))
 }
 
 // GetSpot returns a spot as the member sees it.

@@ -59,13 +59,24 @@ func (s *Service) LoadArchive(ctx context.Context, userID uuid.UUID) (Archive, e
 	return Archive{createdAt: now, documents: documents, files: files, media: s.Media}, err
 }
 
+// visibleViews holds what the account may see of other members, so that the export reveals no more than the app.
+const visibleViews = `
+	WITH members AS NOT MATERIALIZED (@members),
+		blocked_members AS NOT MATERIALIZED (@blockedMembers),
+		readable_works AS NOT MATERIALIZED (@readableWorks)`
+
 func loadDocuments(db *gorm.DB, userID uuid.UUID) (map[string]any, error) {
+	arguments := map[string]any{
+		"user":          userID,
+		"members":       visibility.QueryUsers(db, userID).Select("id, handle"),
+		"readableWorks": visibility.QueryWorks(db, userID).Select("works.id, title"),
+		"blockedMembers": visibility.QueryBlockListUsers(db, userID).Select("handle, blocks.created_at").
+			Joins("JOIN blocks ON blocks.blocked_id = users.id AND blocks.blocker_id = ?", userID),
+	}
 	documents := map[string]any{}
 	for _, section := range sections {
-		encoded, err := database.FindRow[string](db.Raw(`
-			WITH members AS NOT MATERIALIZED (@members)
-			SELECT CAST(COALESCE(json_agg(exported), '[]') AS text) FROM (`+section.query+`) AS exported`,
-			sql.Named("members", visibility.QueryUsers(db, userID).Select("id, handle")), sql.Named("user", userID)))
+		encoded, err := database.FindRow[string](db.Raw(visibleViews+`
+			SELECT CAST(COALESCE(json_agg(exported), '[]') AS text) FROM (`+section.query+`) AS exported`, arguments))
 		if err != nil {
 			return nil, fmt.Errorf("export table %s: %w", section.table, err)
 		}

@@ -12,6 +12,7 @@ import (
 	"sepal/server/internal/chat"
 	"sepal/server/internal/database"
 	"sepal/server/internal/mail"
+	"sepal/server/internal/media"
 	"sepal/server/internal/model"
 )
 
@@ -85,12 +86,28 @@ func (s *Service) deleteRows(ctx context.Context, userID uuid.UUID) error {
 		if events, err = s.unlinkAccount(tx, userID); err != nil {
 			return err
 		}
+		if err := detachUnpublishedCovers(tx, userID); err != nil {
+			return err
+		}
 		return deleteUser(tx, userID)
 	})
 	if err == nil {
 		s.Chats.EmitEvents(events)
 	}
 	return err
+}
+
+// detachUnpublishedCovers releases the covers that only the account's unpublished revisions show.
+// One that was published before has no owner, so DeleteOwnerFiles misses it.
+func detachUnpublishedCovers(tx *gorm.DB, userID uuid.UUID) error {
+	keys, err := database.FindRows[string](tx.Raw(`
+		SELECT cover->>'key' FROM work_revisions WHERE owner_id = ? AND cover->>'key' IS NOT NULL
+		EXCEPT SELECT cover->>'key' FROM work_revisions JOIN works ON works.id = work_id
+		WHERE works.author_id = ? AND owner_id IS NULL`, userID, userID))
+	if err != nil {
+		return err
+	}
+	return media.DetachKeys(tx, keys...)
 }
 
 // deleteUser deletes the works that were never published, then lets the user row cascade to the rest.

@@ -5,7 +5,7 @@ type section struct {
 	name  string
 	table string
 	// query names each column, so that a new column is never exported by accident. It reads the account's id
-	// from @user, and other members' handles from "members", which holds only those that the account may see.
+	// from @user, and other members' data from the views of visibleViews.
 	query string
 }
 
@@ -68,16 +68,14 @@ var sections = []section{
 	{"people/received-requests", "buddy_requests", `
 		SELECT handle, source, declined, created_at
 		FROM buddy_requests JOIN members ON id = requester_id WHERE addressee_id = @user ORDER BY created_at`},
-	{"people/blocked", "blocks", `
-		SELECT handle, blocks.created_at FROM blocks JOIN users ON id = blocked_id
-		WHERE blocker_id = @user AND deleted_at IS NULL ORDER BY blocks.created_at`},
+	{"people/blocked", "blocks", `SELECT handle, created_at FROM blocked_members ORDER BY created_at`},
 	{"people/invitations", "invites", `SELECT uses, expires_at FROM invites WHERE owner_id = @user ORDER BY expires_at`},
 
 	{"activity/likes", "likes", `SELECT post_id, created_at FROM likes WHERE user_id = @user ORDER BY created_at`},
 	{"activity/story-views", "story_views", `SELECT story_id, hearted, viewed_at FROM story_views WHERE viewer_id = @user ORDER BY viewed_at`},
 	{"activity/bookmarks", "bookmarks", `
 		SELECT bookmarks.work_id AS id, title, created_at
-		FROM bookmarks LEFT JOIN work_revisions ON work_revisions.work_id = bookmarks.work_id AND status = 'published'
+		FROM bookmarks LEFT JOIN readable_works ON readable_works.id = bookmarks.work_id
 		WHERE user_id = @user ORDER BY created_at`},
 	{"activity/notifications", "notifications", `
 		SELECT kind, title, read, created_at FROM notifications WHERE recipient_id = @user ORDER BY created_at`},

@@ -39,7 +39,9 @@ var (
 	ErrRateLimited     = New(RateLimited, "rate_limited", "That was a lot at once. Please try again later.")
 	ErrMalformed       = New(Malformed, "malformed_request", "We couldn’t read that request.")
 	ErrTooLarge        = New(TooLarge, "too_large", "That is too large to send.")
-	ErrUnavailable     = New(Unavailable, "unavailable", "Sepal isn’t available right now. Please try again in a moment.")
+	// ErrUnderReview refuses an edit of hidden content, so that a dismissal restores the version that staff saw.
+	ErrUnderReview = New(Conflict, "under_review", "This is under review, so it can’t be edited right now.")
+	ErrUnavailable = New(Unavailable, "unavailable", "Sepal isn’t available right now. Please try again in a moment.")
 )
 
 // New returns a refusal that concerns the whole request.

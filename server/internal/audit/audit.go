@@ -4,7 +4,6 @@ package audit
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -71,7 +70,7 @@ func (s *Service) ListEntries(ctx context.Context, query, cursor *string) (pagin
 	if phrase := text.CleanQuery(query); phrase != "" {
 		entries = entries.Where(
 			"audit_entries.search_text LIKE fold_text(?) OR audit_entries.actor_id = (SELECT id FROM users WHERE handle = lower(?))",
-			"%"+database.EscapeLike(phrase)+"%", strings.TrimPrefix(phrase, "@"))
+			database.BuildContainsPattern(phrase), phrase)
 	}
 	return pagination.List(entries, keyset, cursor, s.presentEntry)
 }

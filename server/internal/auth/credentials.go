@@ -15,7 +15,7 @@ import (
 
 // ChangePassword sets a signed-in account's password and replaces every session with a new one.
 func (s *Service) ChangePassword(ctx context.Context, userID uuid.UUID, input openapi.PasswordChangeRequest) (openapi.Session, error) {
-	if err := s.ConfirmPassword(ctx, userID, "currentPassword", input.CurrentPassword); err != nil {
+	if err := s.confirmPassword(ctx, userID, "currentPassword", input.CurrentPassword); err != nil {
 		return openapi.Session{}, err
 	}
 	return s.replacePassword(ctx, userID, input.Password, nil)

@@ -19,7 +19,7 @@ func (s *Service) ChangeEmail(ctx context.Context, userID uuid.UUID, input opena
 	if err != nil {
 		return openapi.Me{}, err
 	}
-	if err := s.ConfirmPassword(ctx, userID, "password", input.Password); err != nil {
+	if err := s.confirmPassword(ctx, userID, "password", input.Password); err != nil {
 		return openapi.Me{}, err
 	}
 	isTaken, err := database.HasRow(QueryUserByEmail(s.DB.WithContext(ctx), email).Where("id <> ?", userID))

@@ -44,9 +44,9 @@ func (s *Service) LogIn(ctx context.Context, input openapi.LoginRequest) (starte
 	return started, err
 }
 
-// ConfirmPassword checks a signed-in account's password, if it has one, before a sensitive change.
+// confirmPassword checks a signed-in account's password, if it has one, before a sensitive change.
 // A mismatch is an error on field, because the app signs out on a 401.
-func (s *Service) ConfirmPassword(ctx context.Context, userID uuid.UUID, field string, password *string) error {
+func (s *Service) confirmPassword(ctx context.Context, userID uuid.UUID, field string, password *string) error {
 	user, err := profile.FindAccount(s.DB.WithContext(ctx), userID)
 	if err != nil || user.PasswordHash == nil {
 		return err

@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -64,7 +65,12 @@ func (s *Service) GetChat(ctx context.Context, viewerID, chatID uuid.UUID) (open
 			User: member.PresentUser(s.Signer), Relationship: member.PresentRelationship(), IsAdmin: member.IsAdmin,
 		}
 	}
-	return detail, nil
+	if !slices.ContainsFunc(members, func(member memberRow) bool { return member.IsAdmin && member.UserID == viewerID }) {
+		return detail, nil
+	}
+	memberIDs, err := listAllMemberIDs(db, chatID)
+	detail.HiddenMemberCount = new(max(0, len(memberIDs)-len(members)))
+	return detail, err
 }
 
 func (s *Service) presentChats(db *gorm.DB, viewerID uuid.UUID, members []memberRow, rows ...chatRow) ([]openapi.Chat, error) {

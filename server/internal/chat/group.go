@@ -27,7 +27,7 @@ var (
 )
 
 func (s *Service) createGroup(tx *transaction, creatorID uuid.UUID, input openapi.ChatInput) (uuid.UUID, error) {
-	name, err := text.CleanOptional("name", input.Name, maxGroupNameLength)
+	name, err := text.Clean("name", text.CollapseSpaces(*cmp.Or(input.Name, new(""))), maxGroupNameLength)
 	if err != nil {
 		return uuid.Nil, err
 	}
@@ -61,7 +61,7 @@ func (s *Service) createGroup(tx *transaction, creatorID uuid.UUID, input openap
 func (s *Service) UpdateGroup(ctx context.Context, viewerID, chatID uuid.UUID, update openapi.GroupUpdate) error {
 	return s.changeGroupAsAdmin(ctx, viewerID, chatID, func(tx *transaction, group chatView) (err error) {
 		if update.Name != nil {
-			if group.Name, err = text.CleanRequired("name", *update.Name, maxGroupNameLength); err != nil {
+			if group.Name, err = text.CleanRequired("name", text.CollapseSpaces(*update.Name), maxGroupNameLength); err != nil {
 				return err
 			}
 		}

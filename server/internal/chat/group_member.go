@@ -71,6 +71,41 @@ func (s *Service) RemoveMember(ctx context.Context, viewerID, chatID, userID uui
 	})
 }
 
+// RemoveHiddenMembers lets the admin remove the members who cannot be listed. Without it,
+// a member could stay in a group, and read the others' messages, by blocking its admin.
+func (s *Service) RemoveHiddenMembers(ctx context.Context, viewerID, chatID uuid.UUID) error {
+	return s.changeGroupAsAdmin(ctx, viewerID, chatID, func(tx *transaction, group chatView) error {
+		memberIDs, err := listAllMemberIDs(tx.db, chatID)
+		if err != nil {
+			return err
+		}
+		for _, hiddenID := range subtractIDs(memberIDs, group.listReaderIDs()...) {
+			if err := removeMember(tx, group.Chat, hiddenID); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+}
+
+// TransferAdminRoles gives each group that suspendedID administers to its successor, within the caller's transaction.
+func TransferAdminRoles(tx *gorm.DB, suspendedID uuid.UUID) error {
+	administered := tx.Where("id IN (SELECT chat_id FROM chat_members WHERE user_id = ? AND is_admin)", suspendedID)
+	groups, err := database.FindRows[model.Chat](database.LockRows(administered.Order("id"), "chats"))
+	if err != nil {
+		return err
+	}
+	for _, group := range groups {
+		if err := updateMember(tx, group.ID, suspendedID, "is_admin", false); err != nil {
+			return err
+		}
+		if err := ensureAdmin(tx, group); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 func removeMember(tx *transaction, chat model.Chat, userID uuid.UUID) error {
 	// Announcing first includes the member who is removed.
 	if err := announceChange(tx, chat.ID); err != nil {
@@ -82,14 +117,19 @@ func removeMember(tx *transaction, chat model.Chat, userID uuid.UUID) error {
 	if chat.Type != openapi.ChatTypeGroup {
 		return nil
 	}
-	admin, err := findAdminOrSuccessor(tx.db, chat.ID)
+	return ensureAdmin(tx.db, chat)
+}
+
+// ensureAdmin promotes a member of a locked group that has no admin, and deletes a group that has no members.
+func ensureAdmin(tx *gorm.DB, group model.Chat) error {
+	admin, err := findAdminOrSuccessor(tx, group.ID)
 	if errors.Is(err, apperror.ErrNotFound) {
-		return deleteGroup(tx.db, chat)
+		return deleteGroup(tx, group)
 	}
 	if err != nil || admin.IsAdmin {
 		return err
 	}
-	return updateMember(tx.db, chat.ID, admin.UserID, "is_admin", true)
+	return updateMember(tx, group.ID, admin.UserID, "is_admin", true)
 }
 
 // findAdminOrSuccessor returns the admin, or else the longest-standing member, preferring those not suspended.

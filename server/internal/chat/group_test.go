@@ -157,3 +157,45 @@ func TestBlockStopsEventsInSharedGroup(t *testing.T) {
 		assert.Empty(t, f.listEvents(f.third, name), name)
 	}
 }
+
+func TestAdminIsToldHowManyMembersAreHidden(t *testing.T) {
+	f := createGroup(t)
+
+	f.sender.BlockUser(t, f.reader.ID)
+	f.third.BlockUser(t, f.sender.ID)
+
+	assert.Equal(t, new(2), f.sender.GetChat(t, f.chatID).HiddenMemberCount)
+}
+
+func TestHiddenMemberCountIsOmittedForOtherMembers(t *testing.T) {
+	f := createGroup(t)
+
+	f.third.BlockUser(t, f.reader.ID)
+
+	assert.Nil(t, f.reader.GetChat(t, f.chatID).HiddenMemberCount)
+}
+
+func TestAdminRemovesOnlyHiddenMembers(t *testing.T) {
+	f := createGroup(t)
+	f.third.BlockUser(t, f.sender.ID)
+
+	f.sender.Delete(t, f.path+"/hidden-members").RequireSuccess(t)
+
+	f.third.Get(t, f.path).RequireRefusal(t, http.StatusNotFound)
+	f.reader.Get(t, f.path).RequireSuccess(t)
+}
+
+func TestRemovingHiddenMembersRequiresAdmin(t *testing.T) {
+	f := createGroup(t)
+	f.reader.BlockUser(t, f.third.ID)
+
+	f.reader.Delete(t, f.path+"/hidden-members").RequireRefusal(t, http.StatusForbidden)
+}
+
+func TestGroupNameIsStoredOnOneLine(t *testing.T) {
+	f := createGroup(t)
+
+	f.sender.Patch(t, f.path, apptest.JSON{"name": "Balcony\n\n crew"}).RequireSuccess(t)
+
+	assert.Equal(t, "Balcony crew", f.reader.GetChat(t, f.chatID).Chat.Name)
+}

@@ -3,7 +3,6 @@ package chat
 import (
 	"cmp"
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -21,7 +20,7 @@ var chatKeyset = pagination.Keyset{TimeColumn: "membership.last_activity_at", ID
 func (s *Service) ListChats(ctx context.Context, viewerID uuid.UUID, params openapi.ListChatsParams) (openapi.ChatPage, error) {
 	db := s.DB.WithContext(ctx)
 	chats := queryFilteredChats(db, viewerID, *cmp.Or(params.Filter, new(openapi.ChatFilterAll)))
-	if query := strings.TrimPrefix(text.CleanQuery(params.Query), "@"); query != "" {
+	if query := text.CleanQuery(params.Query); query != "" {
 		chats = restrictToName(chats, query)
 	}
 	page, err := pagination.List(selectChatRows(db, chats, viewerID), chatKeyset, params.Cursor, func(row chatRow) chatRow { return row })
@@ -74,7 +73,7 @@ func queryUnreadMessages(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 
 func restrictToName(chats *gorm.DB, query string) *gorm.DB {
 	const peerName = "(SELECT display_name || ' ' || handle COLLATE \"default\" FROM users WHERE id = " + visibility.ChatPeerID + ")"
-	return chats.Where("strpos(fold_text(COALESCE("+peerName+", chats.name)), fold_text(?)) > 0", query)
+	return chats.Where("fold_text(COALESCE("+peerName+", chats.name)) LIKE fold_text(?)", database.BuildContainsPattern(query))
 }
 
 // CountChats counts the unread chats and the requests of viewerID.

@@ -74,3 +74,8 @@ func IsUniqueViolation(err error, constraint string) bool {
 func EscapeLike(value string) string {
 	return likeEscaper.Replace(value)
 }
+
+// BuildContainsPattern returns the LIKE pattern of the values that contain phrase.
+func BuildContainsPattern(phrase string) string {
+	return "%" + EscapeLike(phrase) + "%"
+}

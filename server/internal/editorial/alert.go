@@ -35,7 +35,7 @@ func (r alertRow) Position() pagination.Position {
 // ListAlerts returns the active and expired alerts whose title or region contains query, newest first.
 func (s *Service) ListAlerts(ctx context.Context, query, cursor *string) (pagination.Page[openapi.SafetyAlert], error) {
 	alerts := s.db.WithContext(ctx).Table("safety_alerts").
-		Where("strpos(fold_text(title || ' ' || region), fold_text(?)) > 0", text.CleanQuery(query))
+		Where("fold_text(title || ' ' || region) LIKE fold_text(?)", database.BuildContainsPattern(text.CleanQuery(query)))
 	return pagination.List(alerts, alertKeyset, cursor, func(row alertRow) openapi.SafetyAlert {
 		return knowledge.PresentAlert(row.SafetyAlert)
 	})

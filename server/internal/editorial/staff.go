@@ -3,7 +3,6 @@ package editorial
 import (
 	"cmp"
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -31,9 +30,9 @@ func (s *Service) ListStaffWorks(ctx context.Context, params openapi.ListStaffWo
 	if params.Section != nil {
 		revisions = revisions.Where("work_revisions.section = ?", *params.Section)
 	}
-	if phrase := strings.TrimPrefix(text.CleanQuery(params.Query), "@"); phrase != "" {
+	if phrase := text.CleanQuery(params.Query); phrase != "" {
 		revisions = revisions.Where(
-			"strpos(fold_text(concat_ws(' ', work_revisions.title, users.handle, users.display_name)), fold_text(?)) > 0", phrase)
+			"fold_text(concat_ws(' ', work_revisions.title, users.handle, users.display_name)) LIKE fold_text(?)", database.BuildContainsPattern(phrase))
 	}
 	return pagination.List(revisions, changeKeyset, params.Cursor, s.presentWork)
 }

@@ -44,6 +44,10 @@ func (h ChatHandlers) RemoveGroupMember(ctx context.Context, request openapi.Rem
 	return openapi.RemoveGroupMember204Response{}, h.Chats.RemoveMember(ctx, getViewerID(ctx), request.ID, request.UserID)
 }
 
+func (h ChatHandlers) RemoveHiddenGroupMembers(ctx context.Context, request openapi.RemoveHiddenGroupMembersRequestObject) (openapi.RemoveHiddenGroupMembersResponseObject, error) {
+	return openapi.RemoveHiddenGroupMembers204Response{}, h.Chats.RemoveHiddenMembers(ctx, getViewerID(ctx), request.ID)
+}
+
 func (h ChatHandlers) TransferGroupAdmin(ctx context.Context, request openapi.TransferGroupAdminRequestObject) (openapi.TransferGroupAdminResponseObject, error) {
 	return openapi.TransferGroupAdmin204Response{}, h.Chats.TransferAdmin(ctx, getViewerID(ctx), request.ID, request.Body.UserID)
 }

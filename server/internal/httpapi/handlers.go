@@ -1,10 +1,7 @@
 package httpapi
 
-import "sepal/server/internal/openapi"
-
 // Handlers implements the generated server interface with one embedded type per feature.
 type Handlers struct {
-	unimplementedHandlers
 	AccountHandlers
 	AuditHandlers
 	AuthHandlers
@@ -30,6 +27,3 @@ type Handlers struct {
 	StoryHandlers
 	WritingHandlers
 }
-
-// unimplementedHandlers lets the contract compile ahead of its handlers. Its operations answer 500.
-type unimplementedHandlers struct{ openapi.StrictServerInterface }

@@ -35,7 +35,7 @@ func (h SpotHandlers) GetSpot(ctx context.Context, request openapi.GetSpotReques
 }
 
 func (h SpotHandlers) UpdateSpot(ctx context.Context, request openapi.UpdateSpotRequestObject) (openapi.UpdateSpotResponseObject, error) {
-	updated, err := h.Spots.UpdateSpot(ctx, getViewerID(ctx), request.ID, *request.Body)
+	updated, err := h.Spots.UpdateSpot(ctx, getViewerID(ctx), getPrincipal(ctx).Role, request.ID, *request.Body)
 	return openapi.UpdateSpot200JSONResponse(updated), err
 }
 

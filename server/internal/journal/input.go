@@ -46,7 +46,7 @@ func buildEntry(entryID uuid.UUID, input openapi.JournalEntryInput, now time.Tim
 func cleanTags(values []string) ([]string, error) {
 	tags := []string{}
 	for _, value := range values {
-		words := strings.Join(strings.Fields(value), " ")
+		words := text.CollapseSpaces(value)
 		tag, err := text.Clean("tags", strings.TrimLeft(words, "# "), maxTagLength)
 		if err != nil {
 			return nil, err

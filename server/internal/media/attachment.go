@@ -99,7 +99,7 @@ func ListKeys(items ...model.MediaItem) []string {
 func attachKeys(tx *gorm.DB, ownerID uuid.UUID, keys []string) (map[string]model.Media, error) {
 	rows, err := database.FindRows[model.Media](tx.Raw(`
 		UPDATE media SET attachment_count = attachment_count + 1
-		WHERE key = ANY(?) AND owner_id = ? AND NOT detached
+		WHERE key = ANY(?) AND owner_id = ? AND NOT detached AND NOT `+isWithheld+`
 		RETURNING *`, model.Array[string](keys), ownerID))
 	files := make(map[string]model.Media, len(rows))
 	for _, row := range rows {

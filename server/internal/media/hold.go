@@ -17,12 +17,14 @@ const (
 // HoldEvidence keeps the files of items stored, and readable through the evidence signer, until ReleaseHolds(caseID).
 // It is no attachment, so members lose access as usual when the author deletes the content.
 func HoldEvidence(tx *gorm.DB, caseID uuid.UUID, items []model.MediaItem) error {
-	return insertHolds(tx, caseID, "evidence", items)
+	return insertHolds(tx, caseID, "evidence", queryFiles(tx, items))
 }
 
 // WithholdItems stops serving the files of items to members until ReleaseHolds(contentID).
+// It skips an editorial file that other content shows too, such as a cover that starter articles share.
 func WithholdItems(tx *gorm.DB, contentID uuid.UUID, items []model.MediaItem) error {
-	return insertHolds(tx, contentID, "withheld", items)
+	files := queryFiles(tx, items).Where("owner_id IS NOT NULL OR attachment_count = 1")
+	return insertHolds(tx, contentID, "withheld", files)
 }
 
 // ReleaseHolds undoes HoldEvidence or WithholdItems for holderID.
@@ -48,10 +50,13 @@ func (s *Signer) DeriveEvidenceSigner() *Signer {
 	return &Signer{clock: s.clock, secret: s.secret, scope: "evidence"}
 }
 
-func insertHolds(tx *gorm.DB, holderID uuid.UUID, purpose string, items []model.MediaItem) error {
+func queryFiles(db *gorm.DB, items []model.MediaItem) *gorm.DB {
+	return db.Table("media").Where("key = ANY(?)", model.Array[string](ListKeys(items...)))
+}
+
+func insertHolds(tx *gorm.DB, holderID uuid.UUID, purpose string, files *gorm.DB) error {
 	err := tx.Exec(`INSERT INTO media_holds (holder_id, key, purpose)
-		SELECT ?, key, ? FROM media WHERE key = ANY(?) ON CONFLICT DO NOTHING`,
-		holderID, purpose, model.Array[string](ListKeys(items...))).Error
+		SELECT ?, key, ? FROM (?) AS files ON CONFLICT DO NOTHING`, holderID, purpose, files).Error
 	if err != nil {
 		return fmt.Errorf("insert %s media holds of %s: %w", purpose, holderID, err)
 	}

@@ -66,7 +66,7 @@ func (s *Service) ListAppeals(ctx context.Context, moderatorID uuid.UUID, params
 		Where("(appeal_status = 'open') = ? AND recipient_id <> ?", !isClosedFilter(params.Status), moderatorID)
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
 		appeals = appeals.Where("fold_text(appeal_text) LIKE fold_text(?) OR users.handle LIKE ?",
-			buildSearchPattern(phrase), buildSearchPattern(text.NormalizeHandle(phrase)))
+			database.BuildContainsPattern(phrase), database.BuildContainsPattern(text.NormalizeHandle(phrase)))
 	}
 	return pagination.List(appeals, appealKeyset, params.Cursor, s.presentAppeal)
 }

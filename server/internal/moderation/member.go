@@ -24,7 +24,7 @@ func (s *Service) ListMembers(ctx context.Context, params openapi.ListStaffMembe
 	members := queryMemberRows(s.DB.WithContext(ctx))
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
 		members = members.Where("users.search_text LIKE fold_text(?) OR users.email = ?",
-			buildSearchPattern(strings.TrimPrefix(phrase, "@")), strings.ToLower(phrase))
+			database.BuildContainsPattern(phrase), strings.ToLower(phrase))
 	}
 	if params.Role != nil {
 		members = members.Where("users.role = ?", *params.Role)

@@ -11,6 +11,7 @@ import (
 
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/auth"
+	"sepal/server/internal/chat"
 	"sepal/server/internal/openapi"
 )
 
@@ -117,6 +118,9 @@ func (s *Service) suspendMember(tx *gorm.DB, memberID uuid.UUID, cause cause) er
 		return errMemberChanged
 	}
 	if err := updateMember(tx, memberID, "suspended_at", s.Clock.Now()); err != nil {
+		return err
+	}
+	if err := chat.TransferAdminRoles(tx, memberID); err != nil {
 		return err
 	}
 	return s.sendNotice(tx, cause.buildNotice(memberID, openapi.ModerationNoticeKindSuspension))

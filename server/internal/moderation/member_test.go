@@ -114,3 +114,13 @@ func TestModeratorCannotCorrectOwnBirthDate(t *testing.T) {
 
 	f.setAge(t, f.moderator, 40).RequireRefusal(t, http.StatusForbidden)
 }
+
+func TestSuspensionTransfersGroupAdmin(t *testing.T) {
+	f := newFixture(t)
+	buddy := f.author.CreateBuddy(t)
+	group := f.author.CreateGroup(t, buddy.ID)
+
+	f.applyToAuthor(t, openapi.MemberActionSuspend).RequireSuccess(t)
+
+	buddy.Patch(t, "/chats/"+group.ID.String(), apptest.JSON{"name": "Balcony"}).RequireSuccess(t)
+}

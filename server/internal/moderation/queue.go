@@ -51,8 +51,10 @@ func filterCases(cases *gorm.DB, params openapi.ListCasesParams) *gorm.DB {
 		cases = cases.Where("moderation_cases.author_id = ?", *params.AuthorID)
 	}
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
-		cases = cases.Where(`moderation_cases.id IN (SELECT case_id FROM case_copies WHERE fold_text(text) LIKE fold_text(?))
-			OR users.handle LIKE ?`, buildSearchPattern(phrase), buildSearchPattern(text.NormalizeHandle(phrase)))
+		// GORM adds parentheses only if OR has a space on both sides, so the condition stays on one line.
+		const matchingCaseIDs = "SELECT case_id FROM case_copies WHERE fold_text(text) LIKE fold_text(?)"
+		cases = cases.Where("moderation_cases.id IN ("+matchingCaseIDs+") OR users.handle LIKE ?",
+			database.BuildContainsPattern(phrase), database.BuildContainsPattern(text.NormalizeHandle(phrase)))
 	}
 	return cases
 }
@@ -72,13 +74,7 @@ func (s *Service) listOpenCases(cases *gorm.DB, cursor *string) (CasePage, error
 	if after != nil {
 		cases = cases.Where("("+order+") > (?::bigint, ?, ?)", after.Priority, after.CreatedAt, after.ID)
 	}
-	rows, err := database.FindRows[caseRow](cases.Order(order).Limit(pagination.PageSize + 1))
-	if len(rows) <= pagination.PageSize {
-		return pagination.NewPage(rows, s.presentCase), err
-	}
-	page, last := pagination.NewPage(rows[:pagination.PageSize], s.presentCase), rows[pagination.PageSize-1]
-	page.NextCursor, err = pagination.EncodeCursor(queuePosition{last.Priority, last.CreatedAt, last.ID})
-	return page, err
+	return pagination.FindPage(cases.Order(order).Limit(pagination.PageSize+1), caseRow.getQueuePosition, s.presentCase)
 }
 
 type caseRow struct {
@@ -86,6 +82,10 @@ type caseRow struct {
 	person.Summary
 	CopyText  string
 	CopyMedia []model.MediaItem `gorm:"serializer:json"`
+}
+
+func (r caseRow) getQueuePosition() queuePosition {
+	return queuePosition{Priority: r.Priority, CreatedAt: r.CreatedAt, ID: r.ID}
 }
 
 // Position locates a closed case.

@@ -89,3 +89,19 @@ func TestOverviewCountsEachQueue(t *testing.T) {
 		OpenCaseCount: 1, UrgentCaseCount: 1, OpenAppealCount: 1, ReviewCount: 1, MemberCount: 4, SuspendedMemberCount: 1,
 	}, overview)
 }
+
+func TestQueueSearchKeepsStatusFilter(t *testing.T) {
+	f := newFixture(t)
+
+	f.createDecidedPost(t, openapi.CaseActionDismiss)
+
+	assert.Empty(t, f.listQueueTargetIDs(t, "?query=sale"))
+}
+
+func TestQueueSearchOmitsOwnCase(t *testing.T) {
+	f := newFixture(t)
+
+	f.openCase(t, buildPostTarget(f.moderator.CreatePost(t, apptest.WithCaption("For sale"))))
+
+	assert.Empty(t, f.listQueueTargetIDs(t, "?query=sale"))
+}

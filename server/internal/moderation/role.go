@@ -22,7 +22,7 @@ var (
 func (s *Service) SetRole(ctx context.Context, moderatorID, memberID uuid.UUID, input openapi.MemberRoleInput) (openapi.StaffMemberDetail, error) {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if input.Role != openapi.RoleModerator {
-			if err := RequireOtherModerator(tx, memberID); err != nil {
+			if err := requireOtherModerator(tx, memberID); err != nil {
 				return err
 			}
 		}
@@ -41,9 +41,9 @@ func (s *Service) SetRole(ctx context.Context, moderatorID, memberID uuid.UUID, 
 	return s.GetMember(ctx, moderatorID, memberID)
 }
 
-// RequireOtherModerator refuses if memberID is the only moderator. It locks every moderator until tx ends,
+// requireOtherModerator refuses if memberID is the only moderator. It locks every moderator until tx ends,
 // so that two of them cannot step down at once.
-func RequireOtherModerator(tx *gorm.DB, memberID uuid.UUID) error {
+func requireOtherModerator(tx *gorm.DB, memberID uuid.UUID) error {
 	moderators, err := database.FindRows[model.User](database.LockRows(queryModerators(tx).Order("users.id"), "users"))
 	if len(moderators) == 1 && moderators[0].ID == memberID {
 		return errLastModerator

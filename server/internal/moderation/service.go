@@ -10,7 +10,6 @@ import (
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/chat"
 	"sepal/server/internal/clock"
-	"sepal/server/internal/database"
 	"sepal/server/internal/jobs"
 	"sepal/server/internal/mail"
 	"sepal/server/internal/media"
@@ -75,9 +74,4 @@ func (s *Service) runTransaction(ctx context.Context, suspendedID *uuid.UUID, ch
 		s.Chats.EmitEvents(tx.events)
 	}
 	return err
-}
-
-// buildSearchPattern returns the LIKE pattern of the values that contain phrase.
-func buildSearchPattern(phrase string) string {
-	return "%" + database.EscapeLike(phrase) + "%"
 }

@@ -1,6 +1,7 @@
 package moderation
 
 import (
+	"errors"
 	"fmt"
 	"slices"
 
@@ -25,9 +26,13 @@ var (
 	removeContent  = statusChange{[]openapi.ContentStatus{openapi.ContentStatusVisible, openapi.ContentStatusHidden}, openapi.ContentStatusRemoved}
 )
 
-// changeStatus applies change to target and its media. It does nothing for a user or for deleted content.
+// changeStatus applies change to target and its media. It does nothing for a user.
 func (s *Service) changeStatus(tx *transaction, target openapi.ReportTarget, change statusChange) error {
 	content, err := loadSnapshot(tx.db, target)
+	if errors.Is(err, apperror.ErrNotFound) && change.to == openapi.ContentStatusVisible {
+		// Content that was deleted while hidden may share a withheld file with other content.
+		return media.ReleaseHolds(tx.db, target.ID)
+	}
 	if err != nil || content.Status == nil || !slices.Contains(change.from, *content.Status) {
 		return apperror.IgnoreNotFound(err)
 	}

@@ -24,13 +24,13 @@ var (
 
 // ListTerms returns the terms that contain query, newest first.
 func (s *Service) ListTerms(ctx context.Context, query, cursor *string) (pagination.Page[openapi.ModerationTerm], error) {
-	terms := s.DB.WithContext(ctx).Table("moderation_terms").Where("strpos(folded_term, ?) > 0", foldWords(text.CleanQuery(query)))
+	terms := s.DB.WithContext(ctx).Table("moderation_terms").Where("folded_term LIKE ?", database.BuildContainsPattern(foldWords(text.CleanQuery(query))))
 	return pagination.List(terms, termKeyset, cursor, presentTerm)
 }
 
 // CreateTerm adds a word or phrase to the list. It applies to what members write from then on.
 func (s *Service) CreateTerm(ctx context.Context, moderatorID uuid.UUID, input openapi.ModerationTermInput) (openapi.ModerationTerm, error) {
-	phrase, err := text.CleanRequired("term", text.CleanQuery(&input.Term), maxTermLength)
+	phrase, err := text.CleanRequired("term", text.CollapseSpaces(input.Term), maxTermLength)
 	if err != nil {
 		return openapi.ModerationTerm{}, err
 	}

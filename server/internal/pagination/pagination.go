@@ -57,7 +57,13 @@ func List[R Row, Item any](query *gorm.DB, keyset Keyset, cursor *string, presen
 	if err != nil {
 		return Page[Item]{}, err
 	}
-	rows, err := database.FindRows[R](keyset.Apply(query, after))
+	return FindPage(keyset.Apply(query, after), R.Position, present)
+}
+
+// FindPage runs query, which is ordered and limited to PageSize + 1 rows, and applies present to each row of the page.
+// If more rows follow, the cursor holds the result of getPosition for the last one.
+func FindPage[R, P, Item any](query *gorm.DB, getPosition func(R) P, present func(R) Item) (Page[Item], error) {
+	rows, err := database.FindRows[R](query)
 	if err != nil {
 		return Page[Item]{}, err
 	}
@@ -65,7 +71,7 @@ func List[R Row, Item any](query *gorm.DB, keyset Keyset, cursor *string, presen
 		return NewPage(rows, present), nil
 	}
 	page := NewPage(rows[:PageSize], present)
-	page.NextCursor, err = EncodeCursor(rows[PageSize-1].Position())
+	page.NextCursor, err = EncodeCursor(getPosition(rows[PageSize-1]))
 	return page, err
 }
 

@@ -46,13 +46,19 @@ func lockSpot(tx *gorm.DB, post model.Post) error {
 	return err
 }
 
+// applySpotUpdate leaves an unchanged spot alone: its author may have lost access to it,
+// and locking it after the post would deadlock with its deletion.
 func applySpotUpdate(tx *gorm.DB, post *model.Post, update openapi.PostUpdate) error {
-	if !update.SpotID.IsSpecified() {
+	switch {
+	case !update.SpotID.IsSpecified():
 		return nil
-	}
-	post.SpotID = nil
-	if !update.SpotID.IsNull() {
+	case update.SpotID.IsNull():
+		post.SpotID = nil
+		return nil
+	case post.SpotID != nil && *post.SpotID == update.SpotID.MustGet():
+		return nil
+	default:
 		post.SpotID = new(update.SpotID.MustGet())
+		return lockSpot(tx, *post)
 	}
-	return lockSpot(tx, *post)
 }

@@ -41,3 +41,14 @@ func TestUpdatePostSetsKeepsOrRemovesSpot(t *testing.T) {
 		})
 	}
 }
+
+func TestEditMayKeepSpotThatAuthorNoLongerSees(t *testing.T) {
+	creator := apptest.NewServer(t).CreateMember(t)
+	author, spot := creator.CreateBuddy(t), creator.CreateSpot(t)
+	created := author.CreatePost(t, apptest.WithSpot(spot.ID))
+	creator.RemoveBuddy(t, author.ID)
+
+	response := author.Patch(t, "/posts/"+created.ID.String(), apptest.JSON{"caption": "Edited", "spotId": spot.ID})
+
+	response.RequireSuccess(t)
+}

@@ -81,6 +81,9 @@ func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, up
 		if err != nil {
 			return err
 		}
+		if post.Status == openapi.ContentStatusHidden {
+			return apperror.ErrUnderReview
+		}
 		if err := notification.RetractPostMentions(tx, post); err != nil {
 			return err
 		}

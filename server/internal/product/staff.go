@@ -3,7 +3,6 @@ package product
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,8 +22,8 @@ var errPromotionDisabled = apperror.New(apperror.Conflict, "promotion_disabled",
 // SearchProducts lists, for staff, the products whose name or brand contains params.Query, newest first.
 func (s *Service) SearchProducts(ctx context.Context, params openapi.SearchProductsParams) (Page, error) {
 	products := selectProductRows(visibility.QueryProductsForStaff(s.db.WithContext(ctx)))
-	if term := strings.TrimPrefix(text.CleanQuery(params.Query), "@"); term != "" {
-		pattern := "%" + database.EscapeLike(term) + "%"
+	if term := text.CleanQuery(params.Query); term != "" {
+		pattern := database.BuildContainsPattern(term)
 		products = products.Where("fold_text(products.name) LIKE fold_text(?) OR users.search_text LIKE fold_text(?)", pattern, pattern)
 	}
 	if params.Promoted != nil {

@@ -52,6 +52,9 @@ func (s *Service) CreateProduct(ctx context.Context, brandID uuid.UUID, input op
 // UpdateProduct changes all of the given fields of an own product or, if one is refused, none.
 func (s *Service) UpdateProduct(ctx context.Context, brandID, productID uuid.UUID, update openapi.ProductUpdate) (openapi.Product, error) {
 	err := s.changeOwnProduct(ctx, brandID, productID, func(tx *gorm.DB, product model.Product) error {
+		if product.Status == openapi.ContentStatusHidden {
+			return apperror.ErrUnderReview
+		}
 		if err := applyTexts(&product, update.Name, update.Description); err != nil {
 			return err
 		}
@@ -97,7 +100,7 @@ func (s *Service) changeOwnProduct(ctx context.Context, brandID, productID uuid.
 
 func applyTexts(product *model.Product, name, description *string) (err error) {
 	if name != nil {
-		if product.Name, err = text.CleanRequired("name", *name, maxNameLength); err != nil {
+		if product.Name, err = text.CleanRequired("name", text.CollapseSpaces(*name), maxNameLength); err != nil {
 			return err
 		}
 	}

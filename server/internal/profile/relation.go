@@ -55,9 +55,8 @@ func (s *Service) ListBuddies(ctx context.Context, viewerID uuid.UUID, list open
 }
 
 // ListBlockedUsers returns the members whom viewerID has blocked, newest first.
-// It is the one list that does not start from package visibility, which hides exactly these members.
 func (s *Service) ListBlockedUsers(ctx context.Context, viewerID uuid.UUID, cursor *string) (person.Page, error) {
-	users := s.db.WithContext(ctx).Table("users").Where("users.handle IS NOT NULL AND users.deleted_at IS NULL")
+	users := visibility.QueryBlockListUsers(s.db.WithContext(ctx), viewerID)
 	return s.listRelated(users, blockedUsers, viewerID, viewerID, cursor)
 }
 

@@ -7,7 +7,6 @@ import (
 	"unicode/utf8"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 
 	"sepal/server/internal/database"
@@ -35,11 +34,14 @@ type searchRow struct {
 	MatchRank int8
 }
 
+func (r searchRow) getPosition() searchPosition {
+	return searchPosition{Rank: r.MatchRank, Handle: r.UserHandle}
+}
+
 // SearchPeople finds the members whose handle or name contains query, ignoring case, accents and a leading @.
 // A query without a letter or digit finds nobody, because the index cannot narrow it.
 func (s *Service) SearchPeople(ctx context.Context, viewerID uuid.UUID, query, cursor *string) (person.Page, error) {
-	// NFKC turns full-width wildcards into the ones that EscapeLike knows, before fold_text would.
-	term := text.NormalizeHandle(norm.NFKC.String(text.CleanQuery(query)))
+	term := text.NormalizeHandle(text.CleanQuery(query))
 	after, err := pagination.DecodeCursor[searchPosition](cursor)
 	if err != nil || !strings.ContainsFunc(term, isAlphanumeric) {
 		return person.Page{Items: []openapi.Person{}}, err
@@ -50,16 +52,15 @@ func (s *Service) SearchPeople(ctx context.Context, viewerID uuid.UUID, query, c
 	if after != nil {
 		matches = matches.Where("(match_rank, users.handle) > (?, ?)", after.Rank, after.Handle)
 	}
-	rows, err := database.FindRows[searchRow](matches.Order("match_rank, users.handle").Limit(pagination.PageSize + 1))
-	if err != nil {
-		return person.Page{}, err
-	}
-	return s.presentMatches(rows)
+	matches = matches.Order("match_rank, users.handle").Limit(pagination.PageSize + 1)
+	return pagination.FindPage(matches, searchRow.getPosition, func(row searchRow) openapi.Person {
+		return row.PresentPerson(s.signer)
+	})
 }
 
 func queryMatches(db *gorm.DB, viewerID uuid.UUID, term string) *gorm.DB {
 	wordStartPattern := "% " + database.EscapeLike(term) + "%"
-	pattern := "%" + database.EscapeLike(term) + "%"
+	pattern := database.BuildContainsPattern(term)
 	if utf8.RuneCountInString(term) < minSubstringLength {
 		pattern = wordStartPattern
 	}
@@ -67,16 +68,6 @@ func queryMatches(db *gorm.DB, viewerID uuid.UUID, term string) *gorm.DB {
 		Select("users.*, CASE WHEN users.handle = ? THEN 0 WHEN "+matchesPattern+" THEN 1 ELSE 2 END AS match_rank",
 			term, wordStartPattern).
 		Where(matchesPattern, pattern)
-}
-
-func (s *Service) presentMatches(rows []searchRow) (page person.Page, err error) {
-	present := func(row searchRow) openapi.Person { return row.PresentPerson(s.signer) }
-	page = pagination.NewPage(rows[:min(len(rows), pagination.PageSize)], present)
-	if len(rows) > pagination.PageSize {
-		lastRow := rows[pagination.PageSize-1]
-		page.NextCursor, err = pagination.EncodeCursor(searchPosition{Rank: lastRow.MatchRank, Handle: lastRow.UserHandle})
-	}
-	return page, err
 }
 
 func isAlphanumeric(character rune) bool {

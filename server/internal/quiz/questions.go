@@ -38,7 +38,7 @@ func (r questionRow) Position() pagination.Position {
 // ListQuestions returns, for staff, the questions whose text or category contains query.
 func (s *Service) ListQuestions(ctx context.Context, query, cursor *string) (pagination.Page[openapi.StaffQuestion], error) {
 	questions := s.db.WithContext(ctx).Table("quiz_questions").
-		Where("strpos(fold_text(category || ' ' || text), fold_text(?)) > 0", text.CleanQuery(query))
+		Where("fold_text(category || ' ' || text) LIKE fold_text(?)", database.BuildContainsPattern(text.CleanQuery(query)))
 	return pagination.List(questions, questionKeyset, cursor,
 		func(row questionRow) openapi.StaffQuestion { return presentStaffQuestion(row.QuizQuestion) })
 }

@@ -45,7 +45,7 @@ func applyUpdate(spot *model.Spot, update openapi.SpotUpdate) (err error) {
 
 // chooseLine returns newValue, or else currentValue, on one line with single spaces.
 func chooseLine(newValue *string, currentValue string) string {
-	return text.CleanQuery(cmp.Or(newValue, &currentValue))
+	return text.CollapseSpaces(*cmp.Or(newValue, &currentValue))
 }
 
 func applyStaffDetails(spot *model.Spot, details openapi.StaffSpotDetails) error {

@@ -8,7 +8,6 @@ import (
 	"unicode"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/unicode/norm"
 	"gorm.io/gorm"
 
 	"sepal/server/internal/apperror"
@@ -41,16 +40,11 @@ func (s *Service) ListSpots(ctx context.Context, viewerID uuid.UUID, params open
 		return page, err
 	}
 	nearest := queryNearest(s.db.WithContext(ctx), viewerID, params, after)
-	rows, err := database.FindRows[spotRow](s.selectSpotRows(nearest, viewerID))
-	if err != nil {
-		return page, err
-	}
-	page = pagination.NewPage(rows[:min(len(rows), pagination.PageSize)], s.presentSpot)
-	if len(rows) > pagination.PageSize {
-		lastRow := rows[pagination.PageSize-1]
-		page.NextCursor, err = pagination.EncodeCursor(distancePosition{Distance: lastRow.Distance, ID: lastRow.ID})
-	}
-	return page, err
+	return pagination.FindPage(s.selectSpotRows(nearest, viewerID), spotRow.getPosition, s.presentSpot)
+}
+
+func (r spotRow) getPosition() distancePosition {
+	return distancePosition{Distance: r.Distance, ID: r.ID}
 }
 
 // queryNearest selects the page after a position, plus one row that shows whether more follow.
@@ -77,13 +71,13 @@ func filterByType(spots *gorm.DB, spotType *openapi.SpotType) *gorm.DB {
 
 // filterByText keeps the spots whose name, city and address hold every word of query, in any order.
 func filterByText(spots *gorm.DB, query *string) *gorm.DB {
-	phrase := norm.NFKC.String(text.CleanQuery(query))
+	phrase := text.CleanQuery(query)
 	words := strings.FieldsFunc(phrase, func(character rune) bool { return unicode.In(character, unicode.Space, unicode.Punct) })
 	if len(words) == 0 && phrase != "" {
 		words = []string{phrase}
 	}
 	for _, word := range words[:min(len(words), maxSearchWords)] {
-		spots = spots.Where("spots.search_text LIKE (SELECT fold_spot_text(?))", "%"+database.EscapeLike(word)+"%")
+		spots = spots.Where("spots.search_text LIKE (SELECT fold_spot_text(?))", database.BuildContainsPattern(word))
 	}
 	return spots
 }

@@ -49,7 +49,7 @@ func TestEveryStaffChangeIsAudited(t *testing.T) {
 
 	savePharmacy(t, staff, spotID, "Apotheke", "Opened").RequireSuccess(t)
 	savePharmacy(t, staff, spotID, "Apotheke", "Moved").RequireSuccess(t)
-	staff.SendJSON(t, http.MethodDelete, "/staff/spots/"+spotID.String(), openapi.StaffReason{Reason: "Closed"}).RequireSuccess(t)
+	staff.Post(t, "/staff/spots/"+spotID.String()+"/delete", openapi.StaffReason{Reason: "Closed"}).RequireSuccess(t)
 	importSpots(t, staff, importFile).RequireSuccess(t)
 
 	var actions []string

@@ -16,13 +16,12 @@ import (
 
 // CreateSpot adds a spot for an author with the given role. A repeated input.ClientID returns the stored spot.
 func (s *Service) CreateSpot(ctx context.Context, authorID uuid.UUID, role openapi.Role, input openapi.SpotInput) (openapi.Spot, error) {
-	isCommunity := input.Type == openapi.SpotTypeCommunity
-	if !isCommunity && role != openapi.RoleBrand && role != openapi.RoleModerator {
+	if !canManageType(role, input.Type) {
 		return openapi.Spot{}, apperror.NewInvalidField("type", "Only brands and staff can add pharmacies and shops.")
 	}
 	spot := s.buildPublicSpot(model.NewID())
 	spot.AuthorID, spot.ClientID, spot.Type = &authorID, input.ClientID, input.Type
-	if isCommunity {
+	if input.Type == openapi.SpotTypeCommunity {
 		spot.Audience = openapi.AudienceBuddies
 	}
 	err := applyUpdate(&spot, openapi.SpotUpdate{
@@ -39,12 +38,18 @@ func (s *Service) CreateSpot(ctx context.Context, authorID uuid.UUID, role opena
 	return s.findSpot(queryOwnSpots(db, authorID).Where("spots.id = ? OR spots.client_id = ?", spot.ID, spot.ClientID), authorID)
 }
 
-// UpdateSpot changes the given fields of a spot by authorID.
-func (s *Service) UpdateSpot(ctx context.Context, authorID, spotID uuid.UUID, update openapi.SpotUpdate) (openapi.Spot, error) {
+// UpdateSpot changes the given fields of a spot by authorID, whose role must still allow its type.
+func (s *Service) UpdateSpot(ctx context.Context, authorID uuid.UUID, role openapi.Role, spotID uuid.UUID, update openapi.SpotUpdate) (openapi.Spot, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		spot, err := lockSpot(queryOwnSpots(tx, authorID), spotID)
 		if err != nil {
 			return err
+		}
+		if !canManageType(role, spot.Type) {
+			return apperror.ErrForbidden
+		}
+		if spot.Status == openapi.ContentStatusHidden {
+			return apperror.ErrUnderReview
 		}
 		if err := applyUpdate(&spot, update); err != nil {
 			return err
@@ -66,6 +71,10 @@ func (s *Service) DeleteSpot(ctx context.Context, authorID, spotID uuid.UUID) er
 		}
 		return deleteRow(tx, spot)
 	})
+}
+
+func canManageType(role openapi.Role, spotType openapi.SpotType) bool {
+	return spotType == openapi.SpotTypeCommunity || role == openapi.RoleBrand || role == openapi.RoleModerator
 }
 
 func (s *Service) buildPublicSpot(spotID uuid.UUID) model.Spot {

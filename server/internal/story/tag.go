@@ -73,8 +73,7 @@ type tagRow struct {
 
 // loadTags returns, by story id, the tags whose targets viewerID may see.
 func loadTags(db *gorm.DB, viewerID uuid.UUID, storyIDs model.Array[uuid.UUID]) (map[uuid.UUID][]openapi.StoryTag, error) {
-	rows, err := database.FindRows[tagRow](visibility.QueryUsers(db, viewerID).
-		Joins("JOIN story_tags ON story_tags.user_id = users.id").
+	rows, err := database.FindRows[tagRow](visibility.QueryStoryTags(db, viewerID).
 		Select("story_tags.*, users.handle, CASE users.role WHEN 'brand' THEN 'brand' ELSE 'user' END AS target_type").
 		Where("story_tags.story_id = ANY(?)", storyIDs).Order("story_tags.z_index"))
 	tags := map[uuid.UUID][]openapi.StoryTag{}

@@ -101,3 +101,23 @@ func TestRemovedTagLeavesNotificationsAndTagsFilter(t *testing.T) {
 	assert.Zero(t, countNotifications(t, f.viewer, openapi.NotificationKindTag))
 	assert.Empty(t, f.viewer.ListChats(t, openapi.ChatFilterTags))
 }
+
+func TestBlockingTheAuthorHidesAnExistingTagFromEveryone(t *testing.T) {
+	f := createFixture(t)
+	tagged := f.server.CreateMember(t)
+	story := f.author.CreateStory(t, apptest.WithStoryTag(tagged.ID))
+
+	tagged.BlockUser(t, f.author.ID)
+
+	assert.Empty(t, f.viewer.GetStory(t, story.ID).Tags)
+}
+
+func TestReportingAStoryHidesTheReportersTagFromEveryone(t *testing.T) {
+	f := createFixture(t)
+	tagged := f.server.CreateMember(t)
+	story := f.author.CreateStory(t, apptest.WithStoryTag(tagged.ID))
+
+	tagged.ReportSpam(t, openapi.ReportTarget{Kind: openapi.ReportTargetKindStory, ID: story.ID})
+
+	assert.Empty(t, f.viewer.GetStory(t, story.ID).Tags)
+}

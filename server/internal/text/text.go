@@ -7,6 +7,7 @@ import (
 	"github.com/clipperhouse/uax29/v2/graphemes"
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
+	"golang.org/x/text/unicode/norm"
 
 	"sepal/server/internal/apperror"
 )
@@ -40,12 +41,18 @@ func CleanOptional(field string, value *string, limit int) (string, error) {
 	return Clean(field, *value, limit)
 }
 
-// CleanQuery returns a search query with single spaces between its words, or "" if it is absent.
+// CollapseSpaces returns value on one line, with single spaces between its words.
+func CollapseSpaces(value string) string {
+	return strings.Join(strings.Fields(value), " ")
+}
+
+// CleanQuery returns a search query with single spaces and no leading @, or "" if it is absent.
+// NFKC turns full-width wildcards into the ones that database.EscapeLike knows, before fold_text would.
 func CleanQuery(query *string) string {
 	if query == nil {
 		return ""
 	}
-	return strings.Join(strings.Fields(*query), " ")
+	return strings.TrimPrefix(CollapseSpaces(norm.NFKC.String(*query)), "@")
 }
 
 // Truncate returns the first limit user-perceived characters of value.

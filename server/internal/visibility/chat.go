@@ -28,8 +28,9 @@ func QueryMessages(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 }
 
 // QueryMembershipMessages is QueryMessages for one chat, as a subquery of a QueryChats query.
+// It drops the erased messages of a purged account, which have no sender to show.
 func QueryMembershipMessages(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return restrictToMembership(queryContent(db, viewerID, "messages"))
+	return restrictToMembership(queryContent(db, viewerID, "messages")).Where("messages.author_id IS NOT NULL")
 }
 
 func restrictToMembership(query *gorm.DB) *gorm.DB {

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"sepal/server/dev/apptest"
 	"sepal/server/internal/openapi"
 )
@@ -16,6 +18,13 @@ func (f fixture) createDirectChatID(t *testing.T) string {
 // createGroupID returns a group of the viewer, in which the owner has mentioned the viewer.
 func (f fixture) createGroupID(t *testing.T) string {
 	return f.owner.SendMessage(t, f.viewer.CreateGroup(t, f.owner.ID).ID, "@"+f.viewer.Handle).ChatID.String()
+}
+
+// shareCard has the viewer send a card to the third member, and returns the path of their chat.
+func (f fixture) shareCard(t *testing.T, kind openapi.ContentKind, id uuid.UUID) string {
+	chat := f.viewer.OpenDirectChat(t, f.third.ID)
+	f.viewer.ShareCard(t, openapi.ContentRef{Kind: kind, ID: id}, chat.ID)
+	return "/chats/" + chat.ID.String()
 }
 
 var chatSurfaces = []surface{
@@ -52,8 +61,6 @@ var chatSurfaces = []surface{
 	}},
 	{"card of the owner's post in another chat", true, func(t *testing.T, f fixture) probe {
 		post := f.owner.CreatePost(t, apptest.WithBuddiesAudience)
-		chat := f.viewer.OpenDirectChat(t, f.third.ID)
-		f.viewer.ShareCard(t, openapi.ContentRef{Kind: openapi.ContentKindPost, ID: post.ID}, chat.ID)
-		return f.probeRead(t, "/chats/"+chat.ID.String()+"/messages", "preview")
+		return f.probeRead(t, f.shareCard(t, openapi.ContentKindPost, post.ID)+"/messages", "preview")
 	}},
 }

@@ -17,6 +17,14 @@ var notificationSurfaces = []surface{
 		f.owner.LikePost(t, post.ID)
 		return f.probeRead(t, "/notifications?topic=likes", f.owner.Handle)
 	}},
+	{name: "comment notification", arrange: func(t *testing.T, f fixture) probe {
+		comment := f.owner.CreateComment(t, f.viewer.CreatePost(t).ID, "Nice light")
+		return f.probeRead(t, "/notifications", comment.Text)
+	}},
+	{name: "story tag notification", isForBuddies: true, arrange: func(t *testing.T, f fixture) probe {
+		story := f.owner.CreateStory(t, apptest.WithStoryForBuddies, apptest.WithStoryTag(f.viewer.ID))
+		return f.probeRead(t, "/notifications", story.ID.String())
+	}},
 	{name: "third member's tag under a post", isForBuddies: true, arrange: func(t *testing.T, f fixture) probe {
 		post := f.owner.CreatePost(t, apptest.WithBuddiesAudience)
 		f.owner.CreateBuddy(t).CreateComment(t, post.ID, "@"+f.viewer.Handle)

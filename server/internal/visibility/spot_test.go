@@ -4,8 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
 	"sepal/server/dev/apptest"
 	"sepal/server/internal/openapi"
 )
@@ -39,12 +37,28 @@ var spotSurfaces = []surface{
 		post := f.owner.CreateBuddy(t).CreatePost(t, apptest.WithSpot(spot.ID))
 		return f.probeRead(t, "/posts/"+post.ID.String(), spot.Name)
 	}},
-	{"spot card", true, func(t *testing.T, f fixture) probe {
-		refs := []openapi.ContentRef{{Kind: openapi.ContentKindSpot, ID: f.owner.CreateSpot(t).ID}}
+	{"spot card in a chat", true, func(t *testing.T, f fixture) probe {
+		spot := f.owner.CreateSpot(t)
+		return f.probeRead(t, f.shareCard(t, openapi.ContentKindSpot, spot.ID)+"/messages", spot.Name)
+	}},
+	{"spot card in a chat preview", true, func(t *testing.T, f fixture) probe {
+		spot := f.owner.CreateSpot(t)
+		f.shareCard(t, openapi.ContentKindSpot, spot.ID)
+		return f.probeRead(t, "/chats", spot.Name)
+	}},
+	{"spot card in a chat catch-up", true, func(t *testing.T, f fixture) probe {
+		spot := f.owner.CreateSpot(t)
+		return f.probeRead(t, f.shareCard(t, openapi.ContentKindSpot, spot.ID)+"/changes?after=0", spot.Name)
+	}},
+	{"spot shared into a story for all members", true, func(t *testing.T, f fixture) probe {
+		spot := f.owner.CreateSpot(t)
+		story := f.owner.CreateBuddy(t).CreateStory(t, apptest.WithSharedRef(openapi.ContentKindSpot, spot.ID))
+		return f.probeRead(t, "/stories/"+story.ID.String(), spot.Name)
+	}},
+	{"sharing a spot into a story", true, func(t *testing.T, f fixture) probe {
+		withSpot := apptest.WithSharedRef(openapi.ContentKindSpot, f.owner.CreateSpot(t).ID)
 		return func() bool {
-			previews, err := f.server.App.Cards.ResolvePreviews(f.server.DB, f.viewer.ID, refs)
-			require.NoError(t, err)
-			return len(previews) > 0
+			return isGranted(t, f.viewer.Post(t, "/stories", f.viewer.BuildStoryInput(t, withSpot)))
 		}
 	}},
 	{"posting at a spot", true, func(t *testing.T, f fixture) probe {

@@ -21,6 +21,17 @@ func QueryUsers(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return ExcludeHiddenUsers(db.Table("users").Where("users.handle IS NOT NULL"), viewerID, "users.id")
 }
 
+// QueryBlockListUsers selects the members who may appear in the block list of viewerID. Someone who blocked
+// the viewer first is left out, so that blocking back does not reveal their current handle, name and avatar.
+// The caller joins the viewer's own row of blocks.
+func QueryBlockListUsers(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	earlierBlock := db.Table("blocks earlier").Select("1").
+		Where("earlier.blocker_id = users.id AND earlier.blocked_id = ?", viewerID).
+		Where("earlier.created_at < blocks.created_at")
+	return db.Table("users").
+		Where("users.handle IS NOT NULL AND users.deleted_at IS NULL AND NOT EXISTS (?)", earlierBlock)
+}
+
 // ExcludeHiddenUsers drops the rows whose userColumn names someone who is deleted, is suspended,
 // blocks the viewer or is blocked by the viewer.
 func ExcludeHiddenUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {

@@ -52,6 +52,10 @@ var restrictions = []struct {
 	{name: "owner is deleted", apply: func(t *testing.T, f fixture) {
 		require.NoError(t, f.server.DB.Table("users").Where("id = ?", f.owner.ID).Update("deleted_at", apptest.StartTime).Error)
 	}},
+	{name: "owner is suspended", apply: func(t *testing.T, f fixture) {
+		owner := f.server.DB.Table("users").Where("id = ?", f.owner.ID)
+		require.NoError(t, owner.Update("suspended_at", apptest.StartTime).Error)
+	}},
 	{name: "buddy relation ends", isAboutAudience: true, apply: func(t *testing.T, f fixture) { f.owner.RemoveBuddy(t, f.viewer.ID) }},
 }
 

@@ -10,7 +10,7 @@ var (
 	//go:embed invite.html.tmpl
 	inviteSource string
 
-	invitePage        = MustParsePage(inviteSource)
+	invitePage        = mustParsePage(inviteSource)
 	inviteCodePattern = regexp.MustCompile(`^[0-9a-fA-F]{32}$`)
 )
 

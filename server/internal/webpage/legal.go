@@ -26,7 +26,7 @@ var (
 	//go:embed legal.html.tmpl
 	legalSource string
 
-	legalPage = MustParsePage(legalSource)
+	legalPage = mustParsePage(legalSource)
 )
 
 type legalContent struct {

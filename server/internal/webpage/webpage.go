@@ -27,8 +27,8 @@ type Page struct {
 	template *template.Template
 }
 
-// MustParsePage parses source, which defines the templates "title" and "content". It panics on a syntax error.
-func MustParsePage(source string) Page {
+// mustParsePage parses source, which defines the templates "title" and "content". It panics on a syntax error.
+func mustParsePage(source string) Page {
 	functions := template.FuncMap{"stylesheet": func() template.CSS { return template.CSS(stylesheet) }}
 	layout := template.Must(template.New("layout").Funcs(functions).Parse(layoutSource))
 	return Page{template: template.Must(layout.Parse(source))}

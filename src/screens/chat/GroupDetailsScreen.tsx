@@ -7,6 +7,7 @@ import { ChatAvatar } from '@/components/chat/ChatAvatar';
 import { ChatLoader } from '@/components/chat/ChatLoader';
 import { GroupAdminRows } from '@/components/chat/GroupAdminRows';
 import { GroupMemberRow } from '@/components/chat/GroupMemberRow';
+import { HiddenMembersRow } from '@/components/chat/HiddenMembersRow';
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { RowSkeleton } from '@/components/skeleton';
 import { ListRow, OfflineBanner, RowGroup, SwitchRow, Text } from '@/components/ui';
@@ -17,7 +18,7 @@ import { pluralise } from '@/utils/format';
 
 const TITLE = 'Group details';
 
-function GroupDetails({ detail: { chat, members } }: { detail: ChatDetail }) {
+function GroupDetails({ detail: { chat, members, hiddenMemberCount } }: { detail: ChatDetail }) {
   const me = useMe();
   const { setMuted, leaveGroup } = useChatActions(chat);
   const isAdmin = members.some((member) => member.user.id === me.id && member.isAdmin);
@@ -44,6 +45,7 @@ function GroupDetails({ detail: { chat, members } }: { detail: ChatDetail }) {
             canManage={isAdmin && member.user.id !== me.id}
           />
         ))}
+        {!!hiddenMemberCount && <HiddenMembersRow chatId={chat.id} memberCount={hiddenMemberCount} />}
       </RowGroup>
       <RowGroup>
         <ListRow destructive icon={LogOut} title="Leave group" trailing={null} onPress={leaveGroup} />

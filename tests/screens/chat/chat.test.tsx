@@ -224,6 +224,18 @@ describe('a group', () => {
     expect(transferAdmin).toHaveBeenCalledWith(expect.objectContaining({ body: { userId: jonas.id } }));
   });
 
+  it('lets its admin remove the members whom a block hides', async () => {
+    mockApi.get('/chats/{id}', { ...buildChatDetail({ type: 'group' }, ownSummary), hiddenMemberCount: 1 });
+    const removeMembers = mockApi.delete('/chats/{id}/hidden-members', undefined);
+    await renderScreen(<GroupDetailsScreen route={route} />, { user: me });
+
+    await pressButton(/^Remove 1 hidden member/);
+    await pressButton('Remove');
+
+    await screen.findByText('Removed 1 hidden member');
+    expect(removeMembers).toHaveBeenCalledTimes(1);
+  });
+
   it('shows other members no admin controls', async () => {
     mockApi.get('/chats/{id}', buildChatDetail({ type: 'group' }, jonas));
     await renderScreen(<GroupDetailsScreen route={route} />, { user: me });
