@@ -36,7 +36,7 @@ function TermDialog() {
 
 function confirmDeletion({ id, term }: ModerationTerm) {
   openDeleteDialog(term, 'Reports that it already raised stay in the queue.', (body) =>
-    api.delete('/staff/terms/{id}', { path: { id }, body }),
+    api.post('/staff/terms/{id}/delete', { path: { id }, body }),
   );
 }
 

@@ -33,7 +33,7 @@ const columns: Column<StaffSpot>[] = [
     onEdit: openEditor,
     onDelete: ({ id, details }) =>
       openDeleteDialog(details.name, 'Its posts stay, without a spot.', (body) =>
-        api.delete('/staff/spots/{id}', { path: { id }, body }),
+        api.post('/staff/spots/{id}/delete', { path: { id }, body }),
       ),
   }),
 ];
