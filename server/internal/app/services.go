@@ -97,7 +97,9 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	})
 	s.Profiles = profile.NewService(db, signer)
 	s.Quiz = quiz.NewService(db, clock, signer, s.Cards)
-	s.Stories = &story.Service{DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Chats: s.Chats}
+	s.Stories = story.NewService(story.Dependencies{
+		DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Chats: s.Chats,
+	})
 	authService, err := auth.NewService(settings, auth.Dependencies{
 		DB: db, Clock: clock, Queue: s.Jobs, Limiter: s.Limiter, Sessions: s.Sessions, Signer: signer,
 		Mailer: dependencies.Mailer, Google: dependencies.Google, Apple: dependencies.Apple,

@@ -16,14 +16,24 @@ import (
 	"sepal/server/internal/visibility"
 )
 
-// Service reads and writes stories.
-type Service struct {
+// Dependencies holds what a Service uses.
+type Dependencies struct {
 	DB            *gorm.DB
 	Clock         clock.Clock
 	Signer        *media.Signer
 	Cards         *contentref.Resolver
 	Notifications *notification.Service
 	Chats         *chat.Service
+}
+
+// Service reads and writes stories.
+type Service struct {
+	Dependencies
+}
+
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{Dependencies: dependencies}
 }
 
 func (s *Service) queryStory(db *gorm.DB, viewerID, storyID uuid.UUID) *gorm.DB {
