@@ -1,6 +1,7 @@
 package pagination
 
 import (
+	"bytes"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -30,6 +31,10 @@ func DecodeCursor[T any](cursor *string) (*T, error) {
 	}
 	var position T
 	if err := json.Unmarshal(decoded, &position); err != nil {
+		return nil, errInvalidCursor
+	}
+	// A forged cursor may hold a time that cannot be encoded again, or NUL, which PostgreSQL refuses.
+	if encoded, err := json.Marshal(position); err != nil || bytes.Contains(encoded, []byte(`\u0000`)) {
 		return nil, errInvalidCursor
 	}
 	return &position, nil

@@ -2,6 +2,7 @@ package spot
 
 import (
 	"cmp"
+	"math"
 
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/model"
@@ -14,6 +15,8 @@ const (
 	maxCityLength        = 80
 	maxAddressLength     = 120
 	maxDescriptionLength = 500
+	// coordinateStepsPerDegree gives a precision of about a centimetre.
+	coordinateStepsPerDegree = 1e7
 )
 
 var audiences = map[openapi.SpotVisibility]openapi.Audience{
@@ -23,7 +26,7 @@ var audiences = map[openapi.SpotVisibility]openapi.Audience{
 
 // applyUpdate copies the given fields into spot, then cleans and checks it. Every write goes through it.
 func applyUpdate(spot *model.Spot, update openapi.SpotUpdate) (err error) {
-	spot.Lat, spot.Lon = *cmp.Or(update.Lat, &spot.Lat), *cmp.Or(update.Lon, &spot.Lon)
+	spot.Lat, spot.Lon = chooseCoordinate(update.Lat, spot.Lat), chooseCoordinate(update.Lon, spot.Lon)
 	if update.Visibility != nil {
 		spot.Audience = audiences[*update.Visibility]
 	}
@@ -46,6 +49,11 @@ func applyUpdate(spot *model.Spot, update openapi.SpotUpdate) (err error) {
 // chooseLine returns newValue, or else currentValue, on one line with single spaces.
 func chooseLine(newValue *string, currentValue string) string {
 	return text.CollapseSpaces(*cmp.Or(newValue, &currentValue))
+}
+
+// chooseCoordinate returns newValue, or else currentValue, rounded: a value near zero would underflow in PostgreSQL.
+func chooseCoordinate(newValue *float64, currentValue float64) float64 {
+	return math.Round(*cmp.Or(newValue, &currentValue)*coordinateStepsPerDegree) / coordinateStepsPerDegree
 }
 
 func applyStaffDetails(spot *model.Spot, details openapi.StaffSpotDetails) error {

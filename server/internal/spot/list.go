@@ -1,7 +1,6 @@
 package spot
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -50,7 +49,7 @@ func (r spotRow) getPosition() distancePosition {
 // queryNearest selects the page after a position, plus one row that shows whether more follow.
 func queryNearest(db *gorm.DB, viewerID uuid.UUID, params openapi.ListSpotsParams, after *distancePosition) *gorm.DB {
 	distance := gorm.Expr("spots.unit_vector <-> (SELECT build_unit_vector(?, ?))",
-		*cmp.Or(params.Lat, new(countryCenterLat)), *cmp.Or(params.Lon, new(countryCenterLon)))
+		chooseCoordinate(params.Lat, countryCenterLat), chooseCoordinate(params.Lon, countryCenterLon))
 	spots := filterByText(filterByType(visibility.QuerySpots(db, viewerID), params.Type), params.Query).
 		Select("spots.*, ? AS distance", distance).Order("distance")
 	if after != nil {

@@ -18,7 +18,10 @@ import (
 	"sepal/server/internal/apperror"
 )
 
-const invalidValueMessage = "This isn’t valid."
+const (
+	invalidValueMessage = "This isn’t valid."
+	maxYear             = 9998
+)
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
@@ -26,6 +29,19 @@ func init() {
 		_, err := time.Parse(time.DateOnly, value)
 		return err
 	}))
+	openapi3.DefineStringFormatValidator("date-time", openapi3.NewCallbackValidator(validateInstant))
+}
+
+// validateInstant refuses an instant whose year, in some time zone, could not be encoded as JSON again.
+func validateInstant(value string) error {
+	instant, err := time.Parse(time.RFC3339, value)
+	if err != nil {
+		return err
+	}
+	if year := instant.UTC().Year(); year < 1 || year > maxYear {
+		return fmt.Errorf("year %d is outside 1 to %d", year, maxYear)
+	}
+	return nil
 }
 
 // DescribeError converts an error of kin-openapi into a refusal.
