@@ -95,7 +95,6 @@ module.exports = defineConfig([
         'error',
         { name: 'react-native', importNames: ['Alert'], message: 'Use confirm() or showToast().' },
         { name: 'date-fns', message: 'Import date-fns/<name>: the index bundles every function.' },
-        { name: 'date-fns', message: 'Import date-fns/<name>: the index bundles every function.' },
         {
           name: 'lucide-react-native',
           allowTypeImports: true,
