@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { File } from 'lucide-react';
+import { type File } from 'lucide-react';
 import { useState } from 'react';
 
 import {

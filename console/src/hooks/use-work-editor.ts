@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useNavigate } from 'react-router';
 
 import type { Work } from '@/dtos';
@@ -16,24 +16,36 @@ import {
 
 import { useStaffForm } from './use-staff-form';
 
+type WorkInput = ReturnType<typeof convertWorkValues>;
+
+function updateWork({ id, version }: Work, input: WorkInput): Promise<Work> {
+  return api.put('/staff/works/{id}', { path: { id }, body: { ...input, baseVersion: version } });
+}
+
 /** Holds the form of a work, saves and publishes it, and resolves a version conflict. */
 export function useWorkEditor(format: WorkFormat, initialWork?: Work) {
   const navigate = useNavigate();
   const [clientId] = useState(() => crypto.randomUUID());
+  const hasAttemptedCreation = useRef(false);
   const [savedWork, setSavedWork] = useState(initialWork);
   const staffForm = useStaffForm<WorkValues>({
     defaultValues: createWorkValues(format, initialWork),
     mapFieldName: mapWorkFieldName,
   });
 
+  async function createWork(input: WorkInput): Promise<Work> {
+    const isRetry = hasAttemptedCreation.current;
+    hasAttemptedCreation.current = true;
+    const work = await api.post('/staff/works', {
+      body: { ...input, clientId, kind: WORK_FORMATS[format].kind },
+    });
+    // After a lost response, a repeated clientId returns the content of the first attempt.
+    return isRetry ? updateWork(work, input) : work;
+  }
+
   async function saveWork(values: WorkValues): Promise<Work> {
     const input = convertWorkValues(values, savedWork);
-    const work = savedWork
-      ? await api.put('/staff/works/{id}', {
-          path: { id: savedWork.id },
-          body: { ...input, baseVersion: savedWork.version },
-        })
-      : await api.post('/staff/works', { body: { ...input, clientId, kind: WORK_FORMATS[format].kind } });
+    const work = await (savedWork ? updateWork(savedWork, input) : createWork(input));
     setSavedWork(work);
     showToast(work.status === 'published' ? 'Nothing has changed' : 'Saved, not published yet');
     return work;

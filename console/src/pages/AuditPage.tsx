@@ -1,4 +1,6 @@
 import { ScrollText } from 'lucide-react';
+import { Link } from 'react-router';
+
 
 import type { AuditEntry } from '@/dtos';
 import { PageFrame } from '@console/components/layout/PageFrame';
@@ -11,19 +13,33 @@ import { useList } from '@console/hooks/use-list';
 import { api } from '@console/services/api';
 import { formatDateTime, formatIdentifier } from '@console/utils/format';
 
+const targetRoutes: Partial<Record<string, string>> = {
+  user: '/members',
+  article: '/library',
+  recipe: '/library',
+};
+
+function ActionCell({ action, targetKind, targetId, targetLabel }: AuditEntry) {
+  const route = action === 'delete' ? undefined : targetRoutes[targetKind];
+  const noun = targetKind === 'user' ? 'member' : targetKind;
+  return (
+    <div className="space-y-1">
+      <Tag tone="primary" label={`${formatIdentifier(action)} · ${formatIdentifier(noun)}`} />
+      {targetLabel && <p className="font-semibold">{targetLabel}</p>}
+      {route && (
+        <Link
+          to={`${route}/${targetId}`}
+          className="block w-fit font-medium text-primary underline underline-offset-2"
+        >
+          Open the {noun}
+        </Link>
+      )}
+    </div>
+  );
+}
+
 const columns: Column<AuditEntry>[] = [
-  {
-    header: 'Action',
-    renderCell: (entry) => (
-      <div className="space-y-1">
-        <Tag
-          tone="primary"
-          label={`${formatIdentifier(entry.action)} · ${formatIdentifier(entry.targetKind)}`}
-        />
-        <p className="font-semibold">{entry.targetLabel}</p>
-      </div>
-    ),
-  },
+  { header: 'Action', renderCell: (entry) => <ActionCell {...entry} /> },
   { header: 'Reason', renderCell: (entry) => <p className="whitespace-pre-wrap">{entry.reason}</p> },
   {
     header: 'By',

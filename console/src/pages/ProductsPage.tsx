@@ -51,10 +51,10 @@ const columns: Column<Product>[] = [
       />
     ),
   },
-  { header: 'Brand', className: 'w-56 max-xl:hidden', renderCell: (row) => <MemberLink user={row.brand} /> },
+  { header: 'Brand', className: 'w-40 xl:w-56', renderCell: (row) => <MemberLink user={row.brand} /> },
   {
     header: 'Status',
-    className: 'w-32',
+    className: 'w-32 max-lg:hidden',
     renderCell: ({ promoted, status }) => (
       <TagRow>
         <Tag label={promoted ? 'Promoted' : 'Not promoted'} tone={promoted ? 'accent' : 'muted'} />

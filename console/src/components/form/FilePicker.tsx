@@ -1,4 +1,4 @@
-import { File, LoaderCircle, Upload } from 'lucide-react';
+import { type File, LoaderCircle, Upload } from 'lucide-react';
 import type { ComponentProps } from 'react';
 import { twJoin } from 'tailwind-merge';
 

@@ -52,11 +52,11 @@ export function FormDialog<Values extends StaffReason>(props: FormDialogProps<Va
     <FormProvider {...form}>
       <Dialog title={title} description={description} isWide={isWide} onDismiss={requestClose}>
         <Form className="flex min-h-0 flex-col" onSubmit={() => submitForm(saveValues)}>
-          <div className="relative space-y-4 overflow-y-auto px-7 py-1">
+          <div className="relative space-y-4 overflow-y-auto px-7 pb-5 pt-1">
             {children?.(form)}
             <ReasonField reader={props.reasonReader} />
           </div>
-          <div className="space-y-4 px-7 pb-7 pt-4">
+          <div className="space-y-4 border-t border-border/50 px-7 py-5">
             <FailureNotice failure={failure} />
             <div className="flex justify-end gap-2">
               <Button variant="secondary" label="Cancel" onClick={requestClose} />

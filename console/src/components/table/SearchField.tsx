@@ -33,7 +33,7 @@ export function SearchField({ label }: { label: string }) {
   }, []);
 
   return (
-    <div role="search" className="relative mr-auto w-72">
+    <div role="search" className="relative mr-auto max-w-72 grow basis-44">
       <Search
         size={18}
         className="pointer-events-none absolute inset-y-0 left-4 my-auto text-foreground-muted"
@@ -51,7 +51,7 @@ export function SearchField({ label }: { label: string }) {
       />
       <kbd
         aria-hidden
-        className="pointer-events-none absolute right-4 top-3 hidden rounded-md bg-surface px-2 py-0.5 font-sans text-caption text-foreground-muted peer-placeholder-shown:block"
+        className="pointer-events-none absolute right-4 top-3 hidden rounded-md bg-surface px-2 py-0.5 font-sans text-caption text-foreground-muted lg:peer-placeholder-shown:block"
       >
         /
       </kbd>

@@ -1,4 +1,5 @@
-import { addDays, format } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 
 import { WORK_LIMITS } from '@/constants/writing';
 import type { SafetyAlert } from '@/dtos';

@@ -1,4 +1,4 @@
-import { isFuture } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
 import { CircleStop, Pencil, Plus, ShieldCheck, TriangleAlert } from 'lucide-react';
 
 import type { SafetyAlert } from '@/dtos';

@@ -20,8 +20,11 @@ export function SignInPage() {
           Forgot your password, or joined with Apple or Google? Set a password in the Sepal app first.
         </Hint>
       </div>
-      <div className="h-dvh p-4 max-md:hidden">
-        <img src={welcomeUrl} alt="" className="size-full rounded-sheet object-cover" />
+      <div className="relative h-dvh p-4 max-md:hidden">
+        <img src={welcomeUrl} alt="" className="size-full rounded-sheet object-cover object-top" />
+        <p className="absolute inset-x-12 bottom-14 max-w-sm font-bold text-title text-on-picture">
+          Keep the community <span className="text-on-picture-primary">kind, safe and well informed.</span>
+        </p>
       </div>
     </main>
   );

@@ -68,7 +68,7 @@ export function WorkEditor({ format, work }: { format: WorkFormat; work?: Work }
             <LivePreview control={form.control} kind={WORK_FORMATS[format].kind} />
           </Card>
         </div>
-        <div className="shadow-floating sticky bottom-4 space-y-3 rounded-card border border-border bg-surface px-6 py-3">
+        <div className="shadow-floating sticky bottom-0 !-mb-8 space-y-3 rounded-t-card border border-b-0 border-border bg-surface px-6 py-3">
           <SaveFailure {...editor} />
           <div className="flex items-start gap-4">
             <ReasonField />

@@ -38,6 +38,15 @@ export function WorkFields({ format }: { format: WorkFormat }) {
   const { control } = useFormContext<WorkValues>();
   const cover = useWatch({ control, name: 'cover' });
   const labels = fieldLabels[format];
+  const bodyField = (
+    <TextField
+      control={control}
+      name="body"
+      label={labels.body}
+      rows={format === 'recipe' ? 4 : 16}
+      hint="Markdown: ## Heading, **bold**, - list, [link](https://…). No HTML or pictures."
+    />
+  );
 
   return (
     <>
@@ -82,15 +91,14 @@ export function WorkFields({ format }: { format: WorkFormat }) {
             hint="Read out to members who can’t see it."
           />
         )}
-        <TextField
-          control={control}
-          name="body"
-          label={labels.body}
-          rows={format === 'recipe' ? 4 : 16}
-          hint="Markdown: ## Heading, **bold**, - list, [link](https://…). No HTML or pictures."
-        />
+        {format !== 'recipe' && bodyField}
       </Card>
-      {format === 'recipe' && <RecipeFields />}
+      {format === 'recipe' && (
+        <>
+          <RecipeFields />
+          <Card>{bodyField}</Card>
+        </>
+      )}
       <Card title="Sources">
         <ListField
           control={control}

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { Pencil } from 'lucide-react';
 
 import type { ScheduledDay } from '@/dtos';
