@@ -1,7 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: 'src/theme/global.css',
-  inlineRem: 16,
-});
+// Expo's defaults, plus the debug id by which Sentry finds a bundle's source map. Session replay is unused.
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+module.exports = withNativeWind(config, { input: 'src/theme/global.css', inlineRem: 16 });
