@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button, Card, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBreakActions } from '@/queries/break/use-break';
+import { useBreakActions } from '@/hooks/use-break';
 import { confirm } from '@/stores/dialog.store';
 import type { BreakProgress } from '@/utils/break-progress';
 

@@ -1,7 +1,7 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { Chip, IconButton, Text } from '@/components/ui';

@@ -3,7 +3,7 @@ import Sunset from 'lucide-react-native/icons/sunset';
 
 import { ListRow, RowGroup } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBreakProgress } from '@/queries/break/use-break';
+import { useBreakProgress } from '@/hooks/use-break';
 import { useConsent } from '@/queries/consent/use-consents';
 
 /** Leads to the push settings and to taking a break. */

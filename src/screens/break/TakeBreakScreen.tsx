@@ -9,7 +9,7 @@ import { DayCountPicker } from '@/components/break/DayCountPicker';
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { Button, Card, ListRow, RowGroup } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBreakActions, useBreakProgress } from '@/queries/break/use-break';
+import { useBreakActions, useBreakProgress } from '@/hooks/use-break';
 
 const DEFAULT_DAY_COUNT = 7;
 
