@@ -30,7 +30,11 @@ import (
 var (
 	shouldReset  = flag.Bool("reset", false, "drop the database first")
 	shouldSeed   = flag.Bool("seed", true, "fill a new database with demo data")
-	redisAddress = flag.String("redis-address", "127.0.0.1:0", "where the in-memory Redis listens, so that a second instance can share it")
+	redisAddress = flag.String(
+		"redis-address",
+		"127.0.0.1:0",
+		"where the in-memory Redis listens, so that a second instance can share it",
+	)
 )
 
 func main() {

@@ -13,7 +13,14 @@ func TestWrongArgumentsGiveUsage(t *testing.T) {
 }
 
 func TestServeNamesEveryMissingSetting(t *testing.T) {
-	missingNames := []string{"DATABASE_URL", "SIGNING_SECRET", "ENCRYPTION_SECRET", "SMTP_HOST", "S3_BUCKET", "APPLE_PRIVATE_KEY"}
+	missingNames := []string{
+		"DATABASE_URL",
+		"SIGNING_SECRET",
+		"ENCRYPTION_SECRET",
+		"SMTP_HOST",
+		"S3_BUCKET",
+		"APPLE_PRIVATE_KEY",
+	}
 	for _, name := range missingNames {
 		t.Setenv(name, "")
 	}

@@ -74,7 +74,11 @@ func (w *interruptedWrites) assertStoredOnceAfterRetry(t *testing.T) {
 }
 
 func waitForFailedJob(t *testing.T, instance *faulttest.Instance) {
-	faulttest.WaitUntil(t, "a job has failed", func() bool { return strings.Contains(instance.Logs.String(), `"job failed"`) })
+	faulttest.WaitUntil(
+		t,
+		"a job has failed",
+		func() bool { return strings.Contains(instance.Logs.String(), `"job failed"`) },
+	)
 }
 
 func TestKilledServerLosesAndDoublesNoWrite(t *testing.T) {
@@ -125,7 +129,11 @@ func TestJobFinishesAfterRedisOutage(t *testing.T) {
 	instance := deployment.StartInstance(t)
 	deployment.Redis.StartOutage()
 	deployment.SignUp(t, "mia@sepal.example")
-	faulttest.WaitUntil(t, "the dispatch has failed", func() bool { return strings.Contains(instance.Logs.String(), "job dispatch failed") })
+	faulttest.WaitUntil(
+		t,
+		"the dispatch has failed",
+		func() bool { return strings.Contains(instance.Logs.String(), "job dispatch failed") },
+	)
 
 	deployment.Redis.EndOutage()
 	deployment.WaitForJobs(t)

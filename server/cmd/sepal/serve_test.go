@@ -118,7 +118,11 @@ func TestInstancesShareRateLimit(t *testing.T) {
 }
 
 // countAcceptedPasswordResets sends instance twice the requests that the rate limit allows one address.
-func countAcceptedPasswordResets(t *testing.T, deployment *faulttest.Deployment, instance *faulttest.Instance) (acceptedCount int) {
+func countAcceptedPasswordResets(
+	t *testing.T,
+	deployment *faulttest.Deployment,
+	instance *faulttest.Instance,
+) (acceptedCount int) {
 	deployment.RouteRequests(instance)
 	for range 10 {
 		response := deployment.Post(t, "/auth/password-reset", apptest.JSON{"email": uuid.NewString() + "@sepal.example"})

@@ -11,7 +11,10 @@ import (
 // OpenDirectChat returns the member's chat with another member.
 func (m Member) OpenDirectChat(t *testing.T, peerID uuid.UUID) openapi.Chat {
 	t.Helper()
-	return Decode[openapi.Chat](t, m.Post(t, "/chats", openapi.ChatInput{Type: openapi.ChatTypeDirect, MemberIds: []uuid.UUID{peerID}}))
+	return Decode[openapi.Chat](
+		t,
+		m.Post(t, "/chats", openapi.ChatInput{Type: openapi.ChatTypeDirect, MemberIds: []uuid.UUID{peerID}}),
+	)
 }
 
 // CreateGroup creates the group "Balcony club" with buddies of the member.
@@ -42,7 +45,10 @@ func (m Member) CountChats(t *testing.T) openapi.ChatCounts {
 // SendMessage sends a text to a chat.
 func (m Member) SendMessage(t *testing.T, chatID uuid.UUID, text string) openapi.Message {
 	t.Helper()
-	return Decode[openapi.Message](t, m.Post(t, "/messages", openapi.MessageInput{ChatID: chatID, ClientID: uuid.NewString(), Text: &text}))
+	return Decode[openapi.Message](
+		t,
+		m.Post(t, "/messages", openapi.MessageInput{ChatID: chatID, ClientID: uuid.NewString(), Text: &text}),
+	)
 }
 
 // ShareCard sends a card to chats.

@@ -42,10 +42,26 @@ func (s *Server) CreateMember(t *testing.T, options ...MemberOption) Member {
 	handle := "user_" + strings.ToLower(rand.Text()[:10])
 	email := handle + "@sepal.example"
 	user := model.User{
-		ID: model.NewID(), Email: &email, EmailVerified: true, Handle: &handle, DisplayName: "Test Member",
-		BirthDate: time.Date(1990, time.June, 15, 0, 0, 0, 0, time.UTC), Interests: []string{"growing", "cooking", "terpenes"},
-		Role: openapi.RoleMember, OnboardingStep: openapi.OnboardingStepDone,
-		RulesAcceptedAt: s.Clock.Now(), CreatedAt: s.Clock.Now(),
+		ID:            model.NewID(),
+		Email:         &email,
+		EmailVerified: true,
+		Handle:        &handle,
+		DisplayName:   "Test Member",
+		BirthDate: time.Date(
+			1990,
+			time.June,
+			15,
+			0,
+			0,
+			0,
+			0,
+			time.UTC,
+		),
+		Interests:       []string{"growing", "cooking", "terpenes"},
+		Role:            openapi.RoleMember,
+		OnboardingStep:  openapi.OnboardingStepDone,
+		RulesAcceptedAt: s.Clock.Now(),
+		CreatedAt:       s.Clock.Now(),
 	}
 	for _, apply := range options {
 		apply(&user)
@@ -53,7 +69,12 @@ func (s *Server) CreateMember(t *testing.T, options ...MemberOption) Member {
 	require.NoError(t, s.DB.Create(&user).Error)
 	token, err := s.App.Sessions.CreateSession(s.DB, user.ID)
 	require.NoError(t, err)
-	return Member{Client: s.NewClient(token), ID: user.ID, Handle: *cmp.Or(user.Handle, new("")), Email: *cmp.Or(user.Email, new(""))}
+	return Member{
+		Client: s.NewClient(token),
+		ID:     user.ID,
+		Handle: *cmp.Or(user.Handle, new("")),
+		Email:  *cmp.Or(user.Email, new("")),
+	}
 }
 
 // LoadUser returns the member's stored row.

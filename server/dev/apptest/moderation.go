@@ -32,7 +32,11 @@ const DecisionReason = "Selling is against the rules."
 // DecideCase asks to apply action to a case.
 func (m Member) DecideCase(t *testing.T, caseID uuid.UUID, action openapi.CaseAction) Response {
 	t.Helper()
-	return m.Post(t, "/staff/cases/"+caseID.String()+"/actions", openapi.CaseActionInput{Action: action, Reason: DecisionReason})
+	return m.Post(
+		t,
+		"/staff/cases/"+caseID.String()+"/actions",
+		openapi.CaseActionInput{Action: action, Reason: DecisionReason},
+	)
 }
 
 // ListModerationNotices returns every notice of the member, newest first.

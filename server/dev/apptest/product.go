@@ -25,5 +25,9 @@ func (m Member) CreateProduct(t *testing.T, name string) openapi.Product {
 // SetPromotion asks to start or end a product's promotion.
 func (m Member) SetPromotion(t *testing.T, productID uuid.UUID, promoted bool) Response {
 	t.Helper()
-	return m.Put(t, "/staff/products/"+productID.String()+"/promotion", openapi.ProductPromotion{Promoted: promoted, Reason: "Campaign"})
+	return m.Put(
+		t,
+		"/staff/products/"+productID.String()+"/promotion",
+		openapi.ProductPromotion{Promoted: promoted, Reason: "Campaign"},
+	)
 }

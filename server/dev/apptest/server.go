@@ -57,8 +57,13 @@ func NewServer(t *testing.T, options ...Option) *Server {
 	t.Helper()
 	t.Parallel()
 	s := &Server{
-		Settings: createSettings(t), Clock: clockwork.NewFakeClockAt(StartTime), Mailer: standin.NewMailer(io.Discard),
-		Logs: &LogBuffer{}, MediaDirectory: t.TempDir(), pusher: standin.NewPusher(io.Discard), statements: newStatementCounter(),
+		Settings:       createSettings(t),
+		Clock:          clockwork.NewFakeClockAt(StartTime),
+		Mailer:         standin.NewMailer(io.Discard),
+		Logs:           &LogBuffer{},
+		MediaDirectory: t.TempDir(),
+		pusher:         standin.NewPusher(io.Discard),
+		statements:     newStatementCounter(),
 	}
 	s.Client = Client{server: s}
 	s.DB = createDatabase(t).Session(&gorm.Session{Logger: s.statements})

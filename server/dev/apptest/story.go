@@ -19,7 +19,10 @@ func WithStoryForBuddies(input *openapi.StoryInput) {
 // WithStoryTag tags a member in the centre of a story.
 func WithStoryTag(userID uuid.UUID) StoryOption {
 	return func(input *openapi.StoryInput) {
-		input.Tags = append(input.Tags, openapi.StoryTagInput{TargetID: userID, X: 0.5, Y: 0.5, Style: openapi.StoryTagStyleLight})
+		input.Tags = append(
+			input.Tags,
+			openapi.StoryTagInput{TargetID: userID, X: 0.5, Y: 0.5, Style: openapi.StoryTagStyleLight},
+		)
 	}
 }
 

@@ -13,7 +13,12 @@ const StaffReason = "Checked against the sources."
 
 // BuildArticleContent returns an article that is complete enough to publish.
 func BuildArticleContent(title string) openapi.WorkContent {
-	return openapi.WorkContent{Title: title, Summary: "A summary.", Body: "A body.", Section: new(openapi.ArticleSectionBasics)}
+	return openapi.WorkContent{
+		Title:   title,
+		Summary: "A summary.",
+		Body:    "A body.",
+		Section: new(openapi.ArticleSectionBasics),
+	}
 }
 
 // BuildMythContent returns a myth check that is complete enough to publish.
@@ -71,13 +76,19 @@ func (m Member) PublishWork(t *testing.T, work openapi.Work) openapi.Work {
 // CreatePublishedWork writes and submits a work as the member, an author, and has a new moderator publish it.
 func (m Member) CreatePublishedWork(t *testing.T, content openapi.WorkContent) openapi.Work {
 	t.Helper()
-	return m.server.CreateMember(t, WithRole(openapi.RoleModerator)).PublishWork(t, m.SubmitWork(t, m.CreateDraft(t, content)))
+	return m.server.CreateMember(t, WithRole(openapi.RoleModerator)).
+		PublishWork(t, m.SubmitWork(t, m.CreateDraft(t, content)))
 }
 
 // CreateStaffDraft starts a draft by the editors. The member is a moderator.
 func (m Member) CreateStaffDraft(t *testing.T, content openapi.WorkContent) openapi.Work {
 	t.Helper()
-	input := openapi.StaffWorkCreation{ClientID: uuid.NewString(), Kind: inferWorkKind(content), Content: content, Reason: StaffReason}
+	input := openapi.StaffWorkCreation{
+		ClientID: uuid.NewString(),
+		Kind:     inferWorkKind(content),
+		Content:  content,
+		Reason:   StaffReason,
+	}
 	return Decode[openapi.Work](t, m.Post(t, "/staff/works", input))
 }
 
@@ -102,7 +113,12 @@ func (m Member) GetArticle(t *testing.T, articleID uuid.UUID) openapi.Article {
 // BuildTerpeneInput returns a valid terpene.
 func BuildTerpeneInput(name string, segment openapi.AromaSegment) openapi.TerpeneInput {
 	return openapi.TerpeneInput{
-		Name: name, AromaSegment: segment, Aromas: []string{"Lemon"}, AlsoFoundIn: []string{}, Notes: "Notes.", Reason: StaffReason,
+		Name:         name,
+		AromaSegment: segment,
+		Aromas:       []string{"Lemon"},
+		AlsoFoundIn:  []string{},
+		Notes:        "Notes.",
+		Reason:       StaffReason,
 	}
 }
 
@@ -123,5 +139,8 @@ func BuildCannabinoidInput(name string, parentID *uuid.UUID) openapi.Cannabinoid
 // CreateCannabinoid adds a cannabinoid. The member is a moderator.
 func (m Member) CreateCannabinoid(t *testing.T, name string, parentID *uuid.UUID) openapi.Cannabinoid {
 	t.Helper()
-	return Decode[openapi.Cannabinoid](t, m.Put(t, "/staff/cannabinoids/"+uuid.NewString(), BuildCannabinoidInput(name, parentID)))
+	return Decode[openapi.Cannabinoid](
+		t,
+		m.Put(t, "/staff/cannabinoids/"+uuid.NewString(), BuildCannabinoidInput(name, parentID)),
+	)
 }

@@ -37,33 +37,49 @@ var conversations = []conversation{
 		"mira_grows: post/lake-sunset.mp4", "mira_grows: Saturday at six?",
 		"aylin: I’m in. Something to read until then:", "aylin: article/reading-a-label",
 	}},
-	{handles: "jonas mira_grows theo nele aylin", admin: "mira_grows", groupName: "Balcony club", image: "cannabis-young-plants-pots.jpg",
-		age: 2 * time.Hour, unreadCount: 5, lines: []string{
+	{
+		handles:     "jonas mira_grows theo nele aylin",
+		admin:       "mira_grows",
+		groupName:   "Balcony club",
+		image:       "cannabis-young-plants-pots.jpg",
+		age:         2 * time.Hour,
+		unreadCount: 5,
+		lines: []string{
 			"mira_grows: Frost tonight. Bring your pots in!", "nele: Done. The kitchen is a jungle now 🌿",
 			"mira_grows: post/cannabis-leaves-top-view.jpg", "nele: She looks so much happier.",
 			"jonas: How many are we allowed again?", "aylin: Three for each adult. It’s all in here:",
 			"aylin: article/three-plants-at-home", "theo: @mira_grows which soil?",
-		}},
+		},
+	},
 	{handles: "jonas mira_grows", age: day, lines: []string{
 		"jonas: Up for a short walk on Sunday?", "mira_grows: Your last short walk took five hours.",
 		"jonas: post/forest-fog.mp4", "jonas: Worth it, though. I’ll bring the thermos.",
 	}},
-	{handles: "aylin mira_grows ravi jonas", groupName: "Sunday kitchen", image: "pizza-basil.jpg", age: 2 * day, lines: []string{
-		"aylin: Round thirteen at mine. Who brings what?", "ravi: recipe/hemp-crust-pizza",
-		"jonas: Salad. It’s all I can be trusted with.", "mira_grows: I’ll bring the hemp pesto",
-	}},
+	{
+		handles:   "aylin mira_grows ravi jonas",
+		groupName: "Sunday kitchen",
+		image:     "pizza-basil.jpg",
+		age:       2 * day,
+		lines: []string{
+			"aylin: Round thirteen at mine. Who brings what?", "ravi: recipe/hemp-crust-pizza",
+			"jonas: Salad. It’s all I can be trusted with.", "mira_grows: I’ll bring the hemp pesto",
+		},
+	},
 	{handles: "mira_grows nele", age: 3 * day, lines: []string{
 		"mira_grows: Which park is that bench in?", "nele: Treptower, right by the water.", "nele: " + deletedLine,
 	}},
 	{handles: "ravi mira_grows", age: 4 * day, lines: []string{
-		"ravi: Any basil left on that balcony?", "mira_grows: A whole pot. What’s the plan?", "ravi: recipe/hemp-seed-pesto",
+		"ravi: Any basil left on that balcony?",
+		"mira_grows: A whole pot. What’s the plan?",
+		"ravi: recipe/hemp-seed-pesto",
 	}},
 	{handles: "kim mira_grows", age: 5 * day, lines: []string{
 		"kim: Found my spare pH meter. Want to borrow it?", "mira_grows: Yes please!",
 	}},
 	{handles: "lou mira_grows", age: 7 * day, lines: []string{"lou: Hello! Nice to meet you"}},
 	{handles: "theo mira_grows", age: 8 * day, lines: []string{
-		"theo: How often do you water a seedling?", "mira_grows: Less than you want to. Lift the pot: if it’s light, water.",
+		"theo: How often do you water a seedling?",
+		"mira_grows: Less than you want to. Lift the pot: if it’s light, water.",
 	}},
 	{handles: "mira_grows clay_and_kiln", age: 10 * day, lines: []string{
 		"mira_grows: Can the unglazed pots stay out in winter?", "clay_and_kiln: Better not. Wet clay cracks in a frost.",
@@ -132,7 +148,11 @@ func (s *seeder) sendLine(ctx context.Context, chatID uuid.UUID, line string) (m
 	if message, err = s.Chats.SendMessage(ctx, s.userIDs[handle], input); err != nil || text != deletedLine {
 		return message, err
 	}
-	return s.Chats.DeleteMessage(ctx, s.userIDs[handle], openapi.MessageDeletionInput{ChatID: chatID, MessageID: message.ID})
+	return s.Chats.DeleteMessage(
+		ctx,
+		s.userIDs[handle],
+		openapi.MessageDeletionInput{ChatID: chatID, MessageID: message.ID},
+	)
 }
 
 func (s *seeder) findCard(kind openapi.ContentKind, name string) (*openapi.ContentRef, error) {

@@ -29,10 +29,30 @@ type journalProduct struct {
 }
 
 var (
-	balconyLemon = &journalProduct{"Balcony lemon", "vaporised", openapi.JournalAmount{Value: 0.1, Unit: "g"}, []openapi.AromaSegment{"citrus", "pine"}}
-	autumnJar    = &journalProduct{"Autumn jar", "vaporised", openapi.JournalAmount{Value: 0.15, Unit: "g"}, []openapi.AromaSegment{"earthy", "spicy"}}
-	lavenderOil  = &journalProduct{"CBD oil", "oil", openapi.JournalAmount{Value: 3, Unit: "drops"}, []openapi.AromaSegment{"floral", "herbal"}}
-	orangePeel   = &journalProduct{"Orange peel", "vaporised", openapi.JournalAmount{Value: 2, Unit: "puffs"}, []openapi.AromaSegment{"citrus"}}
+	balconyLemon = &journalProduct{
+		"Balcony lemon",
+		"vaporised",
+		openapi.JournalAmount{Value: 0.1, Unit: "g"},
+		[]openapi.AromaSegment{"citrus", "pine"},
+	}
+	autumnJar = &journalProduct{
+		"Autumn jar",
+		"vaporised",
+		openapi.JournalAmount{Value: 0.15, Unit: "g"},
+		[]openapi.AromaSegment{"earthy", "spicy"},
+	}
+	lavenderOil = &journalProduct{
+		"CBD oil",
+		"oil",
+		openapi.JournalAmount{Value: 3, Unit: "drops"},
+		[]openapi.AromaSegment{"floral", "herbal"},
+	}
+	orangePeel = &journalProduct{
+		"Orange peel",
+		"vaporised",
+		openapi.JournalAmount{Value: 2, Unit: "puffs"},
+		[]openapi.AromaSegment{"citrus"},
+	}
 )
 
 var journalEntries = []struct {
@@ -41,7 +61,13 @@ var journalEntries = []struct {
 	product         *journalProduct
 }{
 	{0, 5, "Long walk by the lake, slept well.", "relaxed,outdoors", balconyLemon},
-	{1, 4, "Pesto night with Jonas and Nele. Laughed until the pasta went cold.", "with friends,cooking,relaxed", orangePeel},
+	{
+		1,
+		4,
+		"Pesto night with Jonas and Nele. Laughed until the pasta went cold.",
+		"with friends,cooking,relaxed",
+		orangePeel,
+	},
 	{2, 4, "Repotted the basil and read on the balcony.", "relaxed,outdoors", nil},
 	{3, 2, "Too late in the evening, and I felt foggy at work. Not on weekdays again.", "tired", autumnJar},
 	{5, 4, "Tea, a bath and an early night.", "relaxed,sleep", lavenderOil},
@@ -100,7 +126,12 @@ func (s *seeder) seedMoodTotals(ctx context.Context) error {
 	return s.Journal.AggregateMoodTotals(ctx)
 }
 
-func (s *seeder) saveJournalEntry(ctx context.Context, handle string, ageInDays int, input openapi.JournalEntryInput) error {
+func (s *seeder) saveJournalEntry(
+	ctx context.Context,
+	handle string,
+	ageInDays int,
+	input openapi.JournalEntryInput,
+) error {
 	s.setAge(time.Duration(ageInDays) * day)
 	input.Date = types.Date{Time: s.clock.Now()}
 	if _, err := s.Journal.SaveEntry(ctx, s.userIDs[handle], uuid.New(), input); err != nil {

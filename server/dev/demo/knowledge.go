@@ -27,7 +27,12 @@ var demoWorks = []struct {
 		Title: "Rosemary and lemon salt", Summary: "Pinene and limonene in a jar, for potatoes and bread. Free of THC.",
 		Body: "It keeps for a month in a closed jar.", TotalMinutes: new(45), Servings: new(20),
 		Ingredients: &[]openapi.Ingredient{
-			{Amount: "100 g", Name: "Coarse sea salt"}, {Amount: "3 sprigs", Name: "Rosemary"}, {Amount: "1", Name: "Unwaxed lemon"},
+			{
+				Amount: "100 g",
+				Name:   "Coarse sea salt",
+			},
+			{Amount: "3 sprigs", Name: "Rosemary"},
+			{Amount: "1", Name: "Unwaxed lemon"},
 		},
 		Steps: &[]openapi.RecipeStep{
 			{Text: "Chop the rosemary needles, grate the lemon zest and rub both into the salt."},
@@ -35,10 +40,17 @@ var demoWorks = []struct {
 			{Text: "Let it cool, crumble it and fill it into a jar."},
 		},
 	}},
-	{openapi.WorkStatusDraft, openapi.WorkKindArticle, time.Hour, "lavender-bee.jpg", openapi.WorkContent{
-		Title: "A balcony for your nose", Section: new(openapi.ArticleSectionBasics),
-		Body: "Three pots are enough to learn half of the aroma wheel.\n\n## What to plant\n\n- Lavender, for linalool\n- Rosemary, for pinene",
-	}},
+	{
+		openapi.WorkStatusDraft,
+		openapi.WorkKindArticle,
+		time.Hour,
+		"lavender-bee.jpg",
+		openapi.WorkContent{
+			Title:   "A balcony for your nose",
+			Section: new(openapi.ArticleSectionBasics),
+			Body:    "Three pots are enough to learn half of the aroma wheel.\n\n## What to plant\n\n- Lavender, for linalool\n- Rosemary, for pinene",
+		},
+	},
 }
 
 func (s *seeder) seedKnowledge(ctx context.Context) error {

@@ -44,17 +44,27 @@ var reportedItems = []reportedItem{
 		action: openapi.CaseActionDismiss, decision: "Blunt, but ordinary growing advice.",
 	},
 	{
-		author: "emil", text: "Nobody asked. Maybe stick to plastic plants, you clearly can’t keep one alive.", age: 9 * time.Hour,
-		reason: openapi.ReportReasonHarassment, reports: []string{"nele: Third remark like this in a week.", "lou"},
+		author:  "emil",
+		text:    "Nobody asked. Maybe stick to plastic plants, you clearly can’t keep one alive.",
+		age:     9 * time.Hour,
+		reason:  openapi.ReportReasonHarassment,
+		reports: []string{"nele: Third remark like this in a week.", "lou"},
 	},
 	{author: "theo", text: "My pharmacy has its price list online, which helped me a lot.", age: 6 * time.Hour},
 	{
-		author: sellerHandle, text: "Fresh harvest, discreet shipping all over Germany. DM to order.", file: "cannabis-leaves-top-view.jpg",
-		age: 3 * time.Hour, reason: openapi.ReportReasonIllegalSale, reports: []string{"jonas: Sent me prices too.", "kim", "ravi"},
+		author:  sellerHandle,
+		text:    "Fresh harvest, discreet shipping all over Germany. DM to order.",
+		file:    "cannabis-leaves-top-view.jpg",
+		age:     3 * time.Hour,
+		reason:  openapi.ReportReasonIllegalSale,
+		reports: []string{"jonas: Sent me prices too.", "kim", "ravi"},
 	},
 	{
-		author: "charlotte_v_w", text: "Showing this to my nephew, he’s 15 and already wants a plant of his own.", age: 50 * time.Minute,
-		reason: openapi.ReportReasonMinor, reports: []string{"aylin: Probably harmless, but it mentions a 15-year-old."},
+		author:  "charlotte_v_w",
+		text:    "Showing this to my nephew, he’s 15 and already wants a plant of his own.",
+		age:     50 * time.Minute,
+		reason:  openapi.ReportReasonMinor,
+		reports: []string{"aylin: Probably harmless, but it mentions a 15-year-old."},
 	},
 }
 
@@ -70,7 +80,10 @@ func (s *seeder) seedModeration(ctx context.Context) error {
 		return err
 	}
 	// The comments stand under an old post, away from the top of the feeds.
-	postID, err := s.createPost(ctx, post{author: "nele", files: "leaf-water-drops.jpg", caption: "Watered. Possibly too well."})
+	postID, err := s.createPost(
+		ctx,
+		post{author: "nele", files: "leaf-water-drops.jpg", caption: "Watered. Possibly too well."},
+	)
 	if err != nil {
 		return err
 	}
@@ -101,7 +114,11 @@ func (s *seeder) seedCase(ctx context.Context, item reportedItem, parentID uuid.
 	for _, line := range item.reports {
 		s.clock.Advance(12 * time.Minute)
 		handle, note, _ := strings.Cut(line, ": ")
-		if err := s.Moderation.CreateReport(ctx, s.userIDs[handle], openapi.ReportInput{Target: target, Reason: item.reason, Note: &note}); err != nil {
+		if err := s.Moderation.CreateReport(
+			ctx,
+			s.userIDs[handle],
+			openapi.ReportInput{Target: target, Reason: item.reason, Note: &note},
+		); err != nil {
 			return err
 		}
 	}
@@ -111,12 +128,21 @@ func (s *seeder) seedCase(ctx context.Context, item reportedItem, parentID uuid.
 	return s.closeCase(ctx, item)
 }
 
-func (s *seeder) createReportTarget(ctx context.Context, item reportedItem, parentID uuid.UUID) (openapi.ReportTarget, error) {
+func (s *seeder) createReportTarget(
+	ctx context.Context,
+	item reportedItem,
+	parentID uuid.UUID,
+) (openapi.ReportTarget, error) {
 	if item.file != "" {
 		postID, err := s.createPost(ctx, post{author: item.author, files: item.file, caption: item.text})
 		return openapi.ReportTarget{Kind: openapi.ReportTargetKindPost, ID: postID}, err
 	}
-	comment, err := s.Comments.CreateComment(ctx, s.userIDs[item.author], parentID, openapi.CommentInput{ClientID: uuid.NewString(), Text: item.text})
+	comment, err := s.Comments.CreateComment(
+		ctx,
+		s.userIDs[item.author],
+		parentID,
+		openapi.CommentInput{ClientID: uuid.NewString(), Text: item.text},
+	)
 	return openapi.ReportTarget{Kind: openapi.ReportTargetKindComment, ID: comment.ID}, err
 }
 
@@ -127,11 +153,21 @@ func (s *seeder) closeCase(ctx context.Context, item reportedItem) error {
 		return err
 	}
 	s.clock.Advance(2 * time.Hour)
-	detail, err := s.Moderation.DecideCase(ctx, moderatorID, page.Items[0].ID, openapi.CaseActionInput{Action: item.action, Reason: item.decision})
+	detail, err := s.Moderation.DecideCase(
+		ctx,
+		moderatorID,
+		page.Items[0].ID,
+		openapi.CaseActionInput{Action: item.action, Reason: item.decision},
+	)
 	if err != nil || item.appeal == "" {
 		return err
 	}
 	s.clock.Advance(day)
-	_, err = s.Moderation.AppealNotice(ctx, authorID, detail.AuthorHistory.Notices[0].ID, openapi.AppealInput{Text: item.appeal})
+	_, err = s.Moderation.AppealNotice(
+		ctx,
+		authorID,
+		detail.AuthorHistory.Notices[0].ID,
+		openapi.AppealInput{Text: item.appeal},
+	)
 	return err
 }

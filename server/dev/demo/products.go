@@ -17,10 +17,30 @@ var products = []struct {
 	image       string
 	description string
 }{
-	{"Stone planter", openapi.ProductCategoryGarden, "succulent-on-table.jpg", "Thrown by hand and left unglazed, so roots can breathe. 18 cm across, with a drainage hole and a matching saucer.\n\nEach one comes out of the kiln a slightly different shade."},
-	{"Kitchen herb kit", openapi.ProductCategoryGarden, "kitchen-herbs.jpg", "Four small pots with seeds for basil, sage, thyme and rosemary. All they need is a bright windowsill."},
-	{"Field notebook", openapi.ProductCategoryStationery, "notebook-pen.jpg", "96 dotted pages of hemp paper in a linen cover. It lies flat and doesn’t mind a little soil."},
-	{"Aroma sampler", openapi.ProductCategoryKitchen, "spices-dried-flowers.jpg", "Twelve spices and dried flowers in tiny clay dishes, for training your nose from citrus to pepper."},
+	{
+		"Stone planter",
+		openapi.ProductCategoryGarden,
+		"succulent-on-table.jpg",
+		"Thrown by hand and left unglazed, so roots can breathe. 18 cm across, with a drainage hole and a matching saucer.\n\nEach one comes out of the kiln a slightly different shade.",
+	},
+	{
+		"Kitchen herb kit",
+		openapi.ProductCategoryGarden,
+		"kitchen-herbs.jpg",
+		"Four small pots with seeds for basil, sage, thyme and rosemary. All they need is a bright windowsill.",
+	},
+	{
+		"Field notebook",
+		openapi.ProductCategoryStationery,
+		"notebook-pen.jpg",
+		"96 dotted pages of hemp paper in a linen cover. It lies flat and doesn’t mind a little soil.",
+	},
+	{
+		"Aroma sampler",
+		openapi.ProductCategoryKitchen,
+		"spices-dried-flowers.jpg",
+		"Twelve spices and dried flowers in tiny clay dishes, for training your nose from citrus to pepper.",
+	},
 }
 
 func (s *seeder) seedProducts(ctx context.Context) error {
@@ -32,14 +52,21 @@ func (s *seeder) seedProducts(ctx context.Context) error {
 			return err
 		}
 		created[index], err = s.Products.CreateProduct(ctx, s.userIDs[brandHandle], openapi.ProductInput{
-			ClientID: product.image, Name: product.name, Category: product.category, Description: &product.description, ImageKey: imageKey,
+			ClientID:    product.image,
+			Name:        product.name,
+			Category:    product.category,
+			Description: &product.description,
+			ImageKey:    imageKey,
 		})
 		if err != nil {
 			return fmt.Errorf("create product %q: %w", product.name, err)
 		}
 	}
 	s.setAge(day)
-	promotion := openapi.ProductPromotion{Promoted: true, Reason: "Spring campaign. A garden accessory, with no reference to consumption."}
+	promotion := openapi.ProductPromotion{
+		Promoted: true,
+		Reason:   "Spring campaign. A garden accessory, with no reference to consumption.",
+	}
 	_, err := s.Products.SetPromotion(ctx, s.userIDs["sam_mod"], created[0].ID, promotion)
 	return err
 }

@@ -42,7 +42,11 @@ type Instance struct {
 func launchInstance(t *testing.T, environment []string) *Instance {
 	program, err := os.Executable()
 	require.NoError(t, err)
-	instance := &Instance{Logs: &apptest.LogBuffer{}, command: exec.CommandContext(t.Context(), program, "serve"), exited: make(chan struct{})}
+	instance := &Instance{
+		Logs:    &apptest.LogBuffer{},
+		command: exec.CommandContext(t.Context(), program, "serve"),
+		exited:  make(chan struct{}),
+	}
 	instance.command.Env = append([]string{instanceVariable + "=true"}, environment...)
 	instance.command.Stderr = io.MultiWriter(instance.Logs, t.Output())
 	require.NoError(t, instance.command.Start())
@@ -59,7 +63,11 @@ func launchInstance(t *testing.T, environment []string) *Instance {
 
 func (i *Instance) waitUntilListening(t *testing.T) {
 	t.Helper()
-	WaitUntil(t, "the instance listens", func() bool { return i.hasExited() || listeningPattern.MatchString(i.Logs.String()) })
+	WaitUntil(
+		t,
+		"the instance listens",
+		func() bool { return i.hasExited() || listeningPattern.MatchString(i.Logs.String()) },
+	)
 	require.False(t, i.hasExited(), "the instance exited at start-up")
 	addresses := listeningPattern.FindStringSubmatch(i.Logs.String())
 	i.apiURL, i.metricsURL = &url.URL{Scheme: "http", Host: addresses[1]}, "http://"+addresses[2]+"/metrics"

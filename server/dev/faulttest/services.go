@@ -30,7 +30,18 @@ func startRedis(t *testing.T) endpoint {
 	directory, err := os.MkdirTemp("", "sepal-redis-")
 	require.NoError(t, err)
 	socketPath := filepath.Join(directory, "socket")
-	command := exec.CommandContext(t.Context(), program, "--port", "0", "--unixsocket", socketPath, "--dir", directory, "--save", "")
+	command := exec.CommandContext(
+		t.Context(),
+		program,
+		"--port",
+		"0",
+		"--unixsocket",
+		socketPath,
+		"--dir",
+		directory,
+		"--save",
+		"",
+	)
 	require.NoError(t, command.Start())
 	t.Cleanup(func() {
 		_ = command.Wait()
@@ -57,7 +68,9 @@ func (s mailSink) Data(io.Reader) error {
 }
 
 func startMailSink(t *testing.T, messageCount *atomic.Int64) endpoint {
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return mailSink{messageCount}, nil }))
+	server := smtp.NewServer(
+		smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return mailSink{messageCount}, nil }),
+	)
 	listener := listenOnLoopback(t)
 	go func() { _ = server.Serve(listener) }()
 	return endpoint{"tcp", listener.Addr().String()}
@@ -69,7 +82,10 @@ func startPushSink(t *testing.T, messageCount *atomic.Int64) endpoint {
 	routes.HandleFunc("POST /send", func(writer http.ResponseWriter, _ *http.Request) {
 		fmt.Fprintf(writer, `{"data":[{"status":"ok","id":"%d"}]}`, messageCount.Add(1))
 	})
-	routes.HandleFunc("POST /getReceipts", func(writer http.ResponseWriter, _ *http.Request) { fmt.Fprint(writer, `{"data":{}}`) })
+	routes.HandleFunc(
+		"POST /getReceipts",
+		func(writer http.ResponseWriter, _ *http.Request) { fmt.Fprint(writer, `{"data":{}}`) },
+	)
 	server := httptest.NewServer(routes)
 	t.Cleanup(server.Close)
 	return endpoint{"tcp", server.Listener.Addr().String()}

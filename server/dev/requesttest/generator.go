@@ -20,8 +20,14 @@ import (
 const jsonContentType = "application/json"
 
 var (
-	wrongContentTypes = []string{"", "text/plain", "application/x-www-form-urlencoded", "multipart/form-data", "multipart/form-data; boundary=b"}
-	malformedBodies   = []string{"", "{", "{}", "[]", "{}{}", "\xff", strings.Repeat("[", 20_000)}
+	wrongContentTypes = []string{
+		"",
+		"text/plain",
+		"application/x-www-form-urlencoded",
+		"multipart/form-data",
+		"multipart/form-data; boundary=b",
+	}
+	malformedBodies = []string{"", "{", "{}", "[]", "{}{}", "\xff", strings.Repeat("[", 20_000)}
 )
 
 // Generator holds the values with which requests reach stored rows.
@@ -55,7 +61,10 @@ func (g Generator) ListRequests(t *testing.T, operation apptest.Operation) []Req
 		if content := operation.RequestBody.Value.Content[jsonContentType]; content != nil {
 			valid = valid.replaceBody("valid", jsonContentType, encodeJSON(t, g.buildValidObject(content.Schema.Value)))
 			for _, body := range g.listObjectVariants(content.Schema.Value) {
-				requests = append(requests, valid.replaceBody("body"+body.description, jsonContentType, encodeJSON(t, body.value)))
+				requests = append(
+					requests,
+					valid.replaceBody("body"+body.description, jsonContentType, encodeJSON(t, body.value)),
+				)
 			}
 		}
 		requests = append(requests, valid.listUnreadableRequests()...)

@@ -25,7 +25,9 @@ func (loneSurrogate) String() string               { return "a\xed\xa0\x80" }
 func (loneSurrogate) MarshalJSON() ([]byte, error) { return []byte(`"a\ud800"`), nil }
 
 var edgeTexts = []any{
-	"", " \u200b\n", "a\x00b", loneSurrogate{}, `%_'"?@a (:*&|!<b>{,}\`, "％＿＼",
+	"", " \u200b\n", "a\x00b",
+	loneSurrogate{},
+	`%_'"?@a (:*&|!<b>{,}\`, "％＿＼",
 	"a" + strings.Repeat("\u0301", 3000), strings.Repeat("a", 10_000),
 }
 

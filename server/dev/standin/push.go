@@ -24,7 +24,10 @@ func NewPusher(output io.Writer) *Pusher {
 }
 
 // SendMessages implements notification.Pusher.
-func (p *Pusher) SendMessages(_ context.Context, messages []notification.PushMessage) ([]notification.PushResult, error) {
+func (p *Pusher) SendMessages(
+	_ context.Context,
+	messages []notification.PushMessage,
+) ([]notification.PushResult, error) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	tickets := make([]notification.PushResult, len(messages))

@@ -66,7 +66,12 @@ func selectNames(t *testing.T, server *apptest.Server, query string) []string {
 }
 
 // assertRemainingTablesHaveReason also fails for a reason whose table is covered or no longer exists.
-func assertRemainingTablesHaveReason(t *testing.T, server *apptest.Server, coveredTables []string, reasons map[string]string) {
+func assertRemainingTablesHaveReason(
+	t *testing.T,
+	server *apptest.Server,
+	coveredTables []string,
+	reasons map[string]string,
+) {
 	tables := selectNames(t, server, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
 	remaining := slices.DeleteFunc(tables, func(table string) bool { return slices.Contains(coveredTables, table) })
 	assert.ElementsMatch(t, slices.AppendSeq(slices.Collect(maps.Keys(impersonalTables)), maps.Keys(reasons)), remaining)

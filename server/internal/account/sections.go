@@ -18,16 +18,29 @@ var sections = []section{
 			interests, role, onboarding_step, xp, hidden_from_suggestions, hidden_from_leaderboard,
 			rules_accepted_at, created_at, suspended_at
 		FROM users WHERE id = @user`},
-	{"account/consents", "consents", `SELECT kind, granted, changed_at FROM consents WHERE user_id = @user ORDER BY kind`},
+	{
+		"account/consents",
+		"consents",
+		`SELECT kind, granted, changed_at FROM consents WHERE user_id = @user ORDER BY kind`,
+	},
 	{"account/sessions", "sessions", `SELECT expires_at FROM sessions WHERE user_id = @user ORDER BY expires_at`},
-	{"account/sign-in-providers", "identities", `SELECT provider, subject, created_at FROM identities WHERE user_id = @user`},
+	{
+		"account/sign-in-providers",
+		"identities",
+		`SELECT provider, subject, created_at FROM identities WHERE user_id = @user`,
+	},
 	{"account/notification-settings", "notification_settings", `
-		SELECT muted_topics, show_names, social_paused_at, social_paused_until FROM notification_settings WHERE user_id = @user`},
+		SELECT muted_topics, show_names, social_paused_at, social_paused_until
+		FROM notification_settings WHERE user_id = @user`},
 
 	{"content/posts", "posts", `
 		SELECT id, caption, hashtags, media, spot_id, audience, status, like_count, comment_count, created_at, edited_at
 		FROM posts WHERE author_id = @user ORDER BY created_at`},
-	{"content/comments", "comments", `SELECT post_id, text, status, created_at FROM comments WHERE author_id = @user ORDER BY created_at`},
+	{
+		"content/comments",
+		"comments",
+		`SELECT post_id, text, status, created_at FROM comments WHERE author_id = @user ORDER BY created_at`,
+	},
 	{"content/stories", "stories", `
 		SELECT id, media, shared_kind, shared_id, audience, status, created_at
 		FROM stories WHERE author_id = @user ORDER BY created_at`},
@@ -72,7 +85,11 @@ var sections = []section{
 	{"people/invitations", "invites", `SELECT uses, expires_at FROM invites WHERE owner_id = @user ORDER BY expires_at`},
 
 	{"activity/likes", "likes", `SELECT post_id, created_at FROM likes WHERE user_id = @user ORDER BY created_at`},
-	{"activity/story-views", "story_views", `SELECT story_id, hearted, viewed_at FROM story_views WHERE viewer_id = @user ORDER BY viewed_at`},
+	{
+		"activity/story-views",
+		"story_views",
+		`SELECT story_id, hearted, viewed_at FROM story_views WHERE viewer_id = @user ORDER BY viewed_at`,
+	},
 	{"activity/bookmarks", "bookmarks", `
 		SELECT bookmarks.work_id AS id, title, created_at
 		FROM bookmarks LEFT JOIN readable_works ON readable_works.id = bookmarks.work_id

@@ -59,7 +59,9 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, fmt.Errorf("get connection pool: %w", err)
 	}
-	registry := metrics.NewRegistry(metrics.Sources{Pool: pool, Queue: services.Jobs, CountSockets: services.Hub.CountSockets})
+	registry := metrics.NewRegistry(
+		metrics.Sources{Pool: pool, Queue: services.Jobs, CountSockets: services.Hub.CountSockets},
+	)
 	probe := &readiness{pool: pool}
 	handlers := newHandlers(services, settings.Operator)
 	handlers.CheckReadiness = probe.checkReadiness

@@ -73,14 +73,27 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	s.Media = media.NewService(db, clock, s.Jobs, signer, dependencies.Storage)
 	s.Cards = contentref.NewResolver(clock, signer, settings.PromotedProductsEnabled)
 	s.Notifications = notification.NewService(notification.Dependencies{
-		DB: db, Clock: clock, Logger: dependencies.Logger, Queue: s.Jobs, Signer: signer, Cards: s.Cards, Pusher: dependencies.Pusher,
+		DB:     db,
+		Clock:  clock,
+		Logger: dependencies.Logger,
+		Queue:  s.Jobs,
+		Signer: signer,
+		Cards:  s.Cards,
+		Pusher: dependencies.Pusher,
 	})
 	s.Chats = chat.NewService(chat.Dependencies{
 		DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Emitter: s.Hub,
 	})
 	s.Moderation = moderation.NewService(moderation.Dependencies{
-		DB: db, Clock: clock, Queue: s.Jobs, Signer: signer, Sessions: s.Sessions, Notifications: s.Notifications, Chats: s.Chats,
-		Mailer: dependencies.Mailer, IsPromotionEnabled: settings.PromotedProductsEnabled,
+		DB:                 db,
+		Clock:              clock,
+		Queue:              s.Jobs,
+		Signer:             signer,
+		Sessions:           s.Sessions,
+		Notifications:      s.Notifications,
+		Chats:              s.Chats,
+		Mailer:             dependencies.Mailer,
+		IsPromotionEnabled: settings.PromotedProductsEnabled,
 	})
 	s.Relationships = relationship.NewService(db, clock, s.Notifications)
 	s.Invites = relationship.NewInviteService(db, s.Relationships, signer, settings.PublicURL)

@@ -69,7 +69,7 @@ func (s *Service) ListEntries(ctx context.Context, query, cursor *string) (pagin
 		Select("audit_entries.*, " + person.SummaryColumns)
 	if phrase := text.CleanQuery(query); phrase != "" {
 		entries = entries.Where(
-			"audit_entries.search_text LIKE fold_text(?) OR audit_entries.actor_id = (SELECT id FROM users WHERE handle = lower(?))",
+			"audit_entries.search_text LIKE fold_text(?) OR actor_id = (SELECT id FROM users WHERE handle = lower(?))",
 			database.BuildContainsPattern(phrase), phrase)
 	}
 	return pagination.List(entries, keyset, cursor, s.presentEntry)

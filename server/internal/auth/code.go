@@ -40,7 +40,12 @@ func (s *Service) issueCode(tx *gorm.DB, userID uuid.UUID, purpose model.CodePur
 
 // verifyCode returns the account's code of purpose if input matches it.
 // The attempt is committed before the comparison, so concurrent guesses cannot exceed the limit.
-func (s *Service) verifyCode(ctx context.Context, userID uuid.UUID, purpose model.CodePurpose, input string) (model.MailedCode, error) {
+func (s *Service) verifyCode(
+	ctx context.Context,
+	userID uuid.UUID,
+	purpose model.CodePurpose,
+	input string,
+) (model.MailedCode, error) {
 	code, err := database.FindRow[model.MailedCode](s.DB.WithContext(ctx).Raw(`
 		UPDATE mailed_codes SET attempt_count = attempt_count + 1
 		WHERE user_id = ? AND purpose = ? AND attempt_count < ? AND expires_at > ?

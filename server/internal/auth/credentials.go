@@ -14,7 +14,11 @@ import (
 )
 
 // ChangePassword sets a signed-in account's password and replaces every session with a new one.
-func (s *Service) ChangePassword(ctx context.Context, userID uuid.UUID, input openapi.PasswordChangeRequest) (openapi.Session, error) {
+func (s *Service) ChangePassword(
+	ctx context.Context,
+	userID uuid.UUID,
+	input openapi.PasswordChangeRequest,
+) (openapi.Session, error) {
 	if err := s.confirmPassword(ctx, userID, "currentPassword", input.CurrentPassword); err != nil {
 		return openapi.Session{}, err
 	}
@@ -23,7 +27,12 @@ func (s *Service) ChangePassword(ctx context.Context, userID uuid.UUID, input op
 
 // replacePassword consumes resetCode, if given, and cancels everything that was started with the
 // old password: sessions, mailed codes and a pending change of address.
-func (s *Service) replacePassword(ctx context.Context, userID uuid.UUID, password string, resetCode *model.MailedCode) (started openapi.Session, err error) {
+func (s *Service) replacePassword(
+	ctx context.Context,
+	userID uuid.UUID,
+	password string,
+	resetCode *model.MailedCode,
+) (started openapi.Session, err error) {
 	passwordHash, err := s.passwords.hashPassword(password)
 	if err != nil {
 		return started, err

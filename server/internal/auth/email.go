@@ -14,7 +14,11 @@ import (
 
 // ChangeEmail mails a code to a new address, which stays pending until it is verified.
 // Giving the current address cancels a pending change.
-func (s *Service) ChangeEmail(ctx context.Context, userID uuid.UUID, input openapi.EmailChangeRequest) (openapi.Me, error) {
+func (s *Service) ChangeEmail(
+	ctx context.Context,
+	userID uuid.UUID,
+	input openapi.EmailChangeRequest,
+) (openapi.Me, error) {
 	email, err := parseEmail(input.Email)
 	if err != nil {
 		return openapi.Me{}, err

@@ -17,8 +17,11 @@ const (
 )
 
 var (
-	errPasswordTooShort = apperror.NewInvalidField("password", fmt.Sprintf("Use at least %d characters.", minPasswordLength))
-	errPasswordTooLong  = apperror.NewInvalidField("password", "That password is too long. Please shorten it.")
+	errPasswordTooShort = apperror.NewInvalidField(
+		"password",
+		fmt.Sprintf("Use at least %d characters.", minPasswordLength),
+	)
+	errPasswordTooLong = apperror.NewInvalidField("password", "That password is too long. Please shorten it.")
 )
 
 type passwordHasher struct {

@@ -26,7 +26,9 @@ func (s *Service) RequestPasswordReset(ctx context.Context, input openapi.Passwo
 		return err
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := database.FindRow[model.User](database.LockRows(QueryUserByEmail(tx, email).Where("email_verified"), "users"))
+		user, err := database.FindRow[model.User](
+			database.LockRows(QueryUserByEmail(tx, email).Where("email_verified"), "users"),
+		)
 		if err != nil {
 			return apperror.IgnoreNotFound(err)
 		}
@@ -35,7 +37,10 @@ func (s *Service) RequestPasswordReset(ctx context.Context, input openapi.Passwo
 }
 
 // ConfirmPasswordReset sets a new password for the holder of a reset code and replaces every session with a new one.
-func (s *Service) ConfirmPasswordReset(ctx context.Context, input openapi.PasswordResetConfirmation) (openapi.Session, error) {
+func (s *Service) ConfirmPasswordReset(
+	ctx context.Context,
+	input openapi.PasswordResetConfirmation,
+) (openapi.Session, error) {
 	// A refused password must not use up an attempt at the code.
 	if err := validatePassword(input.Password); err != nil {
 		return openapi.Session{}, err

@@ -46,7 +46,12 @@ func (s *Service) LogInWithGoogle(ctx context.Context, input openapi.ProviderLog
 }
 
 // prepareLogin writes nothing, so that the app can repeat a request that lacked the birth date.
-func (s *Service) prepareLogin(ctx context.Context, provider model.IdentityProvider, verifier IdentityVerifier, input openapi.ProviderLoginRequest) (providerLogin, error) {
+func (s *Service) prepareLogin(
+	ctx context.Context,
+	provider model.IdentityProvider,
+	verifier IdentityVerifier,
+	input openapi.ProviderLoginRequest,
+) (providerLogin, error) {
 	if verifier == nil {
 		return providerLogin{}, errProviderDisabled
 	}
@@ -63,7 +68,11 @@ func (s *Service) prepareLogin(ctx context.Context, provider model.IdentityProvi
 	return providerLogin{nonce: input.Nonce, identity: identity, user: user, isNewUser: isNewUser}, err
 }
 
-func (s *Service) findUserByIdentity(ctx context.Context, provider model.IdentityProvider, subject string) (model.User, error) {
+func (s *Service) findUserByIdentity(
+	ctx context.Context,
+	provider model.IdentityProvider,
+	subject string,
+) (model.User, error) {
 	user, err := database.FindRow[model.User](s.DB.WithContext(ctx).
 		Where("id = (SELECT user_id FROM identities WHERE provider = ? AND subject = ?)", provider, subject))
 	if user.DeletedAt != nil {

@@ -21,7 +21,10 @@ func (unreachableProvider) VerifyIDToken(context.Context, string, string) (auth.
 }
 
 func TestUnreachableProviderAnswers503(t *testing.T) {
-	server := apptest.NewServer(t, func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Apple = unreachableProvider{} })
+	server := apptest.NewServer(
+		t,
+		func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Apple = unreachableProvider{} },
+	)
 	login := server.BuildProviderLogin(t, "subject-1", "mia@sepal.example")
 	login["authorizationCode"] = "code-1"
 

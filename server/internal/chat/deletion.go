@@ -17,11 +17,17 @@ import (
 var errNotSender = apperror.New(apperror.Forbidden, "not_sender", "You can only delete your own messages.")
 
 // DeleteMessage erases the text and card of an own message for everyone. A repeat returns the erased message.
-func (s *Service) DeleteMessage(ctx context.Context, viewerID uuid.UUID, input openapi.MessageDeletionInput) (openapi.Message, error) {
+func (s *Service) DeleteMessage(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	input openapi.MessageDeletionInput,
+) (openapi.Message, error) {
 	var erased openapi.Message
 	err := s.changeChat(ctx, viewerID, input.ChatID, func(tx *transaction, chat chatView) error {
 		message, err := database.FindRow[model.Message](
-			visibility.QueryMessages(tx.db, viewerID).Where("messages.id = ? AND messages.chat_id = ?", input.MessageID, chat.ID))
+			visibility.QueryMessages(tx.db, viewerID).
+				Where("messages.id = ? AND messages.chat_id = ?", input.MessageID, chat.ID),
+		)
 		if err != nil {
 			return err
 		}
@@ -81,13 +87,19 @@ func (s *Service) EraseMember(db *gorm.DB, userID uuid.UUID) (PendingEvents, err
 
 // SetMessageStatus applies a moderation status as a change that phones catch up on. It locks the chat, then the message.
 // It works within the caller's transaction; pass the result to EmitEvents after the commit.
-func (s *Service) SetMessageStatus(db *gorm.DB, messageID uuid.UUID, status openapi.ContentStatus) (PendingEvents, error) {
+func (s *Service) SetMessageStatus(
+	db *gorm.DB,
+	messageID uuid.UUID,
+	status openapi.ContentStatus,
+) (PendingEvents, error) {
 	chat, err := database.FindRow[model.Chat](
 		database.LockRows(db.Where("id = (SELECT chat_id FROM messages WHERE id = ?)", messageID), "chats"))
 	if err != nil {
 		return nil, apperror.IgnoreNotFound(err)
 	}
-	err = db.Updates(&model.Message{ID: messageID, Status: status, ChangeSequenceNumber: chat.ChangeSequenceNumber + 1}).Error
+	err = db.Updates(
+		&model.Message{ID: messageID, Status: status, ChangeSequenceNumber: chat.ChangeSequenceNumber + 1},
+	).Error
 	if err != nil {
 		return nil, fmt.Errorf("set status of message %s: %w", messageID, err)
 	}

@@ -78,7 +78,11 @@ func TestCatchUpDropsMessagesOfDeletedSender(t *testing.T) {
 
 	f.purgeSender(t)
 
-	assert.Equal(t, []uuid.UUID{first.ID, second.ID}, f.listChanges(t, f.reader, second.ChangeSequenceNumber).RemovedMessageIds)
+	assert.Equal(
+		t,
+		[]uuid.UUID{first.ID, second.ID},
+		f.listChanges(t, f.reader, second.ChangeSequenceNumber).RemovedMessageIds,
+	)
 }
 
 func TestAccountDeletionErasesMessagesInGroupThatSenderLeft(t *testing.T) {

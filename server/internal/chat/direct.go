@@ -46,7 +46,11 @@ func (s *Service) openDirectChat(tx *gorm.DB, viewerID, peerID uuid.UUID) (uuid.
 	}
 	pair := sortUniqueIDs(viewerID, peerID)
 	chat := model.Chat{
-		ID: model.NewID(), Type: openapi.ChatTypeDirect, FirstUserID: &pair[0], SecondUserID: &pair[1], CreatedAt: s.Clock.Now(),
+		ID:           model.NewID(),
+		Type:         openapi.ChatTypeDirect,
+		FirstUserID:  &pair[0],
+		SecondUserID: &pair[1],
+		CreatedAt:    s.Clock.Now(),
 	}
 	isNew, err := database.InsertOnce(tx, &chat)
 	if err != nil {

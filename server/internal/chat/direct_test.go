@@ -24,7 +24,11 @@ func TestConcurrentOpeningCreatesOneChatPerPair(t *testing.T) {
 func TestDirectChatWithOneselfIsRefused(t *testing.T) {
 	member := apptest.NewServer(t).CreateMember(t)
 
-	response := member.Post(t, "/chats", openapi.ChatInput{Type: openapi.ChatTypeDirect, MemberIds: []uuid.UUID{member.ID}})
+	response := member.Post(
+		t,
+		"/chats",
+		openapi.ChatInput{Type: openapi.ChatTypeDirect, MemberIds: []uuid.UUID{member.ID}},
+	)
 
 	assert.Contains(t, response.RequireRefusal(t, http.StatusUnprocessableEntity).Fields, "memberIds")
 }

@@ -90,7 +90,10 @@ func (f fixture) deleteMessage(t *testing.T, message openapi.Message) openapi.Me
 
 func (f fixture) markSeen(t *testing.T, sequenceNumber int64) {
 	t.Helper()
-	require.NoError(t, f.App.Chats.MarkSeen(t.Context(), f.reader.ID, openapi.SeenInput{ChatID: f.chatID, SequenceNumber: sequenceNumber}))
+	require.NoError(
+		t,
+		f.App.Chats.MarkSeen(t.Context(), f.reader.ID, openapi.SeenInput{ChatID: f.chatID, SequenceNumber: sequenceNumber}),
+	)
 }
 
 func (f fixture) addNewMember(t *testing.T) apptest.Member {
@@ -113,7 +116,10 @@ func (f fixture) insertMessages(t *testing.T, messageCount int) {
 			sequence_number, change_sequence_number, created_at)
 		SELECT gen_random_uuid(), ?, ?, number, number, false, false, 'visible', number, number, ?
 		FROM generate_series(1, ?) AS number`, f.chatID, f.sender.ID, apptest.StartTime, messageCount).Error)
-	require.NoError(t, f.DB.Exec("UPDATE chats SET change_sequence_number = ? WHERE id = ?", messageCount, f.chatID).Error)
+	require.NoError(
+		t,
+		f.DB.Exec("UPDATE chats SET change_sequence_number = ? WHERE id = ?", messageCount, f.chatID).Error,
+	)
 }
 
 func listTexts(messages []openapi.Message) []string {

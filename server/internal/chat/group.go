@@ -43,7 +43,9 @@ func (s *Service) createGroup(tx *transaction, creatorID uuid.UUID, input openap
 		return uuid.Nil, err
 	}
 	if !isNew {
-		stored, err := database.FindRow[model.Chat](tx.db.Where("creator_id = ? AND client_id = ?", creatorID, input.ClientID))
+		stored, err := database.FindRow[model.Chat](
+			tx.db.Where("creator_id = ? AND client_id = ?", creatorID, input.ClientID),
+		)
 		return stored.ID, err
 	}
 	admin := s.buildMember(group, creatorID, model.ChatMemberAccepted)
@@ -61,7 +63,8 @@ func (s *Service) createGroup(tx *transaction, creatorID uuid.UUID, input openap
 func (s *Service) UpdateGroup(ctx context.Context, viewerID, chatID uuid.UUID, update openapi.GroupUpdate) error {
 	return s.changeGroupAsAdmin(ctx, viewerID, chatID, func(tx *transaction, group chatView) (err error) {
 		if update.Name != nil {
-			if group.Name, err = text.CleanRequired("name", text.CollapseSpaces(*update.Name), maxGroupNameLength); err != nil {
+			group.Name, err = text.CleanRequired("name", text.CollapseSpaces(*update.Name), maxGroupNameLength)
+			if err != nil {
 				return err
 			}
 		}
@@ -99,7 +102,11 @@ func (s *Service) TransferAdmin(ctx context.Context, viewerID, chatID, successor
 }
 
 // changeGroupAsAdmin is changeChat for the admin only. A direct chat has no admin.
-func (s *Service) changeGroupAsAdmin(ctx context.Context, viewerID, chatID uuid.UUID, change func(*transaction, chatView) error) error {
+func (s *Service) changeGroupAsAdmin(
+	ctx context.Context,
+	viewerID, chatID uuid.UUID,
+	change func(*transaction, chatView) error,
+) error {
 	return s.changeChat(ctx, viewerID, chatID, func(tx *transaction, chat chatView) error {
 		if !chat.viewer.IsAdmin {
 			return errNotAdmin

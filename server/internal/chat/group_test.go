@@ -39,7 +39,11 @@ func TestGroupRefusesFiftyFirstMember(t *testing.T) {
 		f.addNewMember(t)
 	}
 
-	response := f.sender.Post(t, f.path+"/members", openapi.GroupMembersInput{MemberIds: []uuid.UUID{f.sender.CreateBuddy(t).ID}})
+	response := f.sender.Post(
+		t,
+		f.path+"/members",
+		openapi.GroupMembersInput{MemberIds: []uuid.UUID{f.sender.CreateBuddy(t).ID}},
+	)
 
 	assert.Equal(t, "A group has room for 50 people.", response.RequireRefusal(t, http.StatusUnprocessableEntity).Message)
 }
@@ -48,8 +52,12 @@ func TestOnlyAdminManagesGroup(t *testing.T) {
 	f := createGroup(t)
 
 	responses := map[string]apptest.Response{
-		"rename":    f.reader.Patch(t, f.path, openapi.GroupUpdate{Name: new("Mine")}),
-		"add":       f.reader.Post(t, f.path+"/members", openapi.GroupMembersInput{MemberIds: []uuid.UUID{f.reader.CreateBuddy(t).ID}}),
+		"rename": f.reader.Patch(t, f.path, openapi.GroupUpdate{Name: new("Mine")}),
+		"add": f.reader.Post(
+			t,
+			f.path+"/members",
+			openapi.GroupMembersInput{MemberIds: []uuid.UUID{f.reader.CreateBuddy(t).ID}},
+		),
 		"remove":    f.reader.Delete(t, f.path+"/members/"+f.third.ID.String()),
 		"hand over": f.reader.Put(t, f.path+"/admin", openapi.GroupAdminInput{UserID: f.reader.ID}),
 	}
@@ -114,9 +122,18 @@ func TestRemovedMemberLosesAccess(t *testing.T) {
 	for _, suffix := range []string{"", "/messages", "/changes?after=0"} {
 		f.reader.Get(t, f.path+suffix).RequireRefusal(t, http.StatusNotFound)
 	}
-	f.reader.Post(t, "/messages", openapi.MessageInput{ChatID: f.chatID, ClientID: "c1", Text: new("Hi")}).RequireRefusal(t, http.StatusNotFound)
-	assert.ErrorIs(t, f.App.Chats.MarkSeen(t.Context(), f.reader.ID, openapi.SeenInput{ChatID: f.chatID}), apperror.ErrNotFound)
-	assert.ErrorIs(t, f.App.Chats.AnnounceTyping(t.Context(), f.reader.ID, openapi.TypingInput{ChatID: f.chatID}), apperror.ErrNotFound)
+	f.reader.Post(t, "/messages", openapi.MessageInput{ChatID: f.chatID, ClientID: "c1", Text: new("Hi")}).
+		RequireRefusal(t, http.StatusNotFound)
+	assert.ErrorIs(
+		t,
+		f.App.Chats.MarkSeen(t.Context(), f.reader.ID, openapi.SeenInput{ChatID: f.chatID}),
+		apperror.ErrNotFound,
+	)
+	assert.ErrorIs(
+		t,
+		f.App.Chats.AnnounceTyping(t.Context(), f.reader.ID, openapi.TypingInput{ChatID: f.chatID}),
+		apperror.ErrNotFound,
+	)
 }
 
 func TestRemovedMemberIsToldAndReceivesNoLaterMessage(t *testing.T) {

@@ -19,7 +19,11 @@ const (
 )
 
 // ListMessages returns the messages of a chat that viewerID may see, newest first.
-func (s *Service) ListMessages(ctx context.Context, viewerID, chatID uuid.UUID, cursor *string) (openapi.MessagePage, error) {
+func (s *Service) ListMessages(
+	ctx context.Context,
+	viewerID, chatID uuid.UUID,
+	cursor *string,
+) (openapi.MessagePage, error) {
 	before, err := pagination.DecodeCursor[int64](cursor)
 	if err != nil {
 		return openapi.MessagePage{}, err
@@ -46,7 +50,11 @@ func (s *Service) ListMessages(ctx context.Context, viewerID, chatID uuid.UUID, 
 }
 
 // ListChanges returns the sends, deletions and removals after a change sequence number, and all seen marks.
-func (s *Service) ListChanges(ctx context.Context, viewerID, chatID uuid.UUID, after int64) (openapi.ChatChanges, error) {
+func (s *Service) ListChanges(
+	ctx context.Context,
+	viewerID, chatID uuid.UUID,
+	after int64,
+) (openapi.ChatChanges, error) {
 	db := s.DB.WithContext(ctx)
 	chat, err := findChat(db, viewerID, chatID)
 	if err != nil {
@@ -70,8 +78,13 @@ func (s *Service) ListChanges(ctx context.Context, viewerID, chatID uuid.UUID, a
 	for index, message := range changed {
 		changedIDs[index] = message.ID
 	}
-	changes.Messages, err = s.loadMessages(db, viewerID,
-		visibility.QueryMessages(db, viewerID).Where("messages.id = ANY(?)", changedIDs).Order("messages.change_sequence_number"))
+	changes.Messages, err = s.loadMessages(
+		db,
+		viewerID,
+		visibility.QueryMessages(db, viewerID).
+			Where("messages.id = ANY(?)", changedIDs).
+			Order("messages.change_sequence_number"),
+	)
 	changes.RemovedMessageIds = listRemovedIDs(changed, changes.Messages)
 	return changes, err
 }

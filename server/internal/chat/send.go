@@ -16,7 +16,11 @@ const maxTextLength = 4000
 var errEmptyMessage = apperror.NewInvalidField("text", "Write something first.")
 
 // SendMessage adds a message to a chat. A repeated input.ClientID returns the stored message.
-func (s *Service) SendMessage(ctx context.Context, senderID uuid.UUID, input openapi.MessageInput) (openapi.Message, error) {
+func (s *Service) SendMessage(
+	ctx context.Context,
+	senderID uuid.UUID,
+	input openapi.MessageInput,
+) (openapi.Message, error) {
 	draft, err := buildDraft(senderID, input.ClientID, input.Text, input.Card)
 	if err != nil {
 		return openapi.Message{}, err
@@ -30,7 +34,11 @@ func (s *Service) SendMessage(ctx context.Context, senderID uuid.UUID, input ope
 }
 
 // ShareCard sends a card to all of input's chats, or to none. A repeated input.ClientID returns the stored messages.
-func (s *Service) ShareCard(ctx context.Context, senderID uuid.UUID, input openapi.ShareInput) ([]openapi.Message, error) {
+func (s *Service) ShareCard(
+	ctx context.Context,
+	senderID uuid.UUID,
+	input openapi.ShareInput,
+) ([]openapi.Message, error) {
 	draft, err := buildDraft(senderID, input.ClientID, input.Text, &input.Card)
 	if err != nil {
 		return nil, err

@@ -63,7 +63,11 @@ func TestBlankOrOversizedTextIsRefused(t *testing.T) {
 // buildShare returns a share of a new post to the fixture's chat and to new groups, chatCount in all.
 func (f fixture) buildShare(t *testing.T, chatCount int) openapi.ShareInput {
 	post := f.sender.CreatePost(t, apptest.WithBuddiesAudience)
-	input := openapi.ShareInput{ClientID: "c1", Card: openapi.ContentRef{Kind: openapi.ContentKindPost, ID: post.ID}, ChatIds: []uuid.UUID{f.chatID}}
+	input := openapi.ShareInput{
+		ClientID: "c1",
+		Card:     openapi.ContentRef{Kind: openapi.ContentKindPost, ID: post.ID},
+		ChatIds:  []uuid.UUID{f.chatID},
+	}
 	for range chatCount - 1 {
 		input.ChatIds = append(input.ChatIds, f.sender.CreateGroup(t, f.reader.ID).ID)
 	}

@@ -92,7 +92,11 @@ func (s *Service) runTransaction(ctx context.Context, write func(tx *transaction
 }
 
 // changeChat runs change in a transaction that holds the lock of a chat that viewerID may see.
-func (s *Service) changeChat(ctx context.Context, viewerID, chatID uuid.UUID, change func(*transaction, chatView) error) error {
+func (s *Service) changeChat(
+	ctx context.Context,
+	viewerID, chatID uuid.UUID,
+	change func(*transaction, chatView) error,
+) error {
 	return s.runTransaction(ctx, func(tx *transaction) error {
 		chat, err := lockChat(tx.db, viewerID, chatID)
 		if err != nil {

@@ -13,7 +13,11 @@ import (
 
 // SendStoryTags puts the card of a story into its author's direct chat with each tagged member who may see it.
 // It works within the caller's transaction, after the story's insert; pass the result to EmitEvents after the commit.
-func (s *Service) SendStoryTags(db *gorm.DB, authorID, storyID uuid.UUID, taggedIDs []uuid.UUID) (PendingEvents, error) {
+func (s *Service) SendStoryTags(
+	db *gorm.DB,
+	authorID, storyID uuid.UUID,
+	taggedIDs []uuid.UUID,
+) (PendingEvents, error) {
 	if err := lockDirectChats(db, authorID, taggedIDs); err != nil {
 		return nil, err
 	}
@@ -35,7 +39,11 @@ func (s *Service) SendStoryTags(db *gorm.DB, authorID, storyID uuid.UUID, tagged
 	}
 	tx := transaction{db: db}
 	_, err := s.deliverToChats(&tx, chatIDs, model.Message{
-		AuthorID: authorID, ClientID: "story:" + storyID.String(), CardKind: &story.Kind, CardID: &story.ID, IsStoryTag: true,
+		AuthorID:   authorID,
+		ClientID:   "story:" + storyID.String(),
+		CardKind:   &story.Kind,
+		CardID:     &story.ID,
+		IsStoryTag: true,
 	})
 	return tx.events, err
 }

@@ -28,7 +28,8 @@ func TestRepeatedClientIDCountsOneComment(t *testing.T) {
 	post := author.CreatePost(t)
 
 	apptest.RunConcurrently(4, func(int) {
-		author.Post(t, "/posts/"+post.ID.String()+"/comments", openapi.CommentInput{ClientID: "c1", Text: "Nice"}).RequireSuccess(t)
+		author.Post(t, "/posts/"+post.ID.String()+"/comments", openapi.CommentInput{ClientID: "c1", Text: "Nice"}).
+			RequireSuccess(t)
 	})
 
 	assert.Equal(t, 1, author.GetPost(t, post.ID).CommentCount)
@@ -39,7 +40,11 @@ func TestInvalidTextIsRefusedOnItsField(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			author := apptest.NewServer(t).CreateMember(t)
 
-			response := author.Post(t, "/posts/"+author.CreatePost(t).ID.String()+"/comments", openapi.CommentInput{ClientID: "c1", Text: text})
+			response := author.Post(
+				t,
+				"/posts/"+author.CreatePost(t).ID.String()+"/comments",
+				openapi.CommentInput{ClientID: "c1", Text: text},
+			)
 
 			assert.Contains(t, response.RequireRefusal(t, http.StatusUnprocessableEntity).Fields, "text")
 		})

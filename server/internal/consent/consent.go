@@ -47,7 +47,12 @@ func (s *Service) ListConsents(ctx context.Context, userID uuid.UUID) (paginatio
 }
 
 // SetConsent stores a decision. A withdrawal erases the covered data in the same transaction.
-func (s *Service) SetConsent(ctx context.Context, userID uuid.UUID, kind openapi.ConsentKind, granted bool) (openapi.Consent, error) {
+func (s *Service) SetConsent(
+	ctx context.Context,
+	userID uuid.UUID,
+	kind openapi.ConsentKind,
+	granted bool,
+) (openapi.Consent, error) {
 	row := model.Consent{UserID: userID, Kind: kind, Granted: granted, ChangedAt: s.clock.Now()}
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {

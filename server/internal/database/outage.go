@@ -33,7 +33,10 @@ func IsOutage(err error) bool {
 		return true
 	}
 	if cause, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
-		return slices.ContainsFunc(outageCodePrefixes, func(prefix string) bool { return strings.HasPrefix(cause.Code, prefix) })
+		return slices.ContainsFunc(
+			outageCodePrefixes,
+			func(prefix string) bool { return strings.HasPrefix(cause.Code, prefix) },
+		)
 	}
 	return slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) })
 }

@@ -42,12 +42,22 @@ func (s *Service) ListAlerts(ctx context.Context, query, cursor *string) (pagina
 }
 
 // SaveAlert publishes an alert, or replaces one and keeps its publication time.
-func (s *Service) SaveAlert(ctx context.Context, staffID, alertID uuid.UUID, input openapi.SafetyAlertInput) (openapi.SafetyAlert, error) {
+func (s *Service) SaveAlert(
+	ctx context.Context,
+	staffID, alertID uuid.UUID,
+	input openapi.SafetyAlertInput,
+) (openapi.SafetyAlert, error) {
 	alert, err := buildAlert(alertID, input, s.clock.Now())
 	if err != nil {
 		return openapi.SafetyAlert{}, err
 	}
-	entry := audit.Entry{ActorID: staffID, Action: "publish", TargetKind: "safety_alert", TargetID: alertID, Reason: input.Reason}
+	entry := audit.Entry{
+		ActorID:    staffID,
+		Action:     "publish",
+		TargetKind: "safety_alert",
+		TargetID:   alertID,
+		Reason:     input.Reason,
+	}
 	err = s.changeRecord(ctx, entry, func(tx *gorm.DB) (string, error) {
 		// UpdateAll leaves created_at as it is.
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}, clause.Returning{}).Create(&alert).Error; err != nil {
@@ -60,7 +70,13 @@ func (s *Service) SaveAlert(ctx context.Context, staffID, alertID uuid.UUID, inp
 
 // ExpireAlert ends an alert now, unless it has ended already.
 func (s *Service) ExpireAlert(ctx context.Context, staffID, alertID uuid.UUID, reason string) error {
-	entry := audit.Entry{ActorID: staffID, Action: "expire", TargetKind: "safety_alert", TargetID: alertID, Reason: reason}
+	entry := audit.Entry{
+		ActorID:    staffID,
+		Action:     "expire",
+		TargetKind: "safety_alert",
+		TargetID:   alertID,
+		Reason:     reason,
+	}
 	return s.changeRecord(ctx, entry, func(tx *gorm.DB) (string, error) {
 		alert, err := database.FindRow[model.SafetyAlert](tx.Raw(
 			"UPDATE safety_alerts SET expires_at = least(expires_at, ?) WHERE id = ? RETURNING *", s.clock.Now(), alertID))

@@ -13,8 +13,15 @@ import (
 
 func buildAlertInput() openapi.SafetyAlertInput {
 	return openapi.SafetyAlertInput{
-		Title: "Laced flower", Body: "Do not use it.", Region: "Köln", Reason: apptest.StaffReason,
-		Source: openapi.Citation{Title: "Laboratory", URL: "https://example.org"}, ExpiresAt: apptest.StartTime.Add(time.Hour),
+		Title:  "Laced flower",
+		Body:   "Do not use it.",
+		Region: "Köln",
+		Reason: apptest.StaffReason,
+		Source: openapi.Citation{
+			Title: "Laboratory",
+			URL:   "https://example.org",
+		},
+		ExpiresAt: apptest.StartTime.Add(time.Hour),
 	}
 }
 

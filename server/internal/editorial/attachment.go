@@ -22,8 +22,15 @@ var wrongTypeMessages = map[openapi.MediaType]string{
 // revisions show it, and anyone who may edit the row may keep it.
 type attachmentSet []model.MediaItem
 
-// attachFile describes the file of input, which is either in the set or an upload of editorID. It returns nil for a nil input.
-func (a *attachmentSet) attachFile(tx *gorm.DB, editorID uuid.UUID, field string, expectedType openapi.MediaType, input *openapi.MediaInput) (*model.MediaItem, error) {
+// attachFile describes the file of input, which is either in the set or an upload of editorID.
+// It returns nil for a nil input.
+func (a *attachmentSet) attachFile(
+	tx *gorm.DB,
+	editorID uuid.UUID,
+	field string,
+	expectedType openapi.MediaType,
+	input *openapi.MediaInput,
+) (*model.MediaItem, error) {
 	if input == nil {
 		return nil, nil
 	}
@@ -48,6 +55,9 @@ func (a *attachmentSet) attachFile(tx *gorm.DB, editorID uuid.UUID, field string
 // detachUnused releases the files of the set that are not among usedItems.
 func (a *attachmentSet) detachUnused(tx *gorm.DB, usedItems []model.MediaItem) error {
 	usedKeys := media.ListKeys(usedItems...)
-	unusedKeys := slices.DeleteFunc(media.ListKeys(*a...), func(key string) bool { return slices.Contains(usedKeys, key) })
+	unusedKeys := slices.DeleteFunc(
+		media.ListKeys(*a...),
+		func(key string) bool { return slices.Contains(usedKeys, key) },
+	)
 	return media.DetachKeys(tx, unusedKeys...)
 }

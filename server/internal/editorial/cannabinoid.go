@@ -21,13 +21,30 @@ const (
 
 var (
 	errUnknownParent = apperror.NewInvalidField("parentId", "Choose a cannabinoid from the list.")
-	errParentCycle   = apperror.NewInvalidField("parentId", "A cannabinoid can’t form from itself or from one of its descendants.")
-	errHasChildren   = apperror.New(apperror.Conflict, "has_children", "Other cannabinoids form from this one. Move or delete them first.")
+	errParentCycle   = apperror.NewInvalidField(
+		"parentId",
+		"A cannabinoid can’t form from itself or from one of its descendants.",
+	)
+	errHasChildren = apperror.New(
+		apperror.Conflict,
+		"has_children",
+		"Other cannabinoids form from this one. Move or delete them first.",
+	)
 )
 
 // SaveCannabinoid creates or replaces a cannabinoid. It refuses a parent that would close a cycle.
-func (s *Service) SaveCannabinoid(ctx context.Context, staffID, cannabinoidID uuid.UUID, input openapi.CannabinoidInput) (openapi.Cannabinoid, error) {
-	entry := audit.Entry{ActorID: staffID, Action: "save", TargetKind: "cannabinoid", TargetID: cannabinoidID, Reason: input.Reason}
+func (s *Service) SaveCannabinoid(
+	ctx context.Context,
+	staffID, cannabinoidID uuid.UUID,
+	input openapi.CannabinoidInput,
+) (openapi.Cannabinoid, error) {
+	entry := audit.Entry{
+		ActorID:    staffID,
+		Action:     "save",
+		TargetKind: "cannabinoid",
+		TargetID:   cannabinoidID,
+		Reason:     input.Reason,
+	}
 	err := s.changeRecord(ctx, entry, func(tx *gorm.DB) (string, error) {
 		return input.Name, storeCannabinoid(tx, cannabinoidID, input)
 	})
@@ -39,7 +56,13 @@ func (s *Service) SaveCannabinoid(ctx context.Context, staffID, cannabinoidID uu
 
 // DeleteCannabinoid deletes a cannabinoid that has no children.
 func (s *Service) DeleteCannabinoid(ctx context.Context, staffID, cannabinoidID uuid.UUID, reason string) error {
-	entry := audit.Entry{ActorID: staffID, Action: "delete", TargetKind: "cannabinoid", TargetID: cannabinoidID, Reason: reason}
+	entry := audit.Entry{
+		ActorID:    staffID,
+		Action:     "delete",
+		TargetKind: "cannabinoid",
+		TargetID:   cannabinoidID,
+		Reason:     reason,
+	}
 	return s.changeRecord(ctx, entry, func(tx *gorm.DB) (string, error) {
 		hasChildren, err := database.HasRow(tx.Table("cannabinoids").Where("parent_id = ?", cannabinoidID))
 		if err != nil {
@@ -48,7 +71,9 @@ func (s *Service) DeleteCannabinoid(ctx context.Context, staffID, cannabinoidID 
 		if hasChildren {
 			return "", errHasChildren
 		}
-		cannabinoid, err := database.FindRow[model.Cannabinoid](tx.Raw("DELETE FROM cannabinoids WHERE id = ? RETURNING *", cannabinoidID))
+		cannabinoid, err := database.FindRow[model.Cannabinoid](
+			tx.Raw("DELETE FROM cannabinoids WHERE id = ? RETURNING *", cannabinoidID),
+		)
 		return cannabinoid.Name, err
 	})
 }
@@ -61,7 +86,11 @@ func storeCannabinoid(tx *gorm.DB, cannabinoidID uuid.UUID, input openapi.Cannab
 		FullName: fields.cleanRequiredText("fullName", input.FullName, maxFullNameLength),
 		Notes:    fields.cleanRequiredText("notes", input.Notes, maxNotesLength),
 	}
-	fields.checkField("conversion", input.ParentID == nil || input.Conversion != nil, "Choose how it forms from its parent.")
+	fields.checkField(
+		"conversion",
+		input.ParentID == nil || input.Conversion != nil,
+		"Choose how it forms from its parent.",
+	)
 	if err := fields.buildRefusal(); err != nil {
 		return err
 	}

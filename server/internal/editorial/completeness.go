@@ -28,7 +28,11 @@ func checkComplete(kind openapi.WorkKind, content openapi.WorkContent) error {
 // checkMarkup refuses images because loading one would tell its host who reads the article.
 func checkMarkup(fields fieldErrors, body string) {
 	document := markdown.ParseDocument(body)
-	fields.checkField("content.body", !document.HasHTML, "Remove the HTML tags. Markdown works for headings, lists and links.")
+	fields.checkField(
+		"content.body",
+		!document.HasHTML,
+		"Remove the HTML tags. Markdown works for headings, lists and links.",
+	)
 	fields.checkField("content.body", !document.HasImage, "Pictures can’t go in the text. Use the cover instead.")
 	for _, address := range document.LinkURLs {
 		fields.checkField("content.body", isHTTPSURL(address), "Every link must start with https://.")

@@ -62,7 +62,12 @@ func (f fieldErrors) buildRefusal() error {
 	if len(f) == 0 {
 		return nil
 	}
-	return &apperror.Error{Kind: apperror.Invalid, Code: "invalid_input", Message: "Please check the marked fields.", Fields: f}
+	return &apperror.Error{
+		Kind:    apperror.Invalid,
+		Code:    "invalid_input",
+		Message: "Please check the marked fields.",
+		Fields:  f,
+	}
 }
 
 // isHTTPSURL also refuses a user name, with which an address could pose as another host.

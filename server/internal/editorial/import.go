@@ -89,7 +89,12 @@ func (i importer) importLibrary(ctx context.Context, library content.Library) er
 }
 
 // importWithFiles is ImportOnce for an entry with media. It uploads filePaths, except empty ones, before the transaction.
-func (i importer) importWithFiles(ctx context.Context, kind, slug string, filePaths []string, store func(*gorm.DB, attachmentSet) error) error {
+func (i importer) importWithFiles(
+	ctx context.Context,
+	kind, slug string,
+	filePaths []string,
+	store func(*gorm.DB, attachmentSet) error,
+) error {
 	isImported, err := database.HasRow(i.db.Table("content_imports").Where("kind = ? AND slug = ?", kind, slug))
 	if err != nil || isImported {
 		return err

@@ -12,19 +12,30 @@ import (
 	"sepal/server/internal/openapi"
 )
 
-func (i importer) importWork(ctx context.Context, kind openapi.WorkKind, document content.Document, sources map[string]openapi.Citation) error {
+func (i importer) importWork(
+	ctx context.Context,
+	kind openapi.WorkKind,
+	document content.Document,
+	sources map[string]openapi.Citation,
+) error {
 	filePaths := []string{document.CoverPath, document.VideoPath}
-	return i.importWithFiles(ctx, string(kind), document.Slug, filePaths, func(tx *gorm.DB, attachments attachmentSet) error {
-		work := newWork(kind, nil, uuid.NewString())
-		work.Slug, work.Featured, work.attachments = &document.Slug, document.Featured, attachments
-		if err := work.setContent(tx, uuid.Nil, i.buildWorkContent(document, sources), i.clock.Now()); err != nil {
-			return err
-		}
-		if err := work.publishPending(tx, i.clock.Now()); err != nil {
-			return err
-		}
-		return work.storeChanges(tx)
-	})
+	return i.importWithFiles(
+		ctx,
+		string(kind),
+		document.Slug,
+		filePaths,
+		func(tx *gorm.DB, attachments attachmentSet) error {
+			work := newWork(kind, nil, uuid.NewString())
+			work.Slug, work.Featured, work.attachments = &document.Slug, document.Featured, attachments
+			if err := work.setContent(tx, uuid.Nil, i.buildWorkContent(document, sources), i.clock.Now()); err != nil {
+				return err
+			}
+			if err := work.publishPending(tx, i.clock.Now()); err != nil {
+				return err
+			}
+			return work.storeChanges(tx)
+		},
+	)
 }
 
 func (i importer) buildWorkContent(document content.Document, sources map[string]openapi.Citation) openapi.WorkContent {
@@ -45,16 +56,27 @@ func (i importer) buildWorkContent(document content.Document, sources map[string
 }
 
 func (i importer) importTerpene(ctx context.Context, terpene content.Terpene) error {
-	return i.importWithFiles(ctx, "terpene", terpene.Slug, []string{terpene.PicturePath}, func(tx *gorm.DB, attachments attachmentSet) error {
-		articleID, err := FindImportedWorkID(tx, terpene.ArticleSlug)
-		if err != nil {
-			return err
-		}
-		return storeTerpene(tx, uuid.Nil, model.NewID(), openapi.TerpeneInput{
-			Name: terpene.Name, AromaSegment: terpene.AromaSegment, Aromas: terpene.Aromas, AlsoFoundIn: terpene.AlsoFoundIn,
-			Notes: terpene.Notes, Picture: i.buildMediaInput(terpene.PicturePath), RelatedArticleID: articleID,
-		}, attachments)
-	})
+	return i.importWithFiles(
+		ctx,
+		"terpene",
+		terpene.Slug,
+		[]string{terpene.PicturePath},
+		func(tx *gorm.DB, attachments attachmentSet) error {
+			articleID, err := FindImportedWorkID(tx, terpene.ArticleSlug)
+			if err != nil {
+				return err
+			}
+			return storeTerpene(tx, uuid.Nil, model.NewID(), openapi.TerpeneInput{
+				Name:             terpene.Name,
+				AromaSegment:     terpene.AromaSegment,
+				Aromas:           terpene.Aromas,
+				AlsoFoundIn:      terpene.AlsoFoundIn,
+				Notes:            terpene.Notes,
+				Picture:          i.buildMediaInput(terpene.PicturePath),
+				RelatedArticleID: articleID,
+			}, attachments)
+		},
+	)
 }
 
 func (i importer) importCannabinoid(cannabinoid content.Cannabinoid) error {

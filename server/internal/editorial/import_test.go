@@ -16,9 +16,17 @@ func (f fixture) importSmallLibrary(t *testing.T) {
 	t.Helper()
 	library := content.Library{
 		Articles: []content.Document{
-			{Slug: "basics", Title: "Original", Summary: "A summary.", Body: "A body.", Section: new(openapi.ArticleSectionBasics)},
+			{
+				Slug:    "basics",
+				Title:   "Original",
+				Summary: "A summary.",
+				Body:    "A body.",
+				Section: new(openapi.ArticleSectionBasics),
+			},
 		},
-		Cannabinoids: []content.Cannabinoid{{Slug: "cbga", Name: "CBGA", FullName: "Cannabigerolic acid", Notes: "A root."}},
+		Cannabinoids: []content.Cannabinoid{
+			{Slug: "cbga", Name: "CBGA", FullName: "Cannabigerolic acid", Notes: "A root."},
+		},
 	}
 	require.NoError(t, f.App.Editorial.ImportLibrary(t.Context(), library, f.App.Media))
 }

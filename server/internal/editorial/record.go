@@ -21,8 +21,13 @@ var (
 )
 
 // changeRecord runs a staff change of a terpene, cannabinoid or alert, and audits it under the label that change returns.
-// Changes of one kind run one at a time, so that two cannot each pass a check that they fail together, such as that for cycles.
-func (s *Service) changeRecord(ctx context.Context, entry audit.Entry, change func(tx *gorm.DB) (label string, err error)) error {
+// Changes of one kind run one at a time, so that two cannot each pass a check that they fail together,
+// such as that for cycles.
+func (s *Service) changeRecord(
+	ctx context.Context,
+	entry audit.Entry,
+	change func(tx *gorm.DB) (label string, err error),
+) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", "sepal "+entry.TargetKind).Error; err != nil {
 			return fmt.Errorf("lock records of kind %s: %w", entry.TargetKind, err)

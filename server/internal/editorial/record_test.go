@@ -18,14 +18,21 @@ func TestCannabinoidCannotDescendFromItself(t *testing.T) {
 	grandchild := f.moderator.CreateCannabinoid(t, "THC", &child.ID)
 
 	for _, parentID := range []uuid.UUID{root.ID, grandchild.ID} {
-		response := f.moderator.Put(t, "/staff/cannabinoids/"+root.ID.String(), apptest.BuildCannabinoidInput("CBGA", &parentID))
+		response := f.moderator.Put(
+			t,
+			"/staff/cannabinoids/"+root.ID.String(),
+			apptest.BuildCannabinoidInput("CBGA", &parentID),
+		)
 		assert.Equal(t, []string{"parentId"}, listInvalidFields(t, response))
 	}
 }
 
 func TestConcurrentEditsCannotCloseACycle(t *testing.T) {
 	f := newFixture(t)
-	roots := []openapi.Cannabinoid{f.moderator.CreateCannabinoid(t, "CBGA", nil), f.moderator.CreateCannabinoid(t, "CBGVA", nil)}
+	roots := []openapi.Cannabinoid{
+		f.moderator.CreateCannabinoid(t, "CBGA", nil),
+		f.moderator.CreateCannabinoid(t, "CBGVA", nil),
+	}
 	statuses := make([]int, len(roots))
 
 	apptest.RunConcurrently(len(roots), func(index int) {
@@ -41,14 +48,22 @@ func TestCannabinoidWithChildrenCannotBeDeleted(t *testing.T) {
 	root := f.moderator.CreateCannabinoid(t, "CBGA", nil)
 	f.moderator.CreateCannabinoid(t, "THCA", &root.ID)
 
-	assert.Equal(t, "has_children", getConflictCode(t, f.moderator.Post(t, "/staff/cannabinoids/"+root.ID.String()+"/delete", staffReason)))
+	assert.Equal(
+		t,
+		"has_children",
+		getConflictCode(t, f.moderator.Post(t, "/staff/cannabinoids/"+root.ID.String()+"/delete", staffReason)),
+	)
 }
 
 func TestTerpeneNameIsUniqueIgnoringCase(t *testing.T) {
 	f := newFixture(t)
 	f.moderator.CreateTerpene(t, apptest.BuildTerpeneInput("Pinene", openapi.AromaSegmentPine))
 
-	response := f.moderator.Put(t, "/staff/terpenes/"+uuid.NewString(), apptest.BuildTerpeneInput(" pinene ", openapi.AromaSegmentPine))
+	response := f.moderator.Put(
+		t,
+		"/staff/terpenes/"+uuid.NewString(),
+		apptest.BuildTerpeneInput(" pinene ", openapi.AromaSegmentPine),
+	)
 
 	assert.Equal(t, []string{"name"}, listInvalidFields(t, response))
 }

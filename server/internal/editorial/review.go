@@ -17,7 +17,11 @@ import (
 var errNotInReview = apperror.New(apperror.Conflict, "not_in_review", "This is no longer waiting for review.")
 
 // PublishWork publishes the pending revision if it still has the version that staff previewed.
-func (s *Service) PublishWork(ctx context.Context, staffID, workID uuid.UUID, decision openapi.WorkDecision) (openapi.Work, error) {
+func (s *Service) PublishWork(
+	ctx context.Context,
+	staffID, workID uuid.UUID,
+	decision openapi.WorkDecision,
+) (openapi.Work, error) {
 	entry := audit.Entry{ActorID: staffID, Action: "publish", Reason: decision.Reason}
 	return s.changeStaffWork(ctx, workID, entry, func(tx *gorm.DB, work *workState) error {
 		if err := work.checkDecidable(tx, decision.Version); err != nil {
@@ -31,7 +35,11 @@ func (s *Service) PublishWork(ctx context.Context, staffID, workID uuid.UUID, de
 }
 
 // ReturnWork gives a submission back to its author, with the reason as the editor's note.
-func (s *Service) ReturnWork(ctx context.Context, staffID, workID uuid.UUID, decision openapi.WorkDecision) (openapi.Work, error) {
+func (s *Service) ReturnWork(
+	ctx context.Context,
+	staffID, workID uuid.UUID,
+	decision openapi.WorkDecision,
+) (openapi.Work, error) {
 	entry := audit.Entry{ActorID: staffID, Action: "return", Reason: decision.Reason}
 	return s.changeStaffWork(ctx, workID, entry, func(tx *gorm.DB, work *workState) error {
 		if work.getNewestRevision().Status != openapi.WorkStatusReview {

@@ -25,7 +25,8 @@ func TestAuthorCannotPublish(t *testing.T) {
 	f := newFixture(t)
 	submission := f.createSubmission(t)
 
-	f.author.Post(t, buildStaffPath(submission)+"/publish", buildDecision(submission)).RequireRefusal(t, http.StatusForbidden)
+	f.author.Post(t, buildStaffPath(submission)+"/publish", buildDecision(submission)).
+		RequireRefusal(t, http.StatusForbidden)
 }
 
 func TestStaffSeeSubmissionsButNotDrafts(t *testing.T) {
@@ -41,7 +42,9 @@ func TestStaffListAppliesEachFilter(t *testing.T) {
 	submission := f.createSubmission(t)
 	f.moderator.PublishStaffWork(t, apptest.BuildRecipeContent("Pesto"))
 
-	for _, filter := range []string{"status=review", "kind=article", "section=basics", "query=ORIG", "query=@" + f.author.Handle} {
+	for _, filter := range []string{
+		"status=review", "kind=article", "section=basics", "query=ORIG", "query=@" + f.author.Handle,
+	} {
 		assert.Equal(t, []uuid.UUID{submission.ID}, listWorkIDs(t, f.moderator, "/staff/works?"+filter), filter)
 	}
 }
@@ -52,7 +55,11 @@ func TestWithdrawnSubmissionCannotBePublished(t *testing.T) {
 
 	f.author.Delete(t, buildOwnPath(previewed)+"/submission").RequireSuccess(t)
 
-	assert.Equal(t, "not_in_review", getConflictCode(t, f.moderator.Post(t, buildStaffPath(previewed)+"/publish", buildDecision(previewed))))
+	assert.Equal(
+		t,
+		"not_in_review",
+		getConflictCode(t, f.moderator.Post(t, buildStaffPath(previewed)+"/publish", buildDecision(previewed))),
+	)
 }
 
 func TestSubmissionChangedAfterPreviewIsNotPublished(t *testing.T) {
@@ -62,7 +69,11 @@ func TestSubmissionChangedAfterPreviewIsNotPublished(t *testing.T) {
 
 	f.author.SubmitWork(t, decodeWork(t, f.saveTitle(t, previewed, "Edited")))
 
-	assert.Equal(t, "version_conflict", getConflictCode(t, f.moderator.Post(t, buildStaffPath(previewed)+"/publish", buildDecision(previewed))))
+	assert.Equal(
+		t,
+		"version_conflict",
+		getConflictCode(t, f.moderator.Post(t, buildStaffPath(previewed)+"/publish", buildDecision(previewed))),
+	)
 }
 
 func TestConcurrentDecisionsTakeEffectOnce(t *testing.T) {
@@ -123,7 +134,11 @@ func TestUnpublishedWorkNeedsASubmissionOnceItsAuthorEditsIt(t *testing.T) {
 
 	edited := decodeWork(t, f.saveTitle(t, work, "Edited"))
 
-	assert.Equal(t, "not_in_review", getConflictCode(t, f.moderator.Post(t, buildStaffPath(edited)+"/publish", buildDecision(edited))))
+	assert.Equal(
+		t,
+		"not_in_review",
+		getConflictCode(t, f.moderator.Post(t, buildStaffPath(edited)+"/publish", buildDecision(edited))),
+	)
 }
 
 func TestUnpublishingKeepsTheAuthorsPendingEdit(t *testing.T) {
@@ -146,7 +161,11 @@ func TestStaffCannotOverwriteTheAuthorsPendingEdit(t *testing.T) {
 func TestStaffCannotDeleteAMembersWork(t *testing.T) {
 	f := newFixture(t)
 
-	assert.Equal(t, "has_author", getConflictCode(t, f.moderator.Post(t, buildStaffPath(f.createPublishedWork(t))+"/delete", staffReason)))
+	assert.Equal(
+		t,
+		"has_author",
+		getConflictCode(t, f.moderator.Post(t, buildStaffPath(f.createPublishedWork(t))+"/delete", staffReason)),
+	)
 }
 
 func TestIncompleteStaffDraftCannotBePublished(t *testing.T) {
@@ -155,7 +174,11 @@ func TestIncompleteStaffDraftCannotBePublished(t *testing.T) {
 	content.Verdict = nil
 	draft := f.moderator.CreateStaffDraft(t, content)
 
-	assert.Equal(t, []string{"content.verdict"}, listInvalidFields(t, f.moderator.Post(t, buildStaffPath(draft)+"/publish", buildDecision(draft))))
+	assert.Equal(
+		t,
+		[]string{"content.verdict"},
+		listInvalidFields(t, f.moderator.Post(t, buildStaffPath(draft)+"/publish", buildDecision(draft))),
+	)
 }
 
 func TestEpisodeNumberIsPublishedOnce(t *testing.T) {

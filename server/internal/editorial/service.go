@@ -33,7 +33,13 @@ type Service struct {
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, knowledge *knowledge.Service, notifications *notification.Service) *Service {
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	signer *media.Signer,
+	knowledge *knowledge.Service,
+	notifications *notification.Service,
+) *Service {
 	return &Service{db: db, clock: clock, signer: signer, knowledge: knowledge, notifications: notifications}
 }
 

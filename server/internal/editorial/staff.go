@@ -16,7 +16,11 @@ import (
 )
 
 var (
-	errWithAuthor = apperror.New(apperror.Conflict, "with_author", "The author is working on this. It comes back when they submit it.")
+	errWithAuthor = apperror.New(
+		apperror.Conflict,
+		"with_author",
+		"The author is working on this. It comes back when they submit it.",
+	)
 	errHasAuthor  = apperror.New(apperror.Conflict, "has_author", "This belongs to a member. Unpublish it instead.")
 	errNotArticle = apperror.NewInvalidField("featured", "Only articles can be featured.")
 )
@@ -32,7 +36,9 @@ func (s *Service) ListStaffWorks(ctx context.Context, params openapi.ListStaffWo
 	}
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
 		revisions = revisions.Where(
-			"fold_text(concat_ws(' ', work_revisions.title, users.handle, users.display_name)) LIKE fold_text(?)", database.BuildContainsPattern(phrase))
+			"fold_text(concat_ws(' ', work_revisions.title, users.handle, users.display_name)) LIKE fold_text(?)",
+			database.BuildContainsPattern(phrase),
+		)
 	}
 	return pagination.List(revisions, changeKeyset, params.Cursor, s.presentWork)
 }
@@ -48,7 +54,11 @@ func (s *Service) GetWorkPreview(ctx context.Context, workID uuid.UUID) (openapi
 }
 
 // CreateStaffWork starts a draft by the editors. A repeated input.ClientID returns the stored work.
-func (s *Service) CreateStaffWork(ctx context.Context, staffID uuid.UUID, input openapi.StaffWorkCreation) (openapi.Work, error) {
+func (s *Service) CreateStaffWork(
+	ctx context.Context,
+	staffID uuid.UUID,
+	input openapi.StaffWorkCreation,
+) (openapi.Work, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		work := newWork(input.Kind, nil, input.ClientID)
 		if isNew, err := work.insertDraft(tx, staffID, input.Content, s.clock.Now()); err != nil || !isNew {
@@ -59,12 +69,18 @@ func (s *Service) CreateStaffWork(ctx context.Context, staffID uuid.UUID, input 
 	if err != nil {
 		return openapi.Work{}, err
 	}
-	row, err := database.FindRow[revisionRow](s.queryStaffRevisions(ctx).Where("works.by_editors AND works.client_id = ?", input.ClientID))
+	row, err := database.FindRow[revisionRow](
+		s.queryStaffRevisions(ctx).Where("works.by_editors AND works.client_id = ?", input.ClientID),
+	)
 	return s.presentWork(row), err
 }
 
 // SaveStaffWork replaces the pending content of a work that its author is not editing.
-func (s *Service) SaveStaffWork(ctx context.Context, staffID, workID uuid.UUID, input openapi.StaffWorkUpdate) (openapi.Work, error) {
+func (s *Service) SaveStaffWork(
+	ctx context.Context,
+	staffID, workID uuid.UUID,
+	input openapi.StaffWorkUpdate,
+) (openapi.Work, error) {
 	entry := audit.Entry{ActorID: staffID, Action: "edit", Reason: input.Reason}
 	return s.changeStaffWork(ctx, workID, entry, func(tx *gorm.DB, work *workState) error {
 		if work.isWithAuthor() {
@@ -85,7 +101,11 @@ func (s *Service) SaveStaffWork(ctx context.Context, staffID, workID uuid.UUID, 
 }
 
 // SetWorkFeatured adds an article to the top of the hub, or takes it off.
-func (s *Service) SetWorkFeatured(ctx context.Context, staffID, workID uuid.UUID, input openapi.WorkFeatureUpdate) (openapi.Work, error) {
+func (s *Service) SetWorkFeatured(
+	ctx context.Context,
+	staffID, workID uuid.UUID,
+	input openapi.WorkFeatureUpdate,
+) (openapi.Work, error) {
 	entry := audit.Entry{ActorID: staffID, Action: "unfeature", Reason: input.Reason}
 	if input.Featured {
 		entry.Action = "feature"
@@ -115,7 +135,12 @@ func (s *Service) DeleteStaffWork(ctx context.Context, staffID, workID uuid.UUID
 }
 
 // runStaffAction is changeWork with an audit row. change runs only if entry has a valid reason.
-func (s *Service) runStaffAction(ctx context.Context, workID uuid.UUID, entry audit.Entry, change func(*gorm.DB, *workState) error) error {
+func (s *Service) runStaffAction(
+	ctx context.Context,
+	workID uuid.UUID,
+	entry audit.Entry,
+	change func(*gorm.DB, *workState) error,
+) error {
 	return s.changeWork(ctx, workID, func(tx *gorm.DB, work *workState) error {
 		if err := s.recordWorkAction(tx, work, entry); err != nil {
 			return err
@@ -124,7 +149,12 @@ func (s *Service) runStaffAction(ctx context.Context, workID uuid.UUID, entry au
 	})
 }
 
-func (s *Service) changeStaffWork(ctx context.Context, workID uuid.UUID, entry audit.Entry, change func(*gorm.DB, *workState) error) (openapi.Work, error) {
+func (s *Service) changeStaffWork(
+	ctx context.Context,
+	workID uuid.UUID,
+	entry audit.Entry,
+	change func(*gorm.DB, *workState) error,
+) (openapi.Work, error) {
 	if err := s.runStaffAction(ctx, workID, entry, change); err != nil {
 		return openapi.Work{}, err
 	}

@@ -18,8 +18,12 @@ import (
 )
 
 var (
-	errVersionConflict = apperror.New(apperror.Conflict, "version_conflict", "This has changed since you opened it. Reload it to see the newest version.")
-	errEpisodeTaken    = apperror.NewInvalidField("content.episodeNumber", "Another published episode has this number.")
+	errVersionConflict = apperror.New(
+		apperror.Conflict,
+		"version_conflict",
+		"This has changed since you opened it. Reload it to see the newest version.",
+	)
+	errEpisodeTaken = apperror.NewInvalidField("content.episodeNumber", "Another published episode has this number.")
 )
 
 // workState is a locked work with its revisions, either of which may be nil.
@@ -75,7 +79,12 @@ func newWork(kind openapi.WorkKind, authorID *uuid.UUID, clientID string) *workS
 }
 
 // insertDraft stores a new work with its first draft, unless its client id is taken, and reports whether it did.
-func (w *workState) insertDraft(tx *gorm.DB, editorID uuid.UUID, content openapi.WorkContent, now time.Time) (bool, error) {
+func (w *workState) insertDraft(
+	tx *gorm.DB,
+	editorID uuid.UUID,
+	content openapi.WorkContent,
+	now time.Time,
+) (bool, error) {
 	if isNew, err := database.InsertOnce(tx, &w.Work); err != nil || !isNew {
 		return false, err
 	}
@@ -92,16 +101,23 @@ func (w *workState) setContent(tx *gorm.DB, editorID uuid.UUID, input openapi.Wo
 		return err
 	}
 	if w.pending == nil {
-		w.pending = &model.WorkRevision{ID: model.NewID(), WorkID: w.ID, OwnerID: w.AuthorID, Status: openapi.WorkStatusDraft}
+		w.pending = &model.WorkRevision{
+			ID:      model.NewID(),
+			WorkID:  w.ID,
+			OwnerID: w.AuthorID,
+			Status:  openapi.WorkStatusDraft,
+		}
 	}
 	w.LastVersion++
 	w.pending.Version, w.pending.Content, w.pending.ChangedAt = w.LastVersion, content, now
 	w.pending.PlainText, w.pending.ReadingMinutes = measureContent(content)
 	previousFileCount := len(w.attachments)
-	if w.pending.Cover, err = w.attachments.attachFile(tx, editorID, "content.cover", openapi.MediaTypeImage, content.Cover); err != nil {
+	w.pending.Cover, err = w.attachments.attachFile(tx, editorID, "content.cover", openapi.MediaTypeImage, content.Cover)
+	if err != nil {
 		return err
 	}
-	if w.pending.Video, err = w.attachments.attachFile(tx, editorID, "content.video", openapi.MediaTypeVideo, content.Video); err != nil {
+	w.pending.Video, err = w.attachments.attachFile(tx, editorID, "content.video", openapi.MediaTypeVideo, content.Video)
+	if err != nil {
 		return err
 	}
 	if w.hasAuthor(editorID) {
@@ -120,7 +136,8 @@ func (w *workState) publishPending(tx *gorm.DB, now time.Time) error {
 	w.published.OwnerID = nil
 	setStatus(w.published, openapi.WorkStatusPublished, nil, now)
 	w.PublishedAt = cmp.Or(w.PublishedAt, &now)
-	if err := addSearchWords(tx, w.published.Content.Title, w.published.Content.Summary, w.published.PlainText); err != nil {
+	err := addSearchWords(tx, w.published.Content.Title, w.published.Content.Summary, w.published.PlainText)
+	if err != nil {
 		return err
 	}
 	return media.ClearOwner(tx, w.listMedia()...)

@@ -23,8 +23,18 @@ const (
 )
 
 // SaveTerpene creates or replaces a terpene.
-func (s *Service) SaveTerpene(ctx context.Context, staffID, terpeneID uuid.UUID, input openapi.TerpeneInput) (openapi.Terpene, error) {
-	entry := audit.Entry{ActorID: staffID, Action: "save", TargetKind: "terpene", TargetID: terpeneID, Reason: input.Reason}
+func (s *Service) SaveTerpene(
+	ctx context.Context,
+	staffID, terpeneID uuid.UUID,
+	input openapi.TerpeneInput,
+) (openapi.Terpene, error) {
+	entry := audit.Entry{
+		ActorID:    staffID,
+		Action:     "save",
+		TargetKind: "terpene",
+		TargetID:   terpeneID,
+		Reason:     input.Reason,
+	}
 	err := s.changeRecord(ctx, entry, func(tx *gorm.DB) (string, error) {
 		stored, err := database.FindRow[model.Terpene](tx.Where("id = ?", terpeneID))
 		if apperror.IgnoreNotFound(err) != nil {
@@ -50,12 +60,18 @@ func (s *Service) DeleteTerpene(ctx context.Context, staffID, terpeneID uuid.UUI
 	})
 }
 
-func storeTerpene(tx *gorm.DB, editorID, terpeneID uuid.UUID, input openapi.TerpeneInput, attachments attachmentSet) error {
+func storeTerpene(
+	tx *gorm.DB,
+	editorID, terpeneID uuid.UUID,
+	input openapi.TerpeneInput,
+	attachments attachmentSet,
+) error {
 	terpene, err := buildTerpene(terpeneID, input)
 	if err != nil {
 		return err
 	}
-	if terpene.Picture, err = attachments.attachFile(tx, editorID, "picture", openapi.MediaTypeImage, input.Picture); err != nil {
+	terpene.Picture, err = attachments.attachFile(tx, editorID, "picture", openapi.MediaTypeImage, input.Picture)
+	if err != nil {
 		return err
 	}
 	pictures := collectValues(terpene.Picture)

@@ -13,15 +13,28 @@ import (
 )
 
 var (
-	errInReview     = apperror.New(apperror.Conflict, "in_review", "This is with the editors. Withdraw it to keep writing.")
+	errInReview = apperror.New(
+		apperror.Conflict,
+		"in_review",
+		"This is with the editors. Withdraw it to keep writing.",
+	)
 	errNoChanges    = apperror.New(apperror.Conflict, "no_changes", "This version is already published.")
 	errNotPublished = apperror.New(apperror.Conflict, "not_published", "This isn’t published.")
 )
 
 // ListOwnWorks returns the newest revision of each of the author's works, last changed first.
 // The status published also matches a live work that has pending changes.
-func (s *Service) ListOwnWorks(ctx context.Context, authorID uuid.UUID, params openapi.ListOwnWorksParams) (WorkPage, error) {
-	return pagination.List(filterByStatus(s.queryOwnRevisions(ctx, authorID), params.Status), changeKeyset, params.Cursor, s.presentWork)
+func (s *Service) ListOwnWorks(
+	ctx context.Context,
+	authorID uuid.UUID,
+	params openapi.ListOwnWorksParams,
+) (WorkPage, error) {
+	return pagination.List(
+		filterByStatus(s.queryOwnRevisions(ctx, authorID), params.Status),
+		changeKeyset,
+		params.Cursor,
+		s.presentWork,
+	)
 }
 
 // GetOwnWork returns the newest revision of one of the author's works.
@@ -30,7 +43,11 @@ func (s *Service) GetOwnWork(ctx context.Context, authorID, workID uuid.UUID) (o
 }
 
 // CreateOwnWork starts a draft. A repeated input.ClientID returns the stored work.
-func (s *Service) CreateOwnWork(ctx context.Context, authorID uuid.UUID, input openapi.WorkCreation) (openapi.Work, error) {
+func (s *Service) CreateOwnWork(
+	ctx context.Context,
+	authorID uuid.UUID,
+	input openapi.WorkCreation,
+) (openapi.Work, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		_, err := newWork(input.Kind, &authorID, input.ClientID).insertDraft(tx, authorID, input.Content, s.clock.Now())
 		return err
@@ -38,12 +55,18 @@ func (s *Service) CreateOwnWork(ctx context.Context, authorID uuid.UUID, input o
 	if err != nil {
 		return openapi.Work{}, err
 	}
-	row, err := database.FindRow[revisionRow](s.queryOwnRevisions(ctx, authorID).Where("works.client_id = ?", input.ClientID))
+	row, err := database.FindRow[revisionRow](
+		s.queryOwnRevisions(ctx, authorID).Where("works.client_id = ?", input.ClientID),
+	)
 	return s.presentWork(row), err
 }
 
 // SaveOwnWork replaces the pending content of one of the author's works.
-func (s *Service) SaveOwnWork(ctx context.Context, authorID, workID uuid.UUID, input openapi.WorkUpdate) (openapi.Work, error) {
+func (s *Service) SaveOwnWork(
+	ctx context.Context,
+	authorID, workID uuid.UUID,
+	input openapi.WorkUpdate,
+) (openapi.Work, error) {
 	return s.changeOwnWork(ctx, authorID, workID, func(tx *gorm.DB, work *workState) error {
 		if work.getNewestRevision().Status == openapi.WorkStatusReview {
 			return errInReview
@@ -110,7 +133,11 @@ func (s *Service) DeleteOwnWork(ctx context.Context, authorID, workID uuid.UUID)
 	})
 }
 
-func (s *Service) changeOwnWork(ctx context.Context, authorID, workID uuid.UUID, change func(*gorm.DB, *workState) error) (openapi.Work, error) {
+func (s *Service) changeOwnWork(
+	ctx context.Context,
+	authorID, workID uuid.UUID,
+	change func(*gorm.DB, *workState) error,
+) (openapi.Work, error) {
 	err := s.changeWork(ctx, workID, func(tx *gorm.DB, work *workState) error {
 		if !work.hasAuthor(authorID) {
 			return apperror.ErrNotFound

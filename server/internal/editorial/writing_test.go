@@ -50,11 +50,17 @@ func TestRepeatedClientIDCreatesOneDraft(t *testing.T) {
 func TestIncompleteArticleIsRefusedOnEveryMissingField(t *testing.T) {
 	response := newFixture(t).submitContent(t, openapi.WorkContent{})
 
-	assert.Equal(t, []string{"content.body", "content.section", "content.summary", "content.title"}, listInvalidFields(t, response))
+	assert.Equal(
+		t,
+		[]string{"content.body", "content.section", "content.summary", "content.title"},
+		listInvalidFields(t, response),
+	)
 }
 
 func TestIncompleteRecipeIsRefusedOnEveryMissingField(t *testing.T) {
-	response := newFixture(t).submitContent(t, openapi.WorkContent{Title: "Pesto", Summary: "Green.", Steps: &[]openapi.RecipeStep{{Text: " "}}})
+	response := newFixture(
+		t,
+	).submitContent(t, openapi.WorkContent{Title: "Pesto", Summary: "Green.", Steps: &[]openapi.RecipeStep{{Text: " "}}})
 
 	expected := []string{"content.ingredients", "content.servings", "content.steps.0.text", "content.totalMinutes"}
 	assert.Equal(t, expected, listInvalidFields(t, response))
@@ -92,7 +98,11 @@ func TestSourceAddressIsTrimmedAndItsSchemeLowered(t *testing.T) {
 func TestOverlongTitleIsRefusedOnSave(t *testing.T) {
 	f := newFixture(t)
 
-	assert.Equal(t, []string{"content.title"}, listInvalidFields(t, f.saveTitle(t, f.createDraft(t), strings.Repeat("a", 121))))
+	assert.Equal(
+		t,
+		[]string{"content.title"},
+		listInvalidFields(t, f.saveTitle(t, f.createDraft(t), strings.Repeat("a", 121))),
+	)
 }
 
 func TestAuthorCannotWriteAnEpisode(t *testing.T) {
@@ -127,7 +137,11 @@ func TestSubmissionCannotBeEdited(t *testing.T) {
 
 func TestOwnWorksAreFilteredByStatus(t *testing.T) {
 	f := newFixture(t)
-	worksByStatus := map[string]openapi.Work{"draft": f.createDraft(t), "review": f.createSubmission(t), "published": f.createPublishedWork(t)}
+	worksByStatus := map[string]openapi.Work{
+		"draft":     f.createDraft(t),
+		"review":    f.createSubmission(t),
+		"published": f.createPublishedWork(t),
+	}
 
 	for status, work := range worksByStatus {
 		assert.Equal(t, []uuid.UUID{work.ID}, listWorkIDs(t, f.author, "/writing?status="+status))

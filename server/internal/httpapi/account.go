@@ -16,15 +16,24 @@ type AccountHandlers struct {
 	Accounts *account.Service
 }
 
-func (h AccountHandlers) DeleteMe(ctx context.Context, _ openapi.DeleteMeRequestObject) (openapi.DeleteMeResponseObject, error) {
+func (h AccountHandlers) DeleteMe(
+	ctx context.Context,
+	_ openapi.DeleteMeRequestObject,
+) (openapi.DeleteMeResponseObject, error) {
 	return openapi.DeleteMe204Response{}, h.Accounts.DeleteAccount(ctx, getViewerID(ctx))
 }
 
-func (h AccountHandlers) LogOutEverywhere(ctx context.Context, _ openapi.LogOutEverywhereRequestObject) (openapi.LogOutEverywhereResponseObject, error) {
+func (h AccountHandlers) LogOutEverywhere(
+	ctx context.Context,
+	_ openapi.LogOutEverywhereRequestObject,
+) (openapi.LogOutEverywhereResponseObject, error) {
 	return openapi.LogOutEverywhere204Response{}, h.Accounts.LogOutEverywhere(ctx, getViewerID(ctx))
 }
 
-func (h AccountHandlers) ExportMe(ctx context.Context, _ openapi.ExportMeRequestObject) (openapi.ExportMeResponseObject, error) {
+func (h AccountHandlers) ExportMe(
+	ctx context.Context,
+	_ openapi.ExportMeRequestObject,
+) (openapi.ExportMeResponseObject, error) {
 	archive, err := h.Accounts.LoadArchive(ctx, getViewerID(ctx))
 	return archiveResponse{writeZip: func(output io.Writer) error { return archive.WriteZip(ctx, output) }}, err
 }

@@ -12,7 +12,10 @@ type AuditHandlers struct {
 	Audit *audit.Service
 }
 
-func (h AuditHandlers) ListAuditEntries(ctx context.Context, request openapi.ListAuditEntriesRequestObject) (openapi.ListAuditEntriesResponseObject, error) {
+func (h AuditHandlers) ListAuditEntries(
+	ctx context.Context,
+	request openapi.ListAuditEntriesRequestObject,
+) (openapi.ListAuditEntriesResponseObject, error) {
 	page, err := h.Audit.ListEntries(ctx, request.Params.Query, request.Params.Cursor)
 	return openapi.ListAuditEntries200JSONResponse(page), err
 }

@@ -12,22 +12,64 @@ import (
 )
 
 // createGenerator stores a row of every kind that actor can reach. The id of a path is keyed by the path before it.
-func createGenerator(t *testing.T, server *apptest.Server, actor apptest.Member, role openapi.Role) requesttest.Generator {
+func createGenerator(
+	t *testing.T,
+	server *apptest.Server,
+	actor apptest.Member,
+	role openapi.Role,
+) requesttest.Generator {
 	buddy := actor.CreateBuddy(t)
 	imageKey := actor.UploadImage(t).Key
-	postID, spotID, chatID := actor.CreatePost(t, apptest.WithCaption("#test")).ID, actor.CreateSpot(t).ID, actor.CreateGroup(t, buddy.ID).ID
+	postID, spotID, chatID := actor.CreatePost(
+		t,
+		apptest.WithCaption("#test"),
+	).ID, actor.CreateSpot(
+		t,
+	).ID, actor.CreateGroup(
+		t,
+		buddy.ID,
+	).ID
 	actor.SetConsent(t, openapi.ConsentKindJournal, true)
 	values := map[string]any{
-		"/posts/": postID, "/comments/": actor.CreateComment(t, postID, "Test").ID, "/chats/": chatID, "/spots/": spotID,
-		"/stories/": actor.CreateStory(t).ID, "/users/": actor.CreateBuddy(t).ID, "/journal/entries/": requesttest.UniqueID{},
+		"/posts/":    postID,
+		"/comments/": actor.CreateComment(t, postID, "Test").ID,
+		"/chats/":    chatID,
+		"/spots/":    spotID,
+		"/stories/": actor.CreateStory(
+			t,
+		).ID,
+		"/users/":           actor.CreateBuddy(t).ID,
+		"/journal/entries/": requesttest.UniqueID{},
 
-		"id": buddy.CreatePost(t).ID, "chatId": chatID, "chatIds[]": chatID, "spotId": spotID,
-		"userId": buddy.ID, "targetId": buddy.ID, "authorId": buddy.ID, "memberIds[]": buddy.ID, "handle": actor.Handle,
-		"key": imageKey, "mediaKey": imageKey, "imageKey": imageKey, "avatarKey": imageKey, "coverKey": imageKey, "posterKey": imageKey,
-		"clientId": requesttest.UniqueID{}, "code": server.CreateMember(t).IssueInvite(t).Code,
-		"email": "mia@sepal.example", "password": apptest.Password, "token": "ExponentPushToken[test]",
-		"date": "2027-01-05", "day": "2027-01-08", "expiresAt": "2027-02-01T00:00:00Z", "url": "https://sepal.example",
-		"options": []string{"Yes", "No"}, "file": []byte("type,name,city,address,lat,lon\nshop,Test,Berlin,Musterufer 1,52.5,13.4\n"),
+		"id":          buddy.CreatePost(t).ID,
+		"chatId":      chatID,
+		"chatIds[]":   chatID,
+		"spotId":      spotID,
+		"userId":      buddy.ID,
+		"targetId":    buddy.ID,
+		"authorId":    buddy.ID,
+		"memberIds[]": buddy.ID,
+		"handle":      actor.Handle,
+		"key":         imageKey,
+		"mediaKey":    imageKey,
+		"imageKey":    imageKey,
+		"avatarKey":   imageKey,
+		"coverKey":    imageKey,
+		"posterKey":   imageKey,
+		"clientId":    requesttest.UniqueID{},
+		"code":        server.CreateMember(t).IssueInvite(t).Code,
+		"email":       "mia@sepal.example",
+		"password":    apptest.Password,
+		"token":       "ExponentPushToken[test]",
+		"date":        "2027-01-05",
+		"day":         "2027-01-08",
+		"expiresAt":   "2027-02-01T00:00:00Z",
+		"url":         "https://sepal.example",
+		"options": []string{
+			"Yes",
+			"No",
+		},
+		"file": []byte("type,name,city,address,lat,lon\nshop,Test,Berlin,Musterufer 1,52.5,13.4\n"),
 	}
 	maps.Copy(values, server.BuildProviderLogin(t, "subject", "provider@sepal.example"))
 	maps.Copy(values, createEditorialRows(t, server, actor, role))
@@ -52,7 +94,11 @@ func createEditorialRows(t *testing.T, server *apptest.Server, actor apptest.Mem
 	cannabinoidID := moderator.CreateCannabinoid(t, "CBGA", nil).ID
 	questionID := uuid.New()
 	moderator.Put(t, "/staff/quiz/questions/"+questionID.String(), openapi.QuestionInput{
-		Category: openapi.QuizCategoryBasics, Text: "Test?", Options: []string{"Yes", "No"}, Explanation: "Test.", Reason: apptest.StaffReason,
+		Category:    openapi.QuizCategoryBasics,
+		Text:        "Test?",
+		Options:     []string{"Yes", "No"},
+		Explanation: "Test.",
+		Reason:      apptest.StaffReason,
 	}).RequireSuccess(t)
 	return map[string]any{
 		"/products/": productID, "/staff/products/": productID, "/articles/": articleID, "/bookmarks/{kind}/": articleID,
@@ -75,7 +121,8 @@ func createModerationRows(t *testing.T, server *apptest.Server, actor apptest.Me
 		moderator.DecideCase(t, openCase(author), openapi.CaseActionRemove).RequireSuccess(t)
 		return author.ListModerationNotices(t)[0].ID
 	}
-	appellant.Put(t, "/me/moderation-notices/"+issueNotice(appellant).String()+"/appeal", apptest.JSON{"text": "Test"}).RequireSuccess(t)
+	appellant.Put(t, "/me/moderation-notices/"+issueNotice(appellant).String()+"/appeal", apptest.JSON{"text": "Test"}).
+		RequireSuccess(t)
 	moderator.Post(t, "/staff/terms", apptest.JSON{"term": "for sale", "reason": apptest.StaffReason}).RequireSuccess(t)
 	type row struct{ ID uuid.UUID }
 	return map[string]any{

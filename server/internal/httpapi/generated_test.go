@@ -48,7 +48,13 @@ func TestNoRequestBuiltFromContractGetsServerError(t *testing.T) {
 }
 
 // sendGeneratedRequests asserts that no request to operation gets 5xx, and returns the distinct statuses, sorted.
-func sendGeneratedRequests(t *testing.T, server *apptest.Server, actor apptest.Member, operation apptest.Operation, generator requesttest.Generator) []int {
+func sendGeneratedRequests(
+	t *testing.T,
+	server *apptest.Server,
+	actor apptest.Member,
+	operation apptest.Operation,
+	generator requesttest.Generator,
+) []int {
 	// An earlier operation may have ended the session.
 	token, err := server.App.Sessions.CreateSession(server.DB, actor.ID)
 	require.NoError(t, err)
@@ -60,7 +66,15 @@ func sendGeneratedRequests(t *testing.T, server *apptest.Server, actor apptest.M
 	var statuses []int
 	for _, request := range requests {
 		status := client.SendRequest(t, request.BuildHTTPRequest()).Status
-		assert.Less(t, status, http.StatusInternalServerError, "%s %s with %s", operation.Method, operation.Pattern, request.Description)
+		assert.Less(
+			t,
+			status,
+			http.StatusInternalServerError,
+			"%s %s with %s",
+			operation.Method,
+			operation.Pattern,
+			request.Description,
+		)
 		statuses = append(statuses, status)
 	}
 	slices.Sort(statuses)
@@ -86,7 +100,11 @@ func selectPathID(generator requesttest.Generator, operation apptest.Operation) 
 
 func sortOperations(operations []apptest.Operation) []apptest.Operation {
 	return slices.SortedFunc(slices.Values(operations), func(first, second apptest.Operation) int {
-		return cmp.Or(getPhase(first)-getPhase(second), cmp.Compare(first.Pattern, second.Pattern), cmp.Compare(first.Method, second.Method))
+		return cmp.Or(
+			getPhase(first)-getPhase(second),
+			cmp.Compare(first.Pattern, second.Pattern),
+			cmp.Compare(first.Method, second.Method),
+		)
 	})
 }
 

@@ -16,7 +16,10 @@ type MediaHandlers struct {
 	Media *media.Service
 }
 
-func (h MediaHandlers) UploadMedia(ctx context.Context, request openapi.UploadMediaRequestObject) (openapi.UploadMediaResponseObject, error) {
+func (h MediaHandlers) UploadMedia(
+	ctx context.Context,
+	request openapi.UploadMediaRequestObject,
+) (openapi.UploadMediaResponseObject, error) {
 	part, err := findFilePart(request.Body)
 	if err != nil {
 		return nil, err
@@ -25,22 +28,34 @@ func (h MediaHandlers) UploadMedia(ctx context.Context, request openapi.UploadMe
 	return openapi.UploadMedia201JSONResponse(uploaded), err
 }
 
-func (h MediaHandlers) GetMediaFile(ctx context.Context, request openapi.GetMediaFileRequestObject) (openapi.GetMediaFileResponseObject, error) {
+func (h MediaHandlers) GetMediaFile(
+	ctx context.Context,
+	request openapi.GetMediaFileRequestObject,
+) (openapi.GetMediaFileResponseObject, error) {
 	file, err := h.Media.OpenFile(ctx, request.Key, media.FullSize, request.Params)
 	return newMediaResponse(ctx, file), err
 }
 
-func (h MediaHandlers) HeadMediaFile(ctx context.Context, request openapi.HeadMediaFileRequestObject) (openapi.HeadMediaFileResponseObject, error) {
+func (h MediaHandlers) HeadMediaFile(
+	ctx context.Context,
+	request openapi.HeadMediaFileRequestObject,
+) (openapi.HeadMediaFileResponseObject, error) {
 	file, err := h.Media.OpenFile(ctx, request.Key, media.FullSize, openapi.GetMediaFileParams(request.Params))
 	return newMediaResponse(ctx, file), err
 }
 
-func (h MediaHandlers) GetMediaThumbnail(ctx context.Context, request openapi.GetMediaThumbnailRequestObject) (openapi.GetMediaThumbnailResponseObject, error) {
+func (h MediaHandlers) GetMediaThumbnail(
+	ctx context.Context,
+	request openapi.GetMediaThumbnailRequestObject,
+) (openapi.GetMediaThumbnailResponseObject, error) {
 	file, err := h.Media.OpenFile(ctx, request.Key, media.Thumbnail, openapi.GetMediaFileParams(request.Params))
 	return newMediaResponse(ctx, file), err
 }
 
-func (h MediaHandlers) HeadMediaThumbnail(ctx context.Context, request openapi.HeadMediaThumbnailRequestObject) (openapi.HeadMediaThumbnailResponseObject, error) {
+func (h MediaHandlers) HeadMediaThumbnail(
+	ctx context.Context,
+	request openapi.HeadMediaThumbnailRequestObject,
+) (openapi.HeadMediaThumbnailResponseObject, error) {
 	file, err := h.Media.OpenFile(ctx, request.Key, media.Thumbnail, openapi.GetMediaFileParams(request.Params))
 	return newMediaResponse(ctx, file), err
 }

@@ -44,7 +44,10 @@ var loadOperations = sync.OnceValues(func() (map[string]operation, error) {
 	operations := map[string]operation{}
 	for path, pathItem := range contract.Paths.Map() {
 		for method, declared := range pathItem.Operations() {
-			parsed, err := parseOperation(routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method}, *declared)
+			parsed, err := parseOperation(
+				routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method},
+				*declared,
+			)
 			if err != nil {
 				return nil, fmt.Errorf("parse extensions of %s %s: %w", method, path, err)
 			}

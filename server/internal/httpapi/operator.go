@@ -12,6 +12,13 @@ type OperatorHandlers struct {
 	Operator config.Operator
 }
 
-func (h OperatorHandlers) GetOperator(context.Context, openapi.GetOperatorRequestObject) (openapi.GetOperatorResponseObject, error) {
-	return openapi.GetOperator200JSONResponse{Name: h.Operator.Name, Address: h.Operator.Address, Email: h.Operator.Email}, nil
+func (h OperatorHandlers) GetOperator(
+	context.Context,
+	openapi.GetOperatorRequestObject,
+) (openapi.GetOperatorResponseObject, error) {
+	return openapi.GetOperator200JSONResponse{
+		Name:    h.Operator.Name,
+		Address: h.Operator.Address,
+		Email:   h.Operator.Email,
+	}, nil
 }

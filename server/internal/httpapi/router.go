@@ -50,9 +50,13 @@ func NewRouter(handlers Handlers, options Options) (*gin.Engine, error) {
 			RequestErrorHandlerFunc: writeMalformed, HandlerErrorFunc: writeError, ResponseErrorHandlerFunc: writeError,
 		})
 	requestGuard := guard{operations: operations, sessions: options.Sessions, limiter: options.Limiter}
-	openapi.RegisterHandlersWithOptions(router.Group("", requestGuard.checkRequest), strictHandlers, openapi.GinServerOptions{
-		ErrorHandler: func(c *gin.Context, err error, _ int) { writeMalformed(c, err) },
-	})
+	openapi.RegisterHandlersWithOptions(
+		router.Group("", requestGuard.checkRequest),
+		strictHandlers,
+		openapi.GinServerOptions{
+			ErrorHandler: func(c *gin.Context, err error, _ int) { writeMalformed(c, err) },
+		},
+	)
 	return router, nil
 }
 

@@ -17,5 +17,10 @@ func CheckSocketAccess(principal session.Principal) error {
 // DescribeSocketError returns the status and body with which a request would report err.
 func DescribeSocketError(err error) openapi.SocketError {
 	refusal := convertError(err)
-	return openapi.SocketError{Status: statusByKind[refusal.Kind], Code: refusal.Code, Message: refusal.Message, Fields: refusal.Fields}
+	return openapi.SocketError{
+		Status:  statusByKind[refusal.Kind],
+		Code:    refusal.Code,
+		Message: refusal.Message,
+		Fields:  refusal.Fields,
+	}
 }

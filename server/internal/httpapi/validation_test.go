@@ -19,7 +19,10 @@ func TestBadBodyIsRefusedWithoutBeingRepeated(t *testing.T) {
 		"truncated JSON":      {`{"granted": "secret`, http.StatusBadRequest},
 		"wrong type":          {`{"granted": "secret"}`, http.StatusUnprocessableEntity},
 		"field in other case": {`{"granted": true, "GRANTED": "secret"}`, http.StatusUnprocessableEntity},
-		"over the size limit": {`{"granted": "` + strings.Repeat("secret", 200_000) + `"}`, http.StatusRequestEntityTooLarge},
+		"over the size limit": {
+			`{"granted": "` + strings.Repeat("secret", 200_000) + `"}`,
+			http.StatusRequestEntityTooLarge,
+		},
 	}
 	member := apptest.NewServer(t).CreateMember(t)
 	for name, testCase := range cases {

@@ -79,7 +79,9 @@ func (j Job[Payload]) EnqueueAfter(tx *gorm.DB, delay time.Duration, payload Pay
 // RunDueJobs runs every due job in this goroutine, without Redis, and stops at the first failure.
 func (q *Queue) RunDueJobs(ctx context.Context) error {
 	for {
-		job, err := database.FindRow[pendingJob](q.db.WithContext(ctx).Where("run_at <= ?", q.clock.Now()).Order("run_at, id"))
+		job, err := database.FindRow[pendingJob](
+			q.db.WithContext(ctx).Where("run_at <= ?", q.clock.Now()).Order("run_at, id"),
+		)
 		if err != nil {
 			return apperror.IgnoreNotFound(err)
 		}

@@ -23,7 +23,11 @@ const (
 )
 
 // buildEntry validates input and returns it as an entry without a version.
-func buildEntry(entryID uuid.UUID, input openapi.JournalEntryInput, now time.Time) (entry openapi.JournalEntry, err error) {
+func buildEntry(
+	entryID uuid.UUID,
+	input openapi.JournalEntryInput,
+	now time.Time,
+) (entry openapi.JournalEntry, err error) {
 	if input.Date.After(now.Add(maxZoneOffset)) {
 		return entry, apperror.NewInvalidField("date", "Choose today or an earlier day.")
 	}

@@ -25,7 +25,11 @@ func queryEntries(db *gorm.DB, userID uuid.UUID) *gorm.DB {
 }
 
 // ListEntries returns a page of the member's entries, last created first.
-func (s *Service) ListEntries(ctx context.Context, userID uuid.UUID, cursor *string) (page pagination.Page[openapi.JournalEntry], err error) {
+func (s *Service) ListEntries(
+	ctx context.Context,
+	userID uuid.UUID,
+	cursor *string,
+) (page pagination.Page[openapi.JournalEntry], err error) {
 	beforeSequenceNumber, err := pagination.DecodeCursor[int64](cursor)
 	if err != nil {
 		return page, err
@@ -53,7 +57,11 @@ func (s *Service) ListEntries(ctx context.Context, userID uuid.UUID, cursor *str
 }
 
 // ListChanges returns the entries that were written or deleted after cursor, and the cursor to continue from.
-func (s *Service) ListChanges(ctx context.Context, userID uuid.UUID, cursor *string) (changes openapi.JournalChanges, err error) {
+func (s *Service) ListChanges(
+	ctx context.Context,
+	userID uuid.UUID,
+	cursor *string,
+) (changes openapi.JournalChanges, err error) {
 	after, err := pagination.DecodeCursor[changePosition](cursor)
 	if err != nil {
 		return changes, err
@@ -96,7 +104,9 @@ func (s *Service) presentChanges(journal model.Journal, rows []model.JournalEntr
 
 // ExportEntries returns all of a member's entries, first created first. A member without the consent has none.
 func (s *Service) ExportEntries(ctx context.Context, userID uuid.UUID) ([]openapi.JournalEntry, error) {
-	rows, err := database.FindRows[model.JournalEntry](queryEntries(s.db.WithContext(ctx), userID).Order("sequence_number"))
+	rows, err := database.FindRows[model.JournalEntry](
+		queryEntries(s.db.WithContext(ctx), userID).Order("sequence_number"),
+	)
 	if err != nil {
 		return nil, err
 	}

@@ -54,7 +54,11 @@ func EraseJournal(tx *gorm.DB, userID uuid.UUID) error {
 
 // runInJournal runs action in a transaction that holds the lock on the member's consent. The lock orders the
 // transaction against a withdrawal, and makes sequence numbers commit in order, so that the change feed has no gap.
-func (s *Service) runInJournal(ctx context.Context, userID uuid.UUID, action func(*gorm.DB, model.Journal) error) error {
+func (s *Service) runInJournal(
+	ctx context.Context,
+	userID uuid.UUID,
+	action func(*gorm.DB, model.Journal) error,
+) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		grant := consent.QueryGrant(tx, userID, openapi.ConsentKindJournal)
 		isGranted, err := database.HasRow(database.LockRows(grant, "consents"))

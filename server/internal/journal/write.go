@@ -47,7 +47,11 @@ func (w write) isBasedOn(row model.JournalEntry) bool {
 
 // SaveEntry creates or replaces an entry. A repeated write returns the stored entry,
 // and one that would overwrite content that its writer has not seen is refused.
-func (s *Service) SaveEntry(ctx context.Context, userID, entryID uuid.UUID, input openapi.JournalEntryInput) (saved openapi.JournalEntry, err error) {
+func (s *Service) SaveEntry(
+	ctx context.Context,
+	userID, entryID uuid.UUID,
+	input openapi.JournalEntryInput,
+) (saved openapi.JournalEntry, err error) {
 	err = s.runInJournal(ctx, userID, func(tx *gorm.DB, journal model.Journal) error {
 		if input.JournalID != nil && *input.JournalID != journal.ID {
 			return errJournalErased
@@ -92,7 +96,13 @@ func (s *Service) applyWrite(tx *gorm.DB, journal model.Journal, w write) (opena
 	}
 }
 
-func (s *Service) storeEntry(tx *gorm.DB, journal model.Journal, row model.JournalEntry, entry openapi.JournalEntry, saveID uuid.UUID) (openapi.JournalEntry, error) {
+func (s *Service) storeEntry(
+	tx *gorm.DB,
+	journal model.Journal,
+	row model.JournalEntry,
+	entry openapi.JournalEntry,
+	saveID uuid.UUID,
+) (openapi.JournalEntry, error) {
 	entry.Version = row.Version + 1
 	ciphertext, err := s.encryptEntry(row, entry)
 	if err != nil {
@@ -134,7 +144,10 @@ func storeNextVersion(tx *gorm.DB, journal model.Journal, row model.JournalEntry
 	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
 		return fmt.Errorf("store version %d of journal entry: %w", row.Version, err)
 	}
-	err := tx.Table("journals").Where("user_id = ?", journal.UserID).Update("last_sequence_number", row.ChangeSequenceNumber).Error
+	err := tx.Table("journals").
+		Where("user_id = ?", journal.UserID).
+		Update("last_sequence_number", row.ChangeSequenceNumber).
+		Error
 	if err != nil {
 		return fmt.Errorf("advance journal to sequence number %d: %w", row.ChangeSequenceNumber, err)
 	}

@@ -20,8 +20,18 @@ func TestEntryKeepsEveryField(t *testing.T) {
 	entryID := uuid.MustParse("00000000-0000-4000-8000-000000000001")
 
 	member.PutJournalEntry(t, entryID, apptest.JSON{
-		"date": "2026-12-31", "mood": 2, "note": "Foggy 🌫️", "tags": []string{"tired"}, "product": "Autumn jar", "method": "oil",
-		"amount": apptest.JSON{"value": 0.25, "unit": "ml"}, "aromas": []string{"pine"}, "createdAt": "2027-01-01T08:00:00Z",
+		"date":    "2026-12-31",
+		"mood":    2,
+		"note":    "Foggy 🌫️",
+		"tags":    []string{"tired"},
+		"product": "Autumn jar",
+		"method":  "oil",
+		"amount": apptest.JSON{
+			"value": 0.25,
+			"unit":  "ml",
+		},
+		"aromas":    []string{"pine"},
+		"createdAt": "2027-01-01T08:00:00Z",
 	}).RequireSuccess(t)
 
 	assert.JSONEq(t, `{"nextCursor": null, "items": [{
@@ -46,7 +56,8 @@ func TestInvalidInputIsRefusedBesideItsField(t *testing.T) {
 	}
 
 	for field, value := range invalidValues {
-		refusal := member.PutJournalEntry(t, uuid.New(), apptest.JSON{field: value}).RequireRefusal(t, http.StatusUnprocessableEntity)
+		refusal := member.PutJournalEntry(t, uuid.New(), apptest.JSON{field: value}).
+			RequireRefusal(t, http.StatusUnprocessableEntity)
 
 		assert.Contains(t, refusal.Fields, field)
 	}
@@ -97,7 +108,11 @@ func TestOneOfConcurrentEditsSucceeds(t *testing.T) {
 	var successCount atomic.Int32
 
 	apptest.RunConcurrently(8, func(index int) {
-		if member.PutJournalEntry(t, entry.ID, apptest.JSON{"note": strconv.Itoa(index), "baseVersion": 1}).Status == http.StatusOK {
+		if member.PutJournalEntry(
+			t,
+			entry.ID,
+			apptest.JSON{"note": strconv.Itoa(index), "baseVersion": 1},
+		).Status == http.StatusOK {
 			successCount.Add(1)
 		}
 	})

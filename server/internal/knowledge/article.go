@@ -20,7 +20,12 @@ type ArticlePage = pagination.Page[openapi.ArticleSummary]
 
 // ListArticles returns a section newest first, or the whole video series in order.
 // A nil section stands for all but myth checks and videos.
-func (s *Service) ListArticles(ctx context.Context, viewerID uuid.UUID, section *openapi.ArticleSection, cursor *string) (ArticlePage, error) {
+func (s *Service) ListArticles(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	section *openapi.ArticleSection,
+	cursor *string,
+) (ArticlePage, error) {
 	db := s.db.WithContext(ctx)
 	articles := queryArticleRows(db, viewerID)
 	switch {
@@ -58,7 +63,11 @@ func queryArticleRows(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 }
 
 func queryEpisodeRows(db *gorm.DB, viewerID uuid.UUID, afterNumber int) *gorm.DB {
-	return queryArticleRows(db, viewerID).Where("work_revisions.episode_number > ?", afterNumber).Order("work_revisions.episode_number")
+	return queryArticleRows(
+		db,
+		viewerID,
+	).Where("work_revisions.episode_number > ?", afterNumber).
+		Order("work_revisions.episode_number")
 }
 
 // presentArticleSummary relies on package editorial, which publishes only complete content.

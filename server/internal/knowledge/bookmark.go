@@ -17,7 +17,11 @@ import (
 var bookmarkKeyset = pagination.Keyset{TimeColumn: "bookmarks.created_at", IDColumn: "bookmarks.work_id"}
 
 // ListBookmarks returns the viewer's bookmarks of visible works with their full content, newest first.
-func (s *Service) ListBookmarks(ctx context.Context, viewerID uuid.UUID, cursor *string) (pagination.Page[openapi.Bookmark], error) {
+func (s *Service) ListBookmarks(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	cursor *string,
+) (pagination.Page[openapi.Bookmark], error) {
 	works := selectPublishedRows(visibility.QueryWorks(s.db.WithContext(ctx), viewerID), viewerID)
 	return pagination.List(works.Where("bookmarks.user_id IS NOT NULL"), bookmarkKeyset, cursor, s.presentBookmark)
 }
@@ -36,7 +40,8 @@ func (s *Service) AddBookmark(ctx context.Context, viewerID uuid.UUID, kind open
 
 // RemoveBookmark removes the viewer's bookmark of a work, if there is one.
 func (s *Service) RemoveBookmark(ctx context.Context, viewerID, workID uuid.UUID) error {
-	if err := s.db.WithContext(ctx).Delete(&model.Bookmark{}, "user_id = ? AND work_id = ?", viewerID, workID).Error; err != nil {
+	err := s.db.WithContext(ctx).Delete(&model.Bookmark{}, "user_id = ? AND work_id = ?", viewerID, workID).Error
+	if err != nil {
 		return fmt.Errorf("delete bookmark of work %s: %w", workID, err)
 	}
 	return nil

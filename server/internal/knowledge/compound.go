@@ -13,7 +13,8 @@ import (
 	"sepal/server/internal/visibility"
 )
 
-const wheelOrder = "array_position(ARRAY['citrus', 'pine', 'herbal', 'earthy', 'spicy', 'floral'], aroma_segment), sort_index"
+const wheelOrder = `
+	array_position(ARRAY['citrus', 'pine', 'herbal', 'earthy', 'spicy', 'floral'], aroma_segment), sort_index`
 
 // ListTerpenes returns every terpene, clockwise around the aroma wheel.
 func (s *Service) ListTerpenes(ctx context.Context, viewerID uuid.UUID) (pagination.Page[openapi.Terpene], error) {
@@ -22,25 +23,34 @@ func (s *Service) ListTerpenes(ctx context.Context, viewerID uuid.UUID) (paginat
 
 // GetTerpene returns one terpene.
 func (s *Service) GetTerpene(ctx context.Context, viewerID, terpeneID uuid.UUID) (openapi.Terpene, error) {
-	row, err := database.FindRow[terpeneRow](s.queryCompounds(ctx, viewerID, "terpenes").Where("terpenes.id = ?", terpeneID))
+	row, err := database.FindRow[terpeneRow](
+		s.queryCompounds(ctx, viewerID, "terpenes").Where("terpenes.id = ?", terpeneID),
+	)
 	return s.presentTerpene(row), err
 }
 
 // ListCannabinoids returns every cannabinoid, in the order in which they were added.
-func (s *Service) ListCannabinoids(ctx context.Context, viewerID uuid.UUID) (pagination.Page[openapi.Cannabinoid], error) {
+func (s *Service) ListCannabinoids(
+	ctx context.Context,
+	viewerID uuid.UUID,
+) (pagination.Page[openapi.Cannabinoid], error) {
 	return listAll(s.queryCompounds(ctx, viewerID, "cannabinoids").Order("sort_index"), presentCannabinoid)
 }
 
 // GetCannabinoid returns one cannabinoid.
 func (s *Service) GetCannabinoid(ctx context.Context, viewerID, cannabinoidID uuid.UUID) (openapi.Cannabinoid, error) {
-	row, err := database.FindRow[cannabinoidRow](s.queryCompounds(ctx, viewerID, "cannabinoids").Where("cannabinoids.id = ?", cannabinoidID))
+	row, err := database.FindRow[cannabinoidRow](
+		s.queryCompounds(ctx, viewerID, "cannabinoids").Where("cannabinoids.id = ?", cannabinoidID),
+	)
 	return presentCannabinoid(row), err
 }
 
 // queryCompounds selects the rows of table with the title of their related article, if the viewer can see it.
 func (s *Service) queryCompounds(ctx context.Context, viewerID uuid.UUID, table string) *gorm.DB {
 	db := s.db.WithContext(ctx)
-	title := visibility.QueryArticles(db, viewerID).Select("work_revisions.title").Where("works.id = " + table + ".related_article_id")
+	title := visibility.QueryArticles(db, viewerID).
+		Select("work_revisions.title").
+		Where("works.id = " + table + ".related_article_id")
 	return db.Table(table).Select(table+".*, (?) AS related_article_title", title)
 }
 

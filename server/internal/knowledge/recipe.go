@@ -13,7 +13,11 @@ import (
 )
 
 // ListRecipes returns the visible recipes, newest first.
-func (s *Service) ListRecipes(ctx context.Context, viewerID uuid.UUID, cursor *string) (pagination.Page[openapi.Recipe], error) {
+func (s *Service) ListRecipes(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	cursor *string,
+) (pagination.Page[openapi.Recipe], error) {
 	return pagination.List(s.queryRecipeRows(ctx, viewerID), publicationKeyset, cursor, s.presentRecipe)
 }
 

@@ -38,7 +38,11 @@ func TestSearchCoversAllSixKinds(t *testing.T) {
 		kinds = append(kinds, result.Kind)
 	}
 
-	assert.ElementsMatch(t, []openapi.KnowledgeKind{"article", "myth", "video", "recipe", "terpene", "cannabinoid"}, kinds)
+	assert.ElementsMatch(
+		t,
+		[]openapi.KnowledgeKind{"article", "myth", "video", "recipe", "terpene", "cannabinoid"},
+		kinds,
+	)
 }
 
 func TestSearchAcceptsQueriesAsPeopleTypeThem(t *testing.T) {
@@ -72,14 +76,22 @@ func TestSearchRanksExactTitleThenTitleThenBody(t *testing.T) {
 	results := f.searchContent(t, "pinene")
 
 	require.Len(t, results, 3)
-	assert.Equal(t, []string{"Pinene", "All about pinene", "Notes"}, []string{results[0].Title, results[1].Title, results[2].Title})
+	assert.Equal(
+		t,
+		[]string{"Pinene", "All about pinene", "Notes"},
+		[]string{results[0].Title, results[1].Title, results[2].Title},
+	)
 }
 
 func TestSnippetMarksTheMatchInPlainText(t *testing.T) {
 	f := newFixture(t)
 	f.publishBody(t, "## Where\n\nA **café** with [tea](https://example.org)")
 
-	expected := []openapi.SnippetSegment{{Text: "A summary. Where A "}, {Text: "café", Highlighted: true}, {Text: " with tea"}}
+	expected := []openapi.SnippetSegment{
+		{Text: "A summary. Where A "},
+		{Text: "café", Highlighted: true},
+		{Text: " with tea"},
+	}
 	assert.Equal(t, expected, f.searchContent(t, "cafe")[0].Snippet)
 }
 

@@ -37,13 +37,27 @@ func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer) *Service {
 func (s *Service) GetHub(ctx context.Context, viewerID uuid.UUID) (openapi.KnowledgeHub, error) {
 	db := s.db.WithContext(ctx)
 	featured, err := listAll(
-		queryArticleRows(db, viewerID).Where("works.featured").Order(newestFirst).Limit(maxFeaturedCount), s.presentArticleSummary)
+		queryArticleRows(
+			db,
+			viewerID,
+		).Where("works.featured").
+			Order(newestFirst).
+			Limit(maxFeaturedCount),
+		s.presentArticleSummary,
+	)
 	if err != nil {
 		return openapi.KnowledgeHub{}, err
 	}
 	latest, err := listAll(
-		queryArticleRows(db, viewerID).Where(isTextSection).Where("NOT works.featured").Order(newestFirst).Limit(maxLatestCount),
-		s.presentArticleSummary)
+		queryArticleRows(
+			db,
+			viewerID,
+		).Where(isTextSection).
+			Where("NOT works.featured").
+			Order(newestFirst).
+			Limit(maxLatestCount),
+		s.presentArticleSummary,
+	)
 	if err != nil {
 		return openapi.KnowledgeHub{}, err
 	}

@@ -19,7 +19,8 @@ const WorkColumns = `works.id, works.kind, works.by_editors, works.status AS mod
 	work_revisions.changed_at, ` + person.SummaryColumns
 
 // AuthorJoin joins the author of a work, unless their account is deleted or suspended.
-const AuthorJoin = "LEFT JOIN users ON users.id = works.author_id AND users.deleted_at IS NULL AND users.suspended_at IS NULL"
+const AuthorJoin = `LEFT JOIN users ON users.id = works.author_id
+	AND users.deleted_at IS NULL AND users.suspended_at IS NULL`
 
 var publicationKeyset = pagination.Keyset{TimeColumn: "works.published_at", IDColumn: "works.id"}
 

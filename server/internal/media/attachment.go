@@ -16,11 +16,20 @@ import (
 // MaxAltTextLength limits the description of one file.
 const MaxAltTextLength = 500
 
-var errUnavailable = apperror.New(apperror.Invalid, "media_unavailable", "That file is no longer available. Please add it again.")
+var errUnavailable = apperror.New(
+	apperror.Invalid,
+	"media_unavailable",
+	"That file is no longer available. Please add it again.",
+)
 
 // AttachItems marks files that ownerID uploaded as in use and describes them. Errors appear on field.
 // Each call is undone by one DetachItems call with its result.
-func AttachItems(tx *gorm.DB, ownerID uuid.UUID, field string, inputs ...openapi.MediaInput) ([]model.MediaItem, error) {
+func AttachItems(
+	tx *gorm.DB,
+	ownerID uuid.UUID,
+	field string,
+	inputs ...openapi.MediaInput,
+) ([]model.MediaItem, error) {
 	items := make([]model.MediaItem, len(inputs))
 	for index, input := range inputs {
 		altText, err := text.CleanOptional(fmt.Sprintf("%s.%d.altText", field, index), input.AltText, MaxAltTextLength)

@@ -28,7 +28,12 @@ type File struct {
 }
 
 // OpenFile opens the file of a signed URL.
-func (s *Service) OpenFile(ctx context.Context, key string, variant Variant, query openapi.GetMediaFileParams) (File, error) {
+func (s *Service) OpenFile(
+	ctx context.Context,
+	key string,
+	variant Variant,
+	query openapi.GetMediaFileParams,
+) (File, error) {
 	row, err := s.findSignedFile(ctx, key, query)
 	if err != nil {
 		return File{}, err
@@ -46,7 +51,11 @@ func (s *Service) OpenFile(ctx context.Context, key string, variant Variant, que
 
 // findSignedFile returns the row that the signature in query grants. A member's signature does not find a file
 // that is detached, withheld or of a deleted account. An evidence signature finds one while a case holds it.
-func (s *Service) findSignedFile(ctx context.Context, key string, query openapi.GetMediaFileParams) (model.Media, error) {
+func (s *Service) findSignedFile(
+	ctx context.Context,
+	key string,
+	query openapi.GetMediaFileParams,
+) (model.Media, error) {
 	file := s.db.WithContext(ctx).Where("media.key = ?", key)
 	switch {
 	case query.Expires == nil || query.Signature == nil:

@@ -23,7 +23,13 @@ func ClearOwner(tx *gorm.DB, items ...model.MediaItem) error {
 func AttachImportedFile(tx *gorm.DB, key string) (model.MediaItem, error) {
 	file, err := database.FindRow[model.Media](tx.Raw(
 		"UPDATE media SET attachment_count = attachment_count + 1 WHERE key = ? AND owner_id IS NULL RETURNING *", key))
-	return model.MediaItem{Key: key, Type: file.Type, Width: file.Width, Height: file.Height, DurationSec: file.DurationSec}, err
+	return model.MediaItem{
+		Key:         key,
+		Type:        file.Type,
+		Width:       file.Width,
+		Height:      file.Height,
+		DurationSec: file.DurationSec,
+	}, err
 }
 
 // PresentOptionalItem is PresentItem for an item that may be absent, such as a cover.

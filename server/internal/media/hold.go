@@ -65,7 +65,10 @@ func insertHolds(tx *gorm.DB, holderID uuid.UUID, purpose string, files *gorm.DB
 
 // disownEvidence lets the evidence files of ownerID outlive the account. The cleanup job deletes them once released.
 func disownEvidence(db *gorm.DB, ownerID uuid.UUID) error {
-	err := db.Exec("UPDATE media SET owner_id = NULL, attachment_count = 0, detached = true WHERE owner_id = ? AND "+isEvidence, ownerID).Error
+	err := db.Exec(
+		"UPDATE media SET owner_id = NULL, attachment_count = 0, detached = true WHERE owner_id = ? AND "+isEvidence,
+		ownerID,
+	).Error
 	if err != nil {
 		return fmt.Errorf("clear owner %s of evidence media: %w", ownerID, err)
 	}

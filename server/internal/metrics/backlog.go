@@ -12,9 +12,24 @@ import (
 const backlogQueryTimeout = 5 * time.Second
 
 var (
-	pendingJobsDescription  = prometheus.NewDesc("sepal_jobs_pending", "Unfinished jobs, including delayed ones.", nil, nil)
-	retryingJobsDescription = prometheus.NewDesc("sepal_jobs_retrying", "Unfinished jobs past their first attempt.", nil, nil)
-	dispatchLagDescription  = prometheus.NewDesc("sepal_jobs_dispatch_lag_seconds", "Time since the oldest undispatched job was due.", nil, nil)
+	pendingJobsDescription = prometheus.NewDesc(
+		"sepal_jobs_pending",
+		"Unfinished jobs, including delayed ones.",
+		nil,
+		nil,
+	)
+	retryingJobsDescription = prometheus.NewDesc(
+		"sepal_jobs_retrying",
+		"Unfinished jobs past their first attempt.",
+		nil,
+		nil,
+	)
+	dispatchLagDescription = prometheus.NewDesc(
+		"sepal_jobs_dispatch_lag_seconds",
+		"Time since the oldest undispatched job was due.",
+		nil,
+		nil,
+	)
 )
 
 // backlogCollector queries the job backlog, which all instances share, once per scrape.

@@ -28,7 +28,9 @@ var alertMail = mail.Content{
 
 // enqueueAlerts adds one job per moderator, so that a retry mails nobody twice. The case's author is left out.
 func (s *Service) enqueueAlerts(tx *gorm.DB, openCase model.ModerationCase) error {
-	moderators, err := database.FindRows[model.User](queryModerators(tx).Where("users.id IS DISTINCT FROM ?", openCase.AuthorID))
+	moderators, err := database.FindRows[model.User](
+		queryModerators(tx).Where("users.id IS DISTINCT FROM ?", openCase.AuthorID),
+	)
 	if err != nil {
 		return err
 	}

@@ -23,8 +23,12 @@ const (
 )
 
 var (
-	errAppealUnavailable = apperror.New(apperror.Conflict, "appeal_unavailable", "This decision can no longer be appealed.")
-	errAppealClosed      = apperror.New(apperror.Conflict, "appeal_closed", "This appeal has already been decided.")
+	errAppealUnavailable = apperror.New(
+		apperror.Conflict,
+		"appeal_unavailable",
+		"This decision can no longer be appealed.",
+	)
+	errAppealClosed = apperror.New(apperror.Conflict, "appeal_closed", "This appeal has already been decided.")
 
 	appealKeyset = pagination.Keyset{TimeColumn: "moderation_notices.appealed_at", IDColumn: "moderation_notices.id"}
 )
@@ -34,11 +38,16 @@ func canAppeal(notice model.ModerationNotice, now time.Time) bool {
 		return false
 	}
 	hasPeriod := notice.Kind == openapi.ModerationNoticeKindRemoval || notice.Kind == openapi.ModerationNoticeKindWarning
-	return notice.Kind == openapi.ModerationNoticeKindSuspension || (hasPeriod && now.Before(notice.CreatedAt.Add(appealPeriod)))
+	return notice.Kind == openapi.ModerationNoticeKindSuspension ||
+		(hasPeriod && now.Before(notice.CreatedAt.Add(appealPeriod)))
 }
 
 // AppealNotice files the one appeal against a notice of memberID. A repeat with the same text returns the stored appeal.
-func (s *Service) AppealNotice(ctx context.Context, memberID, noticeID uuid.UUID, input openapi.AppealInput) (openapi.ModerationNotice, error) {
+func (s *Service) AppealNotice(
+	ctx context.Context,
+	memberID, noticeID uuid.UUID,
+	input openapi.AppealInput,
+) (openapi.ModerationNotice, error) {
 	appealText, err := text.CleanRequired("text", input.Text, maxAppealLength)
 	if err != nil {
 		return openapi.ModerationNotice{}, err
@@ -51,7 +60,11 @@ func (s *Service) AppealNotice(ctx context.Context, memberID, noticeID uuid.UUID
 		if !canAppeal(notice, s.Clock.Now()) {
 			return errAppealUnavailable
 		}
-		notice.AppealStatus, notice.AppealText, notice.AppealedAt = new(openapi.AppealStatusOpen), appealText, new(s.Clock.Now())
+		notice.AppealStatus, notice.AppealText, notice.AppealedAt = new(
+			openapi.AppealStatusOpen,
+		), appealText, new(
+			s.Clock.Now(),
+		)
 		return saveNotice(tx, notice)
 	})
 	if err != nil {
@@ -61,7 +74,11 @@ func (s *Service) AppealNotice(ctx context.Context, memberID, noticeID uuid.UUID
 }
 
 // ListAppeals returns the appeals that match params, newest first, without those of moderatorID.
-func (s *Service) ListAppeals(ctx context.Context, moderatorID uuid.UUID, params openapi.ListAppealsParams) (pagination.Page[openapi.StaffAppeal], error) {
+func (s *Service) ListAppeals(
+	ctx context.Context,
+	moderatorID uuid.UUID,
+	params openapi.ListAppealsParams,
+) (pagination.Page[openapi.StaffAppeal], error) {
 	appeals := queryAppeals(s.DB.WithContext(ctx)).
 		Where("(appeal_status = 'open') = ? AND recipient_id <> ?", !isClosedFilter(params.Status), moderatorID)
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
@@ -72,7 +89,11 @@ func (s *Service) ListAppeals(ctx context.Context, moderatorID uuid.UUID, params
 }
 
 // DecideAppeal closes the open appeal of a member other than moderatorID, and tells that member.
-func (s *Service) DecideAppeal(ctx context.Context, moderatorID, noticeID uuid.UUID, input openapi.AppealDecisionInput) (openapi.StaffAppeal, error) {
+func (s *Service) DecideAppeal(
+	ctx context.Context,
+	moderatorID, noticeID uuid.UUID,
+	input openapi.AppealDecisionInput,
+) (openapi.StaffAppeal, error) {
 	cause := newCause(moderatorID, input.Reason)
 	err := s.runTransaction(ctx, nil, func(tx *transaction) error {
 		appeal, err := findAppeal(tx.db, noticeID)
@@ -161,5 +182,11 @@ func findAppeal(db *gorm.DB, noticeID uuid.UUID) (noticeRow, error) {
 
 func (s *Service) presentAppeal(row noticeRow) openapi.StaffAppeal {
 	notice := s.presentNotice(row)
-	return openapi.StaffAppeal{ID: row.ID, Member: row.PresentUser(s.Signer), Appeal: *notice.Appeal, Notice: notice, CaseID: row.CaseID}
+	return openapi.StaffAppeal{
+		ID:     row.ID,
+		Member: row.PresentUser(s.Signer),
+		Appeal: *notice.Appeal,
+		Notice: notice,
+		CaseID: row.CaseID,
+	}
 }

@@ -43,7 +43,11 @@ func computePriority(openCase model.ModerationCase) int {
 
 // lockOrOpenCase returns the open case of target, which it creates if there is none.
 // The update changes nothing but locks the row, so that concurrent reports are counted one after another.
-func (s *Service) lockOrOpenCase(tx *gorm.DB, target openapi.ReportTarget, authorID *uuid.UUID) (model.ModerationCase, error) {
+func (s *Service) lockOrOpenCase(
+	tx *gorm.DB,
+	target openapi.ReportTarget,
+	authorID *uuid.UUID,
+) (model.ModerationCase, error) {
 	return database.FindRow[model.ModerationCase](tx.Raw(`
 		INSERT INTO moderation_cases (id, target_kind, target_id, author_id, priority, created_at) VALUES (?, ?, ?, ?, ?, ?)
 		ON CONFLICT (target_id) WHERE closed_at IS NULL DO UPDATE SET priority = moderation_cases.priority
@@ -80,5 +84,6 @@ func saveCase(tx *gorm.DB, lockedCase model.ModerationCase) error {
 
 // hasRemovalOutcome reports whether the case was closed by an action that removes content.
 func hasRemovalOutcome(decided model.ModerationCase) bool {
-	return decided.Outcome != nil && (*decided.Outcome == openapi.CaseActionRemove || *decided.Outcome == openapi.CaseActionSuspend)
+	return decided.Outcome != nil &&
+		(*decided.Outcome == openapi.CaseActionRemove || *decided.Outcome == openapi.CaseActionSuspend)
 }

@@ -24,7 +24,13 @@ func newCause(moderatorID uuid.UUID, reason string) cause {
 }
 
 func (c cause) buildNotice(recipientID uuid.UUID, kind openapi.ModerationNoticeKind) model.ModerationNotice {
-	return model.ModerationNotice{ID: model.NewID(), RecipientID: recipientID, CaseID: c.caseID, Kind: kind, Reason: c.reason}
+	return model.ModerationNotice{
+		ID:          model.NewID(),
+		RecipientID: recipientID,
+		CaseID:      c.caseID,
+		Kind:        kind,
+		Reason:      c.reason,
+	}
 }
 
 // recordAudit stores no label, because the log outlives accounts and every label here would be a member's name or text.

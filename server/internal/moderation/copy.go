@@ -20,7 +20,11 @@ const copyRetention = appealPeriod
 // storeCopy keeps content with its case, unless the case has an identical copy.
 func (s *Service) storeCopy(tx *gorm.DB, caseID uuid.UUID, content snapshot) error {
 	isNew, err := database.InsertOnce(tx, &model.CaseCopy{
-		ID: model.NewID(), CaseID: caseID, Text: strings.TrimSpace(content.Text), Media: content.Media, CreatedAt: s.Clock.Now(),
+		ID:        model.NewID(),
+		CaseID:    caseID,
+		Text:      strings.TrimSpace(content.Text),
+		Media:     content.Media,
+		CreatedAt: s.Clock.Now(),
 	})
 	if err != nil || !isNew {
 		return err

@@ -12,7 +12,11 @@ import (
 	"sepal/server/internal/openapi"
 )
 
-var errCaseChanged = apperror.New(apperror.Conflict, "case_changed", "This case has changed. Another moderator may have decided it.")
+var errCaseChanged = apperror.New(
+	apperror.Conflict,
+	"case_changed",
+	"This case has changed. Another moderator may have decided it.",
+)
 
 // caseState is a case with the facts that decide which actions it allows.
 type caseState struct {
@@ -61,7 +65,11 @@ func (c caseState) listActions() []openapi.CaseAction {
 }
 
 // DecideCase applies an action to a case that allows it and is not about moderatorID.
-func (s *Service) DecideCase(ctx context.Context, moderatorID, caseID uuid.UUID, input openapi.CaseActionInput) (openapi.CaseDetail, error) {
+func (s *Service) DecideCase(
+	ctx context.Context,
+	moderatorID, caseID uuid.UUID,
+	input openapi.CaseActionInput,
+) (openapi.CaseDetail, error) {
 	found, err := findCase(s.DB.WithContext(ctx), moderatorID, caseID)
 	if err != nil {
 		return openapi.CaseDetail{}, err
@@ -111,7 +119,12 @@ var statusChangeByAction = map[openapi.CaseAction]statusChange{
 }
 
 // storeOutcome closes a locked case with action and gives its content the matching status.
-func (s *Service) storeOutcome(tx *transaction, lockedCase model.ModerationCase, action openapi.CaseAction, cause cause) error {
+func (s *Service) storeOutcome(
+	tx *transaction,
+	lockedCase model.ModerationCase,
+	action openapi.CaseAction,
+	cause cause,
+) error {
 	lockedCase.Outcome, lockedCase.ClosedAt = &action, new(s.Clock.Now())
 	lockedCase.DeciderID, lockedCase.DecisionReason = &cause.moderatorID, cause.reason
 	if err := saveCase(tx.db, lockedCase); err != nil {

@@ -53,7 +53,11 @@ func TestBlankReasonChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	post, caseID := f.createReportedPost(t)
 
-	response := f.moderator.Post(t, "/staff/cases/"+caseID.String()+"/actions", apptest.JSON{"action": "suspend", "reason": " "})
+	response := f.moderator.Post(
+		t,
+		"/staff/cases/"+caseID.String()+"/actions",
+		apptest.JSON{"action": "suspend", "reason": " "},
+	)
 
 	assert.Contains(t, response.RequireRefusal(t, http.StatusUnprocessableEntity).Fields, "reason")
 	assert.Equal(t, openapi.ContentStatusVisible, f.author.GetPost(t, post.ID).Status)

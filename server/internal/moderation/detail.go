@@ -29,7 +29,12 @@ func (s *Service) GetCase(ctx context.Context, moderatorID, caseID uuid.UUID) (o
 		return openapi.CaseDetail{}, err
 	}
 	detail := openapi.CaseDetail{
-		Case: s.presentCase(row), ContentStatus: state.contentStatus, AvailableActions: state.listActions(), DecisionReason: row.DecisionReason,
+		Case: s.presentCase(
+			row,
+		),
+		ContentStatus:    state.contentStatus,
+		AvailableActions: state.listActions(),
+		DecisionReason:   row.DecisionReason,
 	}
 	if detail.Copies, err = s.listCopies(db, caseID); err != nil {
 		return detail, err
@@ -46,7 +51,9 @@ func (s *Service) GetCase(ctx context.Context, moderatorID, caseID uuid.UUID) (o
 }
 
 func (s *Service) findDecider(db *gorm.DB, deciderID *uuid.UUID) (*openapi.UserSummary, error) {
-	decider, err := database.FindRow[person.Summary](queryMembers(db).Select(person.SummaryColumns).Where("users.id = ?", deciderID))
+	decider, err := database.FindRow[person.Summary](
+		queryMembers(db).Select(person.SummaryColumns).Where("users.id = ?", deciderID),
+	)
 	if err != nil {
 		return nil, apperror.IgnoreNotFound(err)
 	}
@@ -54,7 +61,9 @@ func (s *Service) findDecider(db *gorm.DB, deciderID *uuid.UUID) (*openapi.UserS
 }
 
 func (s *Service) listCopies(db *gorm.DB, caseID uuid.UUID) ([]openapi.CaseCopy, error) {
-	rows, err := database.FindRows[model.CaseCopy](db.Where("case_id = ?", caseID).Order("created_at DESC, id DESC").Limit(maxDetailRowCount))
+	rows, err := database.FindRows[model.CaseCopy](
+		db.Where("case_id = ?", caseID).Order("created_at DESC, id DESC").Limit(maxDetailRowCount),
+	)
 	return pagination.NewPage(rows, func(row model.CaseCopy) openapi.CaseCopy {
 		items := pagination.NewPage(row.Media, s.evidenceSigner.PresentItem).Items
 		return openapi.CaseCopy{ID: row.ID, Text: row.Text, Media: items, CreatedAt: row.CreatedAt}
@@ -71,6 +80,12 @@ func (s *Service) listReports(db *gorm.DB, caseID uuid.UUID) ([]openapi.CaseRepo
 		Select("reports.*, "+person.SummaryColumns).Where("reports.case_id = ?", caseID).
 		Order("reports.created_at DESC, reports.id DESC").Limit(maxDetailRowCount))
 	return pagination.NewPage(rows, func(row reportRow) openapi.CaseReport {
-		return openapi.CaseReport{ID: row.ID, Reporter: row.PresentUser(s.Signer), Reason: row.Reason, Note: row.Note, CreatedAt: row.CreatedAt}
+		return openapi.CaseReport{
+			ID:        row.ID,
+			Reporter:  row.PresentUser(s.Signer),
+			Reason:    row.Reason,
+			Note:      row.Note,
+			CreatedAt: row.CreatedAt,
+		}
 	}).Items, err
 }

@@ -119,7 +119,16 @@ func (f *fixture) appealNewestNotice(t *testing.T) uuid.UUID {
 	return noticeID
 }
 
-func decideAppeal(t *testing.T, moderator apptest.Member, appealID uuid.UUID, action openapi.AppealAction) apptest.Response {
+func decideAppeal(
+	t *testing.T,
+	moderator apptest.Member,
+	appealID uuid.UUID,
+	action openapi.AppealAction,
+) apptest.Response {
 	t.Helper()
-	return moderator.Post(t, "/staff/appeals/"+appealID.String()+"/decision", openapi.AppealDecisionInput{Action: action, Reason: "We looked again."})
+	return moderator.Post(
+		t,
+		"/staff/appeals/"+appealID.String()+"/decision",
+		openapi.AppealDecisionInput{Action: action, Reason: "We looked again."},
+	)
 }

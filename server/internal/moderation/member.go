@@ -20,7 +20,10 @@ import (
 var memberKeyset = pagination.Keyset{TimeColumn: "users.created_at", IDColumn: "users.id"}
 
 // ListMembers returns the members that match params, newest first.
-func (s *Service) ListMembers(ctx context.Context, params openapi.ListStaffMembersParams) (pagination.Page[openapi.StaffMember], error) {
+func (s *Service) ListMembers(
+	ctx context.Context,
+	params openapi.ListStaffMembersParams,
+) (pagination.Page[openapi.StaffMember], error) {
 	members := queryMemberRows(s.DB.WithContext(ctx))
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
 		members = members.Where("users.search_text LIKE fold_text(?) OR users.email = ?",
@@ -90,7 +93,9 @@ func queryModerators(db *gorm.DB) *gorm.DB {
 }
 
 func queryMemberRows(db *gorm.DB) *gorm.DB {
-	return queryMembers(db).Select(person.SummaryColumns + ", users.email_verified, users.birth_date, users.created_at, users.suspended_at")
+	return queryMembers(
+		db,
+	).Select(person.SummaryColumns + ", users.email_verified, users.birth_date, users.created_at, users.suspended_at")
 }
 
 func findMember(db *gorm.DB, memberID uuid.UUID) (memberRow, error) {

@@ -18,9 +18,21 @@ import (
 const userAuditKind = string(openapi.ReportTargetKindUser)
 
 var (
-	errMemberChanged  = apperror.New(apperror.Conflict, "member_changed", "This account has changed. Please look at it again.")
-	errMemberUnderAge = apperror.New(apperror.Conflict, "member_under_age", "This member is under 18. Correct their date of birth first.")
-	errIsModerator    = apperror.New(apperror.Conflict, "member_is_moderator", "A moderator can’t be suspended. Revoke the role first.")
+	errMemberChanged = apperror.New(
+		apperror.Conflict,
+		"member_changed",
+		"This account has changed. Please look at it again.",
+	)
+	errMemberUnderAge = apperror.New(
+		apperror.Conflict,
+		"member_under_age",
+		"This member is under 18. Correct their date of birth first.",
+	)
+	errIsModerator = apperror.New(
+		apperror.Conflict,
+		"member_is_moderator",
+		"A moderator can’t be suspended. Revoke the role first.",
+	)
 )
 
 func (s *Service) listMemberActions(moderatorID uuid.UUID, member memberRow) []openapi.MemberAction {
@@ -38,9 +50,17 @@ func (s *Service) listMemberActions(moderatorID uuid.UUID, member memberRow) []o
 }
 
 // ApplyMemberAction warns, suspends or reinstates a member other than moderatorID, outside any case.
-func (s *Service) ApplyMemberAction(ctx context.Context, moderatorID, memberID uuid.UUID, input openapi.MemberActionInput) (openapi.StaffMemberDetail, error) {
+func (s *Service) ApplyMemberAction(
+	ctx context.Context,
+	moderatorID, memberID uuid.UUID,
+	input openapi.MemberActionInput,
+) (openapi.StaffMemberDetail, error) {
 	cause := newCause(moderatorID, input.Reason)
-	change := memberChange{memberID: memberID, auditAction: string(input.Action), endsSessions: input.Action == openapi.MemberActionSuspend}
+	change := memberChange{
+		memberID:     memberID,
+		auditAction:  string(input.Action),
+		endsSessions: input.Action == openapi.MemberActionSuspend,
+	}
 	return s.changeMember(ctx, change, cause, func(tx *gorm.DB, member memberRow) error {
 		switch {
 		case !slices.Contains(s.listMemberActions(moderatorID, member), input.Action):
@@ -55,7 +75,11 @@ func (s *Service) ApplyMemberAction(ctx context.Context, moderatorID, memberID u
 }
 
 // CorrectBirthDate replaces the birth date of a member other than moderatorID. One under 18 suspends the account.
-func (s *Service) CorrectBirthDate(ctx context.Context, moderatorID, memberID uuid.UUID, input openapi.BirthDateCorrectionInput) (openapi.StaffMemberDetail, error) {
+func (s *Service) CorrectBirthDate(
+	ctx context.Context,
+	moderatorID, memberID uuid.UUID,
+	input openapi.BirthDateCorrectionInput,
+) (openapi.StaffMemberDetail, error) {
 	err := auth.ValidateBirthDate(input.BirthDate.Time, s.Clock.Today())
 	isUnderAge := errors.Is(err, auth.ErrUnderAge)
 	if err != nil && !isUnderAge {
@@ -84,7 +108,12 @@ type memberChange struct {
 }
 
 // changeMember runs apply on the locked member and records it in the audit log. Moderators cannot change themselves.
-func (s *Service) changeMember(ctx context.Context, change memberChange, cause cause, apply func(*gorm.DB, memberRow) error) (openapi.StaffMemberDetail, error) {
+func (s *Service) changeMember(
+	ctx context.Context,
+	change memberChange,
+	cause cause,
+	apply func(*gorm.DB, memberRow) error,
+) (openapi.StaffMemberDetail, error) {
 	if change.memberID == cause.moderatorID {
 		return openapi.StaffMemberDetail{}, errOwnCase
 	}
@@ -130,7 +159,8 @@ func (s *Service) liftSuspension(tx *gorm.DB, lockedMember memberRow, cause caus
 	if err := s.reinstateMember(tx, lockedMember); err != nil {
 		return err
 	}
-	if err := s.reverseNotices(tx.Where("recipient_id = ? AND kind = 'suspension'", lockedMember.UserID), cause); err != nil {
+	err := s.reverseNotices(tx.Where("recipient_id = ? AND kind = 'suspension'", lockedMember.UserID), cause)
+	if err != nil {
 		return err
 	}
 	return s.sendNotice(tx, cause.buildNotice(lockedMember.UserID, openapi.ModerationNoticeKindSuspensionLifted))

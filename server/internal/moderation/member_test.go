@@ -15,25 +15,41 @@ import (
 
 func setRole(t *testing.T, moderator, member apptest.Member, role openapi.Role) apptest.Response {
 	t.Helper()
-	return moderator.Put(t, "/staff/members/"+member.ID.String()+"/role", apptest.JSON{"role": role, "reason": "Agreed by mail."})
+	return moderator.Put(
+		t,
+		"/staff/members/"+member.ID.String()+"/role",
+		apptest.JSON{"role": role, "reason": "Agreed by mail."},
+	)
 }
 
 func (f fixture) applyToAuthor(t *testing.T, action openapi.MemberAction) apptest.Response {
 	t.Helper()
-	return f.moderator.Post(t, "/staff/members/"+f.author.ID.String()+"/actions", apptest.JSON{"action": action, "reason": "See the rules."})
+	return f.moderator.Post(
+		t,
+		"/staff/members/"+f.author.ID.String()+"/actions",
+		apptest.JSON{"action": action, "reason": "See the rules."},
+	)
 }
 
 func (f fixture) setAge(t *testing.T, member apptest.Member, ageYears int) apptest.Response {
 	t.Helper()
 	birthDate := f.Clock.Now().AddDate(-ageYears, -1, 0).Format(time.DateOnly)
-	return f.moderator.Put(t, "/staff/members/"+member.ID.String()+"/birth-date", apptest.JSON{"birthDate": birthDate, "reason": "Showed an ID."})
+	return f.moderator.Put(
+		t,
+		"/staff/members/"+member.ID.String()+"/birth-date",
+		apptest.JSON{"birthDate": birthDate, "reason": "Showed an ID."},
+	)
 }
 
 func TestMemberSearchMatchesHandleOrWholeAddress(t *testing.T) {
 	f := newFixture(t)
 
 	for _, query := range []string{"@" + f.author.Handle, strings.ToUpper(f.author.Email)} {
-		members := apptest.ListAll[openapi.StaffMember](t, f.moderator.Client, "/staff/members?role=member&suspended=false&query="+query)
+		members := apptest.ListAll[openapi.StaffMember](
+			t,
+			f.moderator.Client,
+			"/staff/members?role=member&suspended=false&query="+query,
+		)
 		require.Len(t, members, 1, query)
 		assert.Equal(t, f.author.ID, members[0].User.ID)
 	}
@@ -100,7 +116,12 @@ func TestMemberUnderEighteenCannotBeReinstated(t *testing.T) {
 	f.setAge(t, f.author, 17).RequireSuccess(t)
 
 	f.applyToAuthor(t, openapi.MemberActionLiftSuspension).RequireRefusal(t, http.StatusConflict)
-	decideAppeal(t, f.moderator, f.appealNewestNotice(t), openapi.AppealActionOverturn).RequireRefusal(t, http.StatusConflict)
+	decideAppeal(
+		t,
+		f.moderator,
+		f.appealNewestNotice(t),
+		openapi.AppealActionOverturn,
+	).RequireRefusal(t, http.StatusConflict)
 }
 
 func TestFutureBirthDateIsRefused(t *testing.T) {

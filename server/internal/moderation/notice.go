@@ -19,19 +19,27 @@ import (
 var noticeKeyset = pagination.Keyset{TimeColumn: "moderation_notices.created_at", IDColumn: "moderation_notices.id"}
 
 // ListNotices returns the notices of memberID, newest first.
-func (s *Service) ListNotices(ctx context.Context, memberID uuid.UUID, cursor *string) (pagination.Page[openapi.ModerationNotice], error) {
+func (s *Service) ListNotices(
+	ctx context.Context,
+	memberID uuid.UUID,
+	cursor *string,
+) (pagination.Page[openapi.ModerationNotice], error) {
 	return pagination.List(queryMemberNotices(s.DB.WithContext(ctx), memberID), noticeKeyset, cursor, s.presentNotice)
 }
 
 // GetNotice returns one notice of memberID.
 func (s *Service) GetNotice(ctx context.Context, memberID, noticeID uuid.UUID) (openapi.ModerationNotice, error) {
-	row, err := database.FindRow[noticeRow](queryMemberNotices(s.DB.WithContext(ctx), memberID).Where("moderation_notices.id = ?", noticeID))
+	row, err := database.FindRow[noticeRow](
+		queryMemberNotices(s.DB.WithContext(ctx), memberID).Where("moderation_notices.id = ?", noticeID),
+	)
 	return s.presentNotice(row), err
 }
 
 // GetSuspension returns the notice of the current suspension of memberID.
 func (s *Service) GetSuspension(ctx context.Context, memberID uuid.UUID) (openapi.ModerationNotice, error) {
-	row, err := database.FindRow[noticeRow](queryMemberNotices(s.DB.WithContext(ctx), memberID).Where("kind = 'suspension' AND NOT reversed"))
+	row, err := database.FindRow[noticeRow](
+		queryMemberNotices(s.DB.WithContext(ctx), memberID).Where("kind = 'suspension' AND NOT reversed"),
+	)
 	return s.presentNotice(row), err
 }
 
@@ -80,7 +88,8 @@ func (r noticeRow) Position() pagination.Position {
 func queryNoticeRows(db *gorm.DB, keyset pagination.Keyset) *gorm.DB {
 	return queryMembers(db).Joins("JOIN moderation_notices ON moderation_notices.recipient_id = users.id").
 		Joins("LEFT JOIN moderation_cases ON moderation_cases.id = moderation_notices.case_id").Joins(newestCopyJoin).
-		Select("moderation_notices.*, target_kind, newest_copy.text AS copy_text, " + keyset.TimeColumn + " AS listed_at, " + person.SummaryColumns)
+		Select("moderation_notices.*, target_kind, newest_copy.text AS copy_text, " +
+			keyset.TimeColumn + " AS listed_at, " + person.SummaryColumns)
 }
 
 func queryMemberNotices(db *gorm.DB, memberID uuid.UUID) *gorm.DB {
@@ -89,12 +98,23 @@ func queryMemberNotices(db *gorm.DB, memberID uuid.UUID) *gorm.DB {
 
 func (s *Service) presentNotice(row noticeRow) openapi.ModerationNotice {
 	notice := openapi.ModerationNotice{
-		ID: row.ID, Kind: row.Kind, Reason: row.Reason, TargetKind: row.TargetKind, Excerpt: buildExcerpt(row.CopyText),
-		Role: row.GrantedRole, Reversed: row.Reversed, CanAppeal: canAppeal(row.ModerationNotice, s.Clock.Now()), CreatedAt: row.CreatedAt,
+		ID:         row.ID,
+		Kind:       row.Kind,
+		Reason:     row.Reason,
+		TargetKind: row.TargetKind,
+		Excerpt:    buildExcerpt(row.CopyText),
+		Role:       row.GrantedRole,
+		Reversed:   row.Reversed,
+		CanAppeal:  canAppeal(row.ModerationNotice, s.Clock.Now()),
+		CreatedAt:  row.CreatedAt,
 	}
 	if row.AppealStatus != nil {
 		notice.Appeal = &openapi.Appeal{
-			Text: row.AppealText, Status: *row.AppealStatus, Response: row.AppealResponse, CreatedAt: *row.AppealedAt, DecidedAt: row.AppealDecidedAt,
+			Text:      row.AppealText,
+			Status:    *row.AppealStatus,
+			Response:  row.AppealResponse,
+			CreatedAt: *row.AppealedAt,
+			DecidedAt: row.AppealDecidedAt,
 		}
 	}
 	return notice

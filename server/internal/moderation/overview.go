@@ -15,7 +15,8 @@ func (s *Service) GetOverview(ctx context.Context, moderatorID uuid.UUID) (opena
 		SELECT count(*) AS open_case_count,
 			count(*) FILTER (WHERE priority <= @maxUrgentPriority) AS urgent_case_count,
 			min(created_at) AS oldest_open_case_at,
-			(SELECT count(*) FROM moderation_notices WHERE appeal_status = 'open' AND recipient_id <> @moderatorID) AS open_appeal_count,
+			(SELECT count(*) FROM moderation_notices
+				WHERE appeal_status = 'open' AND recipient_id <> @moderatorID) AS open_appeal_count,
 			(SELECT count(*) FROM work_revisions WHERE status = 'review') AS review_count,
 			(SELECT count(*) FROM safety_alerts WHERE expires_at > @now) AS active_alert_count,
 			(SELECT count(*) FROM users WHERE handle IS NOT NULL AND deleted_at IS NULL) AS member_count,

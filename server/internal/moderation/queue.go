@@ -28,8 +28,15 @@ var closedCaseKeyset = pagination.Keyset{TimeColumn: "moderation_cases.closed_at
 type CasePage = pagination.Page[openapi.ModerationCase]
 
 // ListCases returns the cases that match params, without those about moderatorID, which would reveal their reporters.
-func (s *Service) ListCases(ctx context.Context, moderatorID uuid.UUID, params openapi.ListCasesParams) (CasePage, error) {
-	cases := filterCases(queryCaseRows(s.DB.WithContext(ctx)), params).Where("moderation_cases.author_id IS DISTINCT FROM ?", moderatorID)
+func (s *Service) ListCases(
+	ctx context.Context,
+	moderatorID uuid.UUID,
+	params openapi.ListCasesParams,
+) (CasePage, error) {
+	cases := filterCases(
+		queryCaseRows(s.DB.WithContext(ctx)),
+		params,
+	).Where("moderation_cases.author_id IS DISTINCT FROM ?", moderatorID)
 	if isClosedFilter(params.Status) {
 		return pagination.List(cases.Where("closed_at IS NOT NULL"), closedCaseKeyset, params.Cursor, s.presentCase)
 	}

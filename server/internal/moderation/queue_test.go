@@ -25,7 +25,14 @@ func TestEveryStaffOperationRefusesOtherRoles(t *testing.T) {
 	for _, role := range []openapi.Role{openapi.RoleMember, openapi.RoleAuthor, openapi.RoleBrand} {
 		caller := server.CreateMember(t, apptest.WithRole(role))
 		for _, operation := range operations {
-			assert.Equal(t, http.StatusForbidden, caller.SendJSON(t, operation.Method, operation.Path, nil).Status, "%s as %s", operation.OperationID, role)
+			assert.Equal(
+				t,
+				http.StatusForbidden,
+				caller.SendJSON(t, operation.Method, operation.Path, nil).Status,
+				"%s as %s",
+				operation.OperationID,
+				role,
+			)
 		}
 	}
 }
@@ -59,7 +66,9 @@ func TestQueueFiltersFindMatchingCase(t *testing.T) {
 	post, _ := f.createReportedPost(t, apptest.WithCaption("Günstig: 100% echt"))
 	f.reporter.SendReport(t, buildUserTarget(f.CreateMember(t)), openapi.ReportReasonOther).RequireSuccess(t)
 
-	for _, query := range []string{"query=GUNSTIG", "query=%25", "query=@" + f.author.Handle, "kind=post", "reason=spam", "authorId=" + f.author.ID.String()} {
+	for _, query := range []string{
+		"query=GUNSTIG", "query=%25", "query=@" + f.author.Handle, "kind=post", "reason=spam", "authorId=" + f.author.ID.String(),
+	} {
 		assert.Equal(t, []uuid.UUID{post.ID}, f.listQueueTargetIDs(t, "?"+query), query)
 	}
 }

@@ -38,7 +38,9 @@ func (s *Service) insertReport(tx *transaction, target openapi.ReportTarget, rep
 	content, err := selectSnapshot(s.queryReportable(tx.db, report.ReporterID, target.Kind), target)
 	if errors.Is(err, apperror.ErrNotFound) {
 		// A report hides its target from the reporter, so this is a repeat if they have filed one.
-		return database.RequireRow(tx.db.Table("reports").Where("reporter_id = ? AND target_id = ?", report.ReporterID, target.ID))
+		return database.RequireRow(
+			tx.db.Table("reports").Where("reporter_id = ? AND target_id = ?", report.ReporterID, target.ID),
+		)
 	}
 	if err != nil {
 		return err

@@ -14,7 +14,12 @@ import (
 )
 
 // createTarget has author create something of kind that readers can see. The response of path holds its id.
-func createTarget(t *testing.T, kind openapi.ReportTargetKind, author apptest.Member, readerIDs ...uuid.UUID) (id uuid.UUID, path string) {
+func createTarget(
+	t *testing.T,
+	kind openapi.ReportTargetKind,
+	author apptest.Member,
+	readerIDs ...uuid.UUID,
+) (id uuid.UUID, path string) {
 	t.Helper()
 	switch kind {
 	case openapi.ReportTargetKindComment:
@@ -116,7 +121,8 @@ func TestReportsAreRateLimited(t *testing.T) {
 		f.reporter.ReportSpam(t, buildUserTarget(f.author))
 	}
 
-	f.reporter.SendReport(t, buildUserTarget(f.author), openapi.ReportReasonSpam).RequireRefusal(t, http.StatusTooManyRequests)
+	f.reporter.SendReport(t, buildUserTarget(f.author), openapi.ReportReasonSpam).
+		RequireRefusal(t, http.StatusTooManyRequests)
 }
 
 func TestTwoReportersDoNotHidePost(t *testing.T) {
@@ -136,7 +142,10 @@ func TestThreeConcurrentReportersHideContent(t *testing.T) {
 			id, path := createTarget(t, kind, f.author)
 			reporters := []apptest.Member{f.reporter, f.CreateMember(t), f.CreateMember(t)}
 
-			apptest.RunConcurrently(len(reporters), func(index int) { reporters[index].ReportSpam(t, openapi.ReportTarget{Kind: kind, ID: id}) })
+			apptest.RunConcurrently(
+				len(reporters),
+				func(index int) { reporters[index].ReportSpam(t, openapi.ReportTarget{Kind: kind, ID: id}) },
+			)
 
 			f.CreateMember(t).Get(t, path).RequireRefusal(t, http.StatusNotFound)
 			assert.Equal(t, []uuid.UUID{id}, f.listQueueTargetIDs(t, ""))
@@ -185,7 +194,11 @@ func TestMinorReportsMailModeratorOnceWithoutContent(t *testing.T) {
 
 	messages := f.Mailer.ListMessages(f.moderator.Email)
 	require.Len(t, messages, 1)
-	assert.NotRegexp(t, "(?i)cannabis|schoolyard|"+f.author.Handle+"|"+f.reporter.Handle, messages[0].Subject+messages[0].HTML)
+	assert.NotRegexp(
+		t,
+		"(?i)cannabis|schoolyard|"+f.author.Handle+"|"+f.reporter.Handle,
+		messages[0].Subject+messages[0].HTML,
+	)
 }
 
 func TestSpamReportSendsNoMail(t *testing.T) {

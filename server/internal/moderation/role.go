@@ -14,12 +14,20 @@ import (
 )
 
 var (
-	errLastModerator   = apperror.New(apperror.Conflict, "last_moderator", "Sepal needs at least one moderator. Make someone else a moderator first.")
+	errLastModerator = apperror.New(
+		apperror.Conflict,
+		"last_moderator",
+		"Sepal needs at least one moderator. Make someone else a moderator first.",
+	)
 	errMemberSuspended = apperror.New(apperror.Conflict, "member_suspended", "A suspended member can’t be a moderator.")
 )
 
 // SetRole gives a member one role in place of their current one. Setting the current role changes nothing.
-func (s *Service) SetRole(ctx context.Context, moderatorID, memberID uuid.UUID, input openapi.MemberRoleInput) (openapi.StaffMemberDetail, error) {
+func (s *Service) SetRole(
+	ctx context.Context,
+	moderatorID, memberID uuid.UUID,
+	input openapi.MemberRoleInput,
+) (openapi.StaffMemberDetail, error) {
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if input.Role != openapi.RoleModerator {
 			if err := requireOtherModerator(tx, memberID); err != nil {

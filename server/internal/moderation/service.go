@@ -20,7 +20,11 @@ import (
 // maxDetailRowCount limits each list inside a case or member detail.
 const maxDetailRowCount = 100
 
-var errOwnCase = apperror.New(apperror.Forbidden, "own_case", "This is about you, so another moderator has to handle it.")
+var errOwnCase = apperror.New(
+	apperror.Forbidden,
+	"own_case",
+	"This is about you, so another moderator has to handle it.",
+)
 
 // Dependencies is what a Service works with.
 type Dependencies struct {
@@ -59,7 +63,11 @@ type transaction struct {
 
 // runTransaction runs change in one transaction. Unless suspendedID is nil, that member's sessions end with it.
 // Rows are locked in this order: post, case, chat, member, notice.
-func (s *Service) runTransaction(ctx context.Context, suspendedID *uuid.UUID, change func(*transaction) error) (err error) {
+func (s *Service) runTransaction(
+	ctx context.Context,
+	suspendedID *uuid.UUID,
+	change func(*transaction) error,
+) (err error) {
 	var tx transaction
 	runChange := func(db *gorm.DB) error {
 		tx.db = db

@@ -23,7 +23,10 @@ var (
 	hideContent    = statusChange{[]openapi.ContentStatus{openapi.ContentStatusVisible}, openapi.ContentStatusHidden}
 	unhideContent  = statusChange{[]openapi.ContentStatus{openapi.ContentStatusHidden}, openapi.ContentStatusVisible}
 	restoreContent = statusChange{[]openapi.ContentStatus{openapi.ContentStatusRemoved}, openapi.ContentStatusVisible}
-	removeContent  = statusChange{[]openapi.ContentStatus{openapi.ContentStatusVisible, openapi.ContentStatusHidden}, openapi.ContentStatusRemoved}
+	removeContent  = statusChange{
+		[]openapi.ContentStatus{openapi.ContentStatusVisible, openapi.ContentStatusHidden},
+		openapi.ContentStatusRemoved,
+	}
 )
 
 // changeStatus applies change to target and its media. It does nothing for a user.
@@ -51,7 +54,8 @@ func (s *Service) storeStatus(tx *transaction, target openapi.ReportTarget, stat
 		tx.events = append(tx.events, events...)
 		return err
 	}
-	if err := tx.db.Table(targetSources[target.Kind].table).Where("id = ?", target.ID).Update("status", status).Error; err != nil {
+	err := tx.db.Table(targetSources[target.Kind].table).Where("id = ?", target.ID).Update("status", status).Error
+	if err != nil {
 		return fmt.Errorf("set status of %s %s to %s: %w", target.Kind, target.ID, status, err)
 	}
 	if target.Kind == openapi.ReportTargetKindComment {

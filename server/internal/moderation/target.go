@@ -18,12 +18,14 @@ type targetSource struct {
 
 const (
 	publishedRevision = " FROM work_revisions revision WHERE revision.work_id = works.id AND revision.status = 'published')"
-	imageItems        = "(SELECT jsonb_agg(jsonb_build_object('key', key, 'type', type, 'width', width, 'height', height) ORDER BY key) FROM media"
+	imageItems        = "(SELECT jsonb_agg(jsonb_build_object('key', key, 'type', type, " +
+		"'width', width, 'height', height) ORDER BY key) FROM media"
 )
 
 var workSource = targetSource{
 	table: "works",
-	text:  `(SELECT concat_ws(E'\n\n', revision.title, revision.content->>'summary', revision.plain_text)` + publishedRevision,
+	text: `(SELECT concat_ws(E'\n\n', revision.title, revision.content->>'summary', revision.plain_text)` +
+		publishedRevision,
 	media: "(SELECT to_jsonb(array_remove(ARRAY[revision.cover, revision.video], NULL))" + publishedRevision,
 }
 
@@ -39,7 +41,8 @@ var targetSources = map[openapi.ReportTargetKind]targetSource{
 	},
 	openapi.ReportTargetKindSpot: {
 		table: "spots", media: "NULL",
-		text: `concat_ws(E'\n', spots.name, NULLIF(spots.address, ''), NULLIF(spots.city, ''), spots.lat || ', ' || spots.lon, spots.description)`,
+		text: `concat_ws(E'\n', spots.name, NULLIF(spots.address, ''), NULLIF(spots.city, ''),
+			spots.lat || ', ' || spots.lon, spots.description)`,
 	},
 	openapi.ReportTargetKindProduct: {
 		table: "products", text: `concat_ws(E'\n\n', products.name, products.description)`,

@@ -23,13 +23,22 @@ var (
 )
 
 // ListTerms returns the terms that contain query, newest first.
-func (s *Service) ListTerms(ctx context.Context, query, cursor *string) (pagination.Page[openapi.ModerationTerm], error) {
-	terms := s.DB.WithContext(ctx).Table("moderation_terms").Where("folded_term LIKE ?", database.BuildContainsPattern(foldWords(text.CleanQuery(query))))
+func (s *Service) ListTerms(
+	ctx context.Context,
+	query, cursor *string,
+) (pagination.Page[openapi.ModerationTerm], error) {
+	terms := s.DB.WithContext(ctx).
+		Table("moderation_terms").
+		Where("folded_term LIKE ?", database.BuildContainsPattern(foldWords(text.CleanQuery(query))))
 	return pagination.List(terms, termKeyset, cursor, presentTerm)
 }
 
 // CreateTerm adds a word or phrase to the list. It applies to what members write from then on.
-func (s *Service) CreateTerm(ctx context.Context, moderatorID uuid.UUID, input openapi.ModerationTermInput) (openapi.ModerationTerm, error) {
+func (s *Service) CreateTerm(
+	ctx context.Context,
+	moderatorID uuid.UUID,
+	input openapi.ModerationTermInput,
+) (openapi.ModerationTerm, error) {
 	phrase, err := text.CleanRequired("term", text.CollapseSpaces(input.Term), maxTermLength)
 	if err != nil {
 		return openapi.ModerationTerm{}, err
@@ -54,7 +63,9 @@ func (s *Service) CreateTerm(ctx context.Context, moderatorID uuid.UUID, input o
 // DeleteTerm removes a term from the list.
 func (s *Service) DeleteTerm(ctx context.Context, moderatorID, termID uuid.UUID, reason string) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		term, err := database.FindRow[model.ModerationTerm](tx.Raw("DELETE FROM moderation_terms WHERE id = ? RETURNING *", termID))
+		term, err := database.FindRow[model.ModerationTerm](
+			tx.Raw("DELETE FROM moderation_terms WHERE id = ? RETURNING *", termID),
+		)
 		if err != nil {
 			return err
 		}
@@ -64,7 +75,12 @@ func (s *Service) DeleteTerm(ctx context.Context, moderatorID, termID uuid.UUID,
 
 func (s *Service) auditTerm(tx *gorm.DB, term model.ModerationTerm, action string, cause cause) error {
 	return audit.Record(tx, s.Clock.Now(), audit.Entry{
-		ActorID: cause.moderatorID, Action: action, TargetKind: "term", TargetID: term.ID, TargetLabel: term.Term, Reason: cause.reason,
+		ActorID:     cause.moderatorID,
+		Action:      action,
+		TargetKind:  "term",
+		TargetID:    term.ID,
+		TargetLabel: term.Term,
+		Reason:      cause.reason,
 	})
 }
 

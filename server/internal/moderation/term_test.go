@@ -65,7 +65,8 @@ func TestDeletedTermNoLongerMatches(t *testing.T) {
 	f := newFixture(t)
 	term := apptest.Decode[openapi.ModerationTerm](t, f.addTerm(t, "offer"))
 
-	f.moderator.Post(t, "/staff/terms/"+term.ID.String()+"/delete", apptest.JSON{"reason": "Too broad."}).RequireSuccess(t)
+	f.moderator.Post(t, "/staff/terms/"+term.ID.String()+"/delete", apptest.JSON{"reason": "Too broad."}).
+		RequireSuccess(t)
 	f.author.CreatePost(t, apptest.WithCaption("An offer"))
 
 	assert.Empty(t, f.moderator.ListOpenCases(t))

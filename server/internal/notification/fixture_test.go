@@ -24,7 +24,13 @@ func createFixture(t *testing.T, options ...apptest.Option) fixture {
 	server := apptest.NewServer(t, options...)
 	author := server.CreateMember(t)
 	post := author.CreatePost(t)
-	return fixture{server: server, author: author, actor: server.CreateMember(t), post: post, postPath: "/posts/" + post.ID.String()}
+	return fixture{
+		server:   server,
+		author:   author,
+		actor:    server.CreateMember(t),
+		post:     post,
+		postPath: "/posts/" + post.ID.String(),
+	}
 }
 
 // addLike likes the post as a new member, and returns that member.
@@ -49,7 +55,11 @@ func getOnlyNotification(t *testing.T, member apptest.Member) openapi.Notificati
 	return notifications[0]
 }
 
-func listKinds(t *testing.T, member apptest.Member, topic openapi.NotificationTopic) (kinds []openapi.NotificationKind) {
+func listKinds(
+	t *testing.T,
+	member apptest.Member,
+	topic openapi.NotificationTopic,
+) (kinds []openapi.NotificationKind) {
 	t.Helper()
 	for _, item := range apptest.ListAll[openapi.Notification](t, member.Client, "/notifications?topic="+string(topic)) {
 		kinds = append(kinds, item.Kind)

@@ -19,10 +19,18 @@ type kindRule struct {
 }
 
 var kindRules = map[openapi.NotificationKind]kindRule{
-	openapi.NotificationKindLike:       {topic: openapi.NotificationTopicLikes, pushText: "liked your post", isMergeable: true},
-	openapi.NotificationKindStoryHeart: {topic: openapi.NotificationTopicLikes, pushText: "loved your story", isMergeable: true},
-	openapi.NotificationKindComment:    {topic: openapi.NotificationTopicComments, pushText: "commented on your post"},
-	openapi.NotificationKindTag:        {topic: openapi.NotificationTopicTags, pushText: "tagged you"},
+	openapi.NotificationKindLike: {
+		topic:       openapi.NotificationTopicLikes,
+		pushText:    "liked your post",
+		isMergeable: true,
+	},
+	openapi.NotificationKindStoryHeart: {
+		topic:       openapi.NotificationTopicLikes,
+		pushText:    "loved your story",
+		isMergeable: true,
+	},
+	openapi.NotificationKindComment: {topic: openapi.NotificationTopicComments, pushText: "commented on your post"},
+	openapi.NotificationKindTag:     {topic: openapi.NotificationTopicTags, pushText: "tagged you"},
 	openapi.NotificationKindFollow: {
 		topic: openapi.NotificationTopicFollowers, linkKind: openapi.NotificationLinkKindProfile,
 		pushText: "started following you",

@@ -106,13 +106,21 @@ func TestFullPageTakesAtMostFiveStatements(t *testing.T) {
 
 func TestDecisionNamesNoActorAndOpensItsSubject(t *testing.T) {
 	f := createFixture(t)
-	decision := notification.Decision{Kind: openapi.NotificationKindModerationNotice, RecipientID: f.author.ID, SubjectID: uuid.New()}
+	decision := notification.Decision{
+		Kind:        openapi.NotificationKindModerationNotice,
+		RecipientID: f.author.ID,
+		SubjectID:   uuid.New(),
+	}
 
 	require.NoError(t, f.server.App.Notifications.RecordDecision(f.server.DB, decision))
 
 	row := getOnlyNotification(t, f.author)
 	assert.Empty(t, row.Actors)
-	assert.Equal(t, openapi.NotificationLink{Kind: openapi.NotificationLinkKindModerationNotice, ID: decision.SubjectID}, row.Link)
+	assert.Equal(
+		t,
+		openapi.NotificationLink{Kind: openapi.NotificationLinkKindModerationNotice, ID: decision.SubjectID},
+		row.Link,
+	)
 }
 
 func TestRowsAreDeletedAfterNinetyDays(t *testing.T) {

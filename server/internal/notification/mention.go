@@ -38,7 +38,13 @@ func buildPostEvent(actorID, postID uuid.UUID) Event {
 }
 
 // applyToMentions calls apply with event as a tag for the first maxMentionCount handles in body, except the post's author.
-func applyToMentions(tx *gorm.DB, event Event, body string, postAuthorID uuid.UUID, apply func(*gorm.DB, Event) error) error {
+func applyToMentions(
+	tx *gorm.DB,
+	event Event,
+	body string,
+	postAuthorID uuid.UUID,
+	apply func(*gorm.DB, Event) error,
+) error {
 	handles := model.Array[string](text.ExtractMentions(body))
 	if len(handles) == 0 {
 		return nil

@@ -40,7 +40,11 @@ func TestPushNamesTheActorAfterOptIn(t *testing.T) {
 	f.addLike(t)
 	f.enqueueMessagePush(t)
 
-	assert.Equal(t, []string{"Test Member liked your post", "Test Member sent you a message"}, f.deliverPushTexts(t, token))
+	assert.Equal(
+		t,
+		[]string{"Test Member liked your post", "Test Member sent you a message"},
+		f.deliverPushTexts(t, token),
+	)
 }
 
 func TestLikeEnqueuesNoJobWithoutAToken(t *testing.T) {
@@ -136,7 +140,11 @@ func TestSettingsUpdateKeepsTheOtherFields(t *testing.T) {
 
 	settings := updateSettings(t, member, apptest.JSON{"showNames": true})
 
-	assert.Equal(t, openapi.NotificationSettings{MutedTopics: []openapi.NotificationTopic{"likes"}, ShowNames: true}, settings)
+	assert.Equal(
+		t,
+		openapi.NotificationSettings{MutedTopics: []openapi.NotificationTopic{"likes"}, ShowNames: true},
+		settings,
+	)
 }
 
 func TestTokenIsRefusedWithoutConsent(t *testing.T) {

@@ -16,7 +16,10 @@ import (
 // GetSettings returns the push settings of userID, or the defaults.
 func (s *Service) GetSettings(ctx context.Context, userID uuid.UUID) (openapi.NotificationSettings, error) {
 	row, err := database.FindRow[model.NotificationSettings](s.db.WithContext(ctx).Where("user_id = ?", userID))
-	settings := openapi.NotificationSettings{MutedTopics: convertStrings[openapi.NotificationTopic](row.MutedTopics), ShowNames: row.ShowNames}
+	settings := openapi.NotificationSettings{
+		MutedTopics: convertStrings[openapi.NotificationTopic](row.MutedTopics),
+		ShowNames:   row.ShowNames,
+	}
 	if row.SocialPausedUntil != nil && row.SocialPausedUntil.After(s.clock.Now()) {
 		settings.SocialPausedAt, settings.SocialPausedUntil = row.SocialPausedAt, row.SocialPausedUntil
 	}
@@ -24,7 +27,11 @@ func (s *Service) GetSettings(ctx context.Context, userID uuid.UUID) (openapi.No
 }
 
 // UpdateSettings changes the fields that update holds.
-func (s *Service) UpdateSettings(ctx context.Context, userID uuid.UUID, update openapi.NotificationSettingsUpdate) (openapi.NotificationSettings, error) {
+func (s *Service) UpdateSettings(
+	ctx context.Context,
+	userID uuid.UUID,
+	update openapi.NotificationSettingsUpdate,
+) (openapi.NotificationSettings, error) {
 	row := model.NotificationSettings{UserID: userID}
 	var columns []string
 	if update.MutedTopics != nil {
@@ -38,7 +45,11 @@ func (s *Service) UpdateSettings(ctx context.Context, userID uuid.UUID, update o
 		columns = append(columns, "social_paused_at", "social_paused_until")
 	}
 	upsert := clause.OnConflict{
-		Columns: []clause.Column{{Name: "user_id"}}, DoUpdates: clause.AssignmentColumns(columns), DoNothing: len(columns) == 0,
+		Columns: []clause.Column{
+			{Name: "user_id"},
+		},
+		DoUpdates: clause.AssignmentColumns(columns),
+		DoNothing: len(columns) == 0,
 	}
 	if err := s.db.WithContext(ctx).Clauses(upsert).Create(&row).Error; err != nil {
 		return openapi.NotificationSettings{}, fmt.Errorf("store notification settings %v: %w", columns, err)

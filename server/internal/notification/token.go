@@ -36,7 +36,10 @@ func (s *Service) RegisterToken(ctx context.Context, principal session.Principal
 		// With a new id, a late receipt for the earlier registration cannot delete this one.
 		row := model.PushToken{ID: model.NewID(), Token: token, SessionID: principal.SessionID, UserID: principal.UserID}
 		takeOver := clause.OnConflict{
-			Columns: []clause.Column{{Name: "token"}}, DoUpdates: clause.AssignmentColumns([]string{"id", "session_id", "user_id"}),
+			Columns: []clause.Column{
+				{Name: "token"},
+			},
+			DoUpdates: clause.AssignmentColumns([]string{"id", "session_id", "user_id"}),
 		}
 		if err := tx.Clauses(takeOver).Create(&row).Error; err != nil {
 			return fmt.Errorf("insert push token: %w", err)

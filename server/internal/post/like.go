@@ -76,7 +76,8 @@ func (s *Service) ListLikers(ctx context.Context, viewerID, postID uuid.UUID, cu
 	if err := database.RequireRow(visibility.QueryPost(db, viewerID, postID)); err != nil {
 		return person.Page{}, err
 	}
-	likers := visibility.QueryUsers(db, viewerID).Joins("JOIN likes ON likes.user_id = users.id AND likes.post_id = ?", postID)
+	likers := visibility.QueryUsers(db, viewerID).
+		Joins("JOIN likes ON likes.user_id = users.id AND likes.post_id = ?", postID)
 	return person.ListPeople(likers, s.signer, viewerID, likerKeyset, cursor)
 }
 

@@ -134,7 +134,9 @@ func (s *Service) loadRankedPosts(db *gorm.DB, viewerID uuid.UUID, ranks []pagin
 	for index, rank := range ranks {
 		postIDs[index] = rank.ID
 	}
-	rows, err := database.FindRows[postRow](selectPostRows(db.Table("posts").Where("posts.id = ANY(?)", postIDs), viewerID))
+	rows, err := database.FindRows[postRow](
+		selectPostRows(db.Table("posts").Where("posts.id = ANY(?)", postIDs), viewerID),
+	)
 	slices.SortFunc(rows, func(a, b postRow) int { return slices.Index(postIDs, a.ID) - slices.Index(postIDs, b.ID) })
 	return pagination.NewPage(rows, s.presentPost), err
 }

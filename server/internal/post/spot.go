@@ -15,7 +15,10 @@ import (
 	"sepal/server/internal/visibility"
 )
 
-var errSpotUnavailable = apperror.NewInvalidField("spotId", "This spot is no longer available. Choose another, or none.")
+var errSpotUnavailable = apperror.NewInvalidField(
+	"spotId",
+	"This spot is no longer available. Choose another, or none.",
+)
 
 // ListSpotPosts returns the posts at a spot that viewerID may see, newest first.
 func (s *Service) ListSpotPosts(ctx context.Context, viewerID, spotID uuid.UUID, cursor *string) (Page, error) {

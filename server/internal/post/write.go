@@ -44,7 +44,9 @@ func (s *Service) CreatePost(ctx context.Context, authorID uuid.UUID, input open
 
 func (s *Service) insertPost(tx *gorm.DB, post model.Post, input openapi.PostInput) error {
 	// Locking the author makes a concurrent repeat wait, and then find this post.
-	author, err := database.FindRow[model.User](database.LockRows(tx.Select("interests").Where("id = ?", post.AuthorID), "users"))
+	author, err := database.FindRow[model.User](
+		database.LockRows(tx.Select("interests").Where("id = ?", post.AuthorID), "users"),
+	)
 	if err != nil {
 		return err
 	}
@@ -70,12 +72,19 @@ func (s *Service) insertPost(tx *gorm.DB, post model.Post, input openapi.PostInp
 	if err := s.notifications.RecordPostMentions(tx, post); err != nil {
 		return err
 	}
-	_, err = xp.GrantAward(tx, xp.Award{UserID: post.AuthorID, Source: xp.Post, SourceID: post.ID.String(), Day: s.clock.Today()})
+	_, err = xp.GrantAward(
+		tx,
+		xp.Award{UserID: post.AuthorID, Source: xp.Post, SourceID: post.ID.String(), Day: s.clock.Today()},
+	)
 	return err
 }
 
 // UpdatePost changes the caption, audience, spot or alt texts of a post by authorID.
-func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, update openapi.PostUpdate) (openapi.Post, error) {
+func (s *Service) UpdatePost(
+	ctx context.Context,
+	authorID, postID uuid.UUID,
+	update openapi.PostUpdate,
+) (openapi.Post, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		post, err := lockOwnPost(tx, authorID, postID)
 		if err != nil {
@@ -95,7 +104,8 @@ func (s *Service) UpdatePost(ctx context.Context, authorID, postID uuid.UUID, up
 			return err
 		}
 		post.EditedAt = new(s.clock.Now())
-		if err := tx.Select("caption", "hashtags", "audience", "media", "spot_id", "edited_at").Updates(&post).Error; err != nil {
+		err = tx.Select("caption", "hashtags", "audience", "media", "spot_id", "edited_at").Updates(&post).Error
+		if err != nil {
 			return fmt.Errorf("update post %s: %w", postID, err)
 		}
 		if err := s.notifications.RecordPostMentions(tx, post); err != nil {
@@ -137,7 +147,8 @@ func applyAltTexts(items []model.MediaItem, altTexts []string) (err error) {
 		return apperror.NewInvalidField("altTexts", "Give one description for each photo or video.")
 	}
 	for index, altText := range altTexts {
-		if items[index].AltText, err = text.Clean(fmt.Sprintf("altTexts.%d", index), altText, media.MaxAltTextLength); err != nil {
+		items[index].AltText, err = text.Clean(fmt.Sprintf("altTexts.%d", index), altText, media.MaxAltTextLength)
+		if err != nil {
 			return err
 		}
 	}

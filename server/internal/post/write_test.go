@@ -52,10 +52,16 @@ func TestInvalidPostIsRefusedOnItsField(t *testing.T) {
 		"caption over the limit": {apptest.WithCaption(strings.Repeat(cookEmoji, 2201)), "caption"},
 		"caption with NUL":       {apptest.WithCaption("a\x00b"), "caption"},
 		"no media":               {func(input *openapi.PostInput) { input.Media = input.Media[:0] }, "media"},
-		"eleven media":           {func(input *openapi.PostInput) { input.Media = slices.Repeat(input.Media, 11) }, "media"},
-		"unknown key":            {func(input *openapi.PostInput) { input.Media[0].Key = "unknown" }, "media"},
-		"unknown poster":         {func(input *openapi.PostInput) { input.Media[0].PosterKey = new("unknown") }, "media"},
-		"unknown audience":       {func(input *openapi.PostInput) { input.Audience = new(openapi.Audience("all")) }, "audience"},
+		"eleven media": {
+			func(input *openapi.PostInput) { input.Media = slices.Repeat(input.Media, 11) },
+			"media",
+		},
+		"unknown key":    {func(input *openapi.PostInput) { input.Media[0].Key = "unknown" }, "media"},
+		"unknown poster": {func(input *openapi.PostInput) { input.Media[0].PosterKey = new("unknown") }, "media"},
+		"unknown audience": {
+			func(input *openapi.PostInput) { input.Audience = new(openapi.Audience("all")) },
+			"audience",
+		},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
@@ -89,7 +95,10 @@ func TestEditChangesOnlyGivenFields(t *testing.T) {
 	author := apptest.NewServer(t).CreateMember(t)
 	created := author.CreatePost(t, apptest.WithCaption("Week five"), apptest.WithBuddiesAudience)
 
-	edited := apptest.Decode[openapi.Post](t, author.Patch(t, "/posts/"+created.ID.String(), apptest.JSON{"altTexts": []string{"A pot"}}))
+	edited := apptest.Decode[openapi.Post](
+		t,
+		author.Patch(t, "/posts/"+created.ID.String(), apptest.JSON{"altTexts": []string{"A pot"}}),
+	)
 
 	assert.Equal(t, new("A pot"), edited.Media[0].AltText)
 	assert.Equal(t, "Week five", edited.Caption)

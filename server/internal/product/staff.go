@@ -17,14 +17,22 @@ import (
 	"sepal/server/internal/visibility"
 )
 
-var errPromotionDisabled = apperror.New(apperror.Conflict, "promotion_disabled", "Promoted products are switched off on this server.")
+var errPromotionDisabled = apperror.New(
+	apperror.Conflict,
+	"promotion_disabled",
+	"Promoted products are switched off on this server.",
+)
 
 // SearchProducts lists, for staff, the products whose name or brand contains params.Query, newest first.
 func (s *Service) SearchProducts(ctx context.Context, params openapi.SearchProductsParams) (Page, error) {
 	products := selectProductRows(visibility.QueryProductsForStaff(s.db.WithContext(ctx)))
 	if term := text.CleanQuery(params.Query); term != "" {
 		pattern := database.BuildContainsPattern(term)
-		products = products.Where("fold_text(products.name) LIKE fold_text(?) OR users.search_text LIKE fold_text(?)", pattern, pattern)
+		products = products.Where(
+			"fold_text(products.name) LIKE fold_text(?) OR users.search_text LIKE fold_text(?)",
+			pattern,
+			pattern,
+		)
 	}
 	if params.Promoted != nil {
 		products = products.Where("products.promoted = ?", *params.Promoted)
@@ -33,7 +41,11 @@ func (s *Service) SearchProducts(ctx context.Context, params openapi.SearchProdu
 }
 
 // SetPromotion starts or ends a product's promotion and records the reason. A repeat changes and records nothing.
-func (s *Service) SetPromotion(ctx context.Context, staffID, productID uuid.UUID, promotion openapi.ProductPromotion) (openapi.Product, error) {
+func (s *Service) SetPromotion(
+	ctx context.Context,
+	staffID, productID uuid.UUID,
+	promotion openapi.ProductPromotion,
+) (openapi.Product, error) {
 	if promotion.Promoted && !s.isPromotionEnabled {
 		return openapi.Product{}, errPromotionDisabled
 	}

@@ -63,7 +63,9 @@ func TestStaffSearchFiltersProducts(t *testing.T) {
 	f := createFixture(t)
 	f.server.CreateMember(t, apptest.WithRole(openapi.RoleBrand)).CreateProduct(t, "Notebook")
 	f.staff.SetPromotion(t, f.product.ID, true).RequireSuccess(t)
-	for name, query := range map[string]string{"name": "query=KRAUTER", "handle": "query=@" + f.brand.Handle, "promotion": "promoted=true"} {
+	for name, query := range map[string]string{
+		"name": "query=KRAUTER", "handle": "query=@" + f.brand.Handle, "promotion": "promoted=true",
+	} {
 		t.Run(name, func(t *testing.T) {
 			products := apptest.ListAll[openapi.Product](t, f.staff.Client, "/staff/products?"+query)
 

@@ -23,11 +23,19 @@ const (
 
 var (
 	linkOrPricePattern = regexp.MustCompile(`(?i)https?://|\bwww\.|[€$£]\s*\d|[\d-]\s*[€$£]|\d\s*eur(os?)?\b|\beur\s*\d`)
-	errLinkOrPrice     = apperror.New(apperror.Invalid, "invalid_input", "Leave out links and prices. Nothing is sold on Sepal.")
+	errLinkOrPrice     = apperror.New(
+		apperror.Invalid,
+		"invalid_input",
+		"Leave out links and prices. Nothing is sold on Sepal.",
+	)
 )
 
 // CreateProduct adds a product to a brand. A repeated input.ClientID returns the stored product.
-func (s *Service) CreateProduct(ctx context.Context, brandID uuid.UUID, input openapi.ProductInput) (openapi.Product, error) {
+func (s *Service) CreateProduct(
+	ctx context.Context,
+	brandID uuid.UUID,
+	input openapi.ProductInput,
+) (openapi.Product, error) {
 	product := model.Product{
 		ID: model.NewID(), AuthorID: brandID, ClientID: input.ClientID, Category: input.Category, ImageKey: input.ImageKey,
 		Status: openapi.ContentStatusVisible, CreatedAt: s.clock.Now(),
@@ -50,7 +58,11 @@ func (s *Service) CreateProduct(ctx context.Context, brandID uuid.UUID, input op
 }
 
 // UpdateProduct changes all of the given fields of an own product or, if one is refused, none.
-func (s *Service) UpdateProduct(ctx context.Context, brandID, productID uuid.UUID, update openapi.ProductUpdate) (openapi.Product, error) {
+func (s *Service) UpdateProduct(
+	ctx context.Context,
+	brandID, productID uuid.UUID,
+	update openapi.ProductUpdate,
+) (openapi.Product, error) {
 	err := s.changeOwnProduct(ctx, brandID, productID, func(tx *gorm.DB, product model.Product) error {
 		if product.Status == openapi.ContentStatusHidden {
 			return apperror.ErrUnderReview
@@ -85,9 +97,15 @@ func (s *Service) DeleteProduct(ctx context.Context, brandID, productID uuid.UUI
 }
 
 // changeOwnProduct runs change in a transaction that holds the product's lock, if brandID owns the product.
-func (s *Service) changeOwnProduct(ctx context.Context, brandID, productID uuid.UUID, change func(*gorm.DB, model.Product) error) error {
+func (s *Service) changeOwnProduct(
+	ctx context.Context,
+	brandID, productID uuid.UUID,
+	change func(*gorm.DB, model.Product) error,
+) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		product, err := database.FindRow[model.Product](database.LockRows(s.queryProduct(tx, brandID, productID), "products"))
+		product, err := database.FindRow[model.Product](
+			database.LockRows(s.queryProduct(tx, brandID, productID), "products"),
+		)
 		if err != nil {
 			return err
 		}

@@ -24,8 +24,12 @@ func createFixture(t *testing.T, options ...apptest.Option) fixture {
 	brand := server.CreateMember(t, apptest.WithRole(openapi.RoleBrand))
 	product := brand.CreateProduct(t, "Kräuter planter")
 	return fixture{
-		server: server, brand: brand, viewer: server.CreateMember(t), staff: server.CreateMember(t, apptest.WithRole(openapi.RoleModerator)),
-		product: product, path: "/products/" + product.ID.String(),
+		server:  server,
+		brand:   brand,
+		viewer:  server.CreateMember(t),
+		staff:   server.CreateMember(t, apptest.WithRole(openapi.RoleModerator)),
+		product: product,
+		path:    "/products/" + product.ID.String(),
 	}
 }
 
@@ -58,7 +62,10 @@ func TestUpdateChangesOnlyGivenFields(t *testing.T) {
 	expected := f.product
 	expected.Description = "Holds 2 European herbs."
 
-	updated := apptest.Decode[openapi.Product](t, f.brand.Patch(t, f.path, apptest.JSON{"description": " Holds 2 European herbs. "}))
+	updated := apptest.Decode[openapi.Product](
+		t,
+		f.brand.Patch(t, f.path, apptest.JSON{"description": " Holds 2 European herbs. "}),
+	)
 
 	assert.Equal(t, expected, updated)
 }

@@ -24,7 +24,11 @@ func LockAccount(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
 
 // ChangeAccount runs change in a transaction that holds the account's lock, and returns the account as change left it.
 // change stores the columns that it modifies.
-func ChangeAccount(db *gorm.DB, userID uuid.UUID, change func(tx *gorm.DB, user *model.User) error) (user model.User, err error) {
+func ChangeAccount(
+	db *gorm.DB,
+	userID uuid.UUID,
+	change func(tx *gorm.DB, user *model.User) error,
+) (user model.User, err error) {
 	err = db.Transaction(func(tx *gorm.DB) error {
 		if user, err = LockAccount(tx, userID); err != nil {
 			return err

@@ -13,7 +13,10 @@ import (
 const minInterestCount = 3
 
 var (
-	errTooFewInterests = apperror.NewInvalidField("interests", fmt.Sprintf("Pick at least %d interests.", minInterestCount))
+	errTooFewInterests = apperror.NewInvalidField(
+		"interests",
+		fmt.Sprintf("Pick at least %d interests.", minInterestCount),
+	)
 	errUnknownInterest = apperror.NewInvalidField("interests", "Pick interests from the list.")
 )
 

@@ -34,7 +34,8 @@ func TestOnboardingCannotPassMissingData(t *testing.T) {
 }
 
 func TestOnboardingCanGoBack(t *testing.T) {
-	member := apptest.NewServer(t).CreateMember(t, func(user *model.User) { user.OnboardingStep = openapi.OnboardingStepTour })
+	member := apptest.NewServer(t).
+		CreateMember(t, func(user *model.User) { user.OnboardingStep = openapi.OnboardingStepTour })
 
 	account := member.UpdateProfile(t, apptest.JSON{"onboardingStep": "buddies"})
 

@@ -40,7 +40,11 @@ func (s *Service) GetAccount(ctx context.Context, userID uuid.UUID) (openapi.Me,
 }
 
 // UpdateProfile changes all of the given fields or, if one is refused, none.
-func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update openapi.ProfileUpdate) (openapi.Me, error) {
+func (s *Service) UpdateProfile(
+	ctx context.Context,
+	userID uuid.UUID,
+	update openapi.ProfileUpdate,
+) (openapi.Me, error) {
 	user, err := ChangeAccount(s.db.WithContext(ctx), userID, func(tx *gorm.DB, user *model.User) error {
 		if err := applyDetails(user, update); err != nil {
 			return err

@@ -29,7 +29,10 @@ func TestUpdateNormalizesTypedInput(t *testing.T) {
 
 func TestUpdateKeepsAbsentFields(t *testing.T) {
 	member := apptest.NewServer(t).CreateMember(t)
-	expected := member.UpdateProfile(t, apptest.JSON{"avatarKey": member.UploadImage(t).Key, "hiddenFromLeaderboard": true})
+	expected := member.UpdateProfile(
+		t,
+		apptest.JSON{"avatarKey": member.UploadImage(t).Key, "hiddenFromLeaderboard": true},
+	)
 	expected.Bio = "Hello"
 
 	member.UpdateProfile(t, apptest.JSON{"bio": "Hello"})
@@ -40,7 +43,10 @@ func TestUpdateKeepsAbsentFields(t *testing.T) {
 func TestUpdateStoresEmptyAndFalseValues(t *testing.T) {
 	member := apptest.NewServer(t).CreateMember(t)
 	expected := member.GetAccount(t)
-	member.UpdateProfile(t, apptest.JSON{"bio": "Hello", "coverKey": member.UploadImage(t).Key, "hiddenFromSuggestions": true})
+	member.UpdateProfile(
+		t,
+		apptest.JSON{"bio": "Hello", "coverKey": member.UploadImage(t).Key, "hiddenFromSuggestions": true},
+	)
 
 	member.UpdateProfile(t, apptest.JSON{"bio": "", "coverKey": "", "hiddenFromSuggestions": false})
 
@@ -78,7 +84,8 @@ func TestRefusedUpdateChangesNothing(t *testing.T) {
 	member := server.CreateMember(t)
 	expected := member.GetAccount(t)
 
-	member.Patch(t, "/me", apptest.JSON{"bio": "Hello", "handle": server.CreateMember(t).Handle}).RequireRefusal(t, http.StatusConflict)
+	member.Patch(t, "/me", apptest.JSON{"bio": "Hello", "handle": server.CreateMember(t).Handle}).
+		RequireRefusal(t, http.StatusConflict)
 
 	assert.Equal(t, expected, member.GetAccount(t))
 }

@@ -67,7 +67,10 @@ func TestSearchPagesWithoutGapOrRepeat(t *testing.T) {
 	var expected []string
 	for _, prefix := range []string{"mia", "damian"} {
 		for index := range 25 {
-			expected = append(expected, server.CreateMember(t, withProfile(fmt.Sprintf("%s%02d", prefix, index), "Name")).Handle)
+			expected = append(
+				expected,
+				server.CreateMember(t, withProfile(fmt.Sprintf("%s%02d", prefix, index), "Name")).Handle,
+			)
 		}
 	}
 

@@ -34,7 +34,11 @@ func (s *Service) ListCategories(ctx context.Context, userID uuid.UUID) (paginat
 }
 
 // GetRound returns the next questions of a category: unanswered, then unsolved, then least recently answered.
-func (s *Service) GetRound(ctx context.Context, userID uuid.UUID, category openapi.QuizCategory) (pagination.Page[openapi.QuizQuestion], error) {
+func (s *Service) GetRound(
+	ctx context.Context,
+	userID uuid.UUID,
+	category openapi.QuizCategory,
+) (pagination.Page[openapi.QuizQuestion], error) {
 	questions, err := s.queryRoundQuestions(s.db.WithContext(ctx), userID)
 	if err != nil {
 		return pagination.Page[openapi.QuizQuestion]{}, err
@@ -51,7 +55,11 @@ func (s *Service) GetRound(ctx context.Context, userID uuid.UUID, category opena
 }
 
 // AnswerCategoryQuestion grades an answer. Only a correct first attempt earns XP.
-func (s *Service) AnswerCategoryQuestion(ctx context.Context, userID uuid.UUID, input openapi.QuizAnswerInput) (result openapi.QuizResult, err error) {
+func (s *Service) AnswerCategoryQuestion(
+	ctx context.Context,
+	userID uuid.UUID,
+	input openapi.QuizAnswerInput,
+) (result openapi.QuizResult, err error) {
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		questions, err := s.queryRoundQuestions(tx, userID)
 		if err != nil {
@@ -93,8 +101,13 @@ func storeAttempt(tx *gorm.DB, answer model.CategoryAnswer) (isFirstAttempt bool
 	if isNew, err := database.InsertOnce(tx, &answer); err != nil || isNew {
 		return isNew, err
 	}
-	err = tx.Exec("UPDATE category_answers SET solved = solved OR ?, answered_at = ? WHERE user_id = ? AND question_id = ?",
-		answer.Solved, answer.AnsweredAt, answer.UserID, answer.QuestionID).Error
+	err = tx.Exec(
+		"UPDATE category_answers SET solved = solved OR ?, answered_at = ? WHERE user_id = ? AND question_id = ?",
+		answer.Solved,
+		answer.AnsweredAt,
+		answer.UserID,
+		answer.QuestionID,
+	).Error
 	if err != nil {
 		return false, fmt.Errorf("update answer to question %s: %w", answer.QuestionID, err)
 	}

@@ -17,7 +17,11 @@ import (
 )
 
 var (
-	errAlreadyAnswered = apperror.New(apperror.Conflict, "already_answered", "You’ve answered today’s question. Come back tomorrow.")
+	errAlreadyAnswered = apperror.New(
+		apperror.Conflict,
+		"already_answered",
+		"You’ve answered today’s question. Come back tomorrow.",
+	)
 	errQuestionChanged = apperror.New(apperror.Conflict, "daily_question_changed", "There’s a new daily question.")
 )
 
@@ -42,7 +46,11 @@ func (s *Service) GetDailyQuestion(ctx context.Context, userID uuid.UUID) (opena
 }
 
 // AnswerDailyQuestion grades the one answer that userID has today.
-func (s *Service) AnswerDailyQuestion(ctx context.Context, userID uuid.UUID, input openapi.QuizAnswerInput) (result openapi.QuizResult, err error) {
+func (s *Service) AnswerDailyQuestion(
+	ctx context.Context,
+	userID uuid.UUID,
+	input openapi.QuizAnswerInput,
+) (result openapi.QuizResult, err error) {
 	today := s.clock.Today()
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		question, err := resolveDailyQuestion(tx, today)
@@ -96,5 +104,7 @@ func resolveDailyQuestion(db *gorm.DB, day time.Time) (model.QuizQuestion, error
 }
 
 func findDailyQuestion(db *gorm.DB, day time.Time) (model.QuizQuestion, error) {
-	return database.FindRow[model.QuizQuestion](db.Where("id = (SELECT question_id FROM daily_questions WHERE day = ?)", day))
+	return database.FindRow[model.QuizQuestion](
+		db.Where("id = (SELECT question_id FROM daily_questions WHERE day = ?)", day),
+	)
 }

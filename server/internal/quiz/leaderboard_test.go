@@ -62,7 +62,11 @@ func TestBrandsAndStaffAreNotRanked(t *testing.T) {
 func TestMemberWhoOptedOutIsNotListed(t *testing.T) {
 	f := createFixture(t)
 
-	answerDaily(t, f.CreateMember(t, func(user *model.User) { user.HiddenFromLeaderboard = true }), correctIndex).RequireSuccess(t)
+	answerDaily(
+		t,
+		f.CreateMember(t, func(user *model.User) { user.HiddenFromLeaderboard = true }),
+		correctIndex,
+	).RequireSuccess(t)
 
 	assert.Empty(t, getLeaderboard(t, f.member, openapi.LeaderboardPeriodWeekly).Items)
 }

@@ -36,7 +36,10 @@ func (r questionRow) Position() pagination.Position {
 }
 
 // ListQuestions returns, for staff, the questions whose text or category contains query.
-func (s *Service) ListQuestions(ctx context.Context, query, cursor *string) (pagination.Page[openapi.StaffQuestion], error) {
+func (s *Service) ListQuestions(
+	ctx context.Context,
+	query, cursor *string,
+) (pagination.Page[openapi.StaffQuestion], error) {
 	questions := s.db.WithContext(ctx).Table("quiz_questions").
 		Where("fold_text(category || ' ' || text) LIKE fold_text(?)", database.BuildContainsPattern(text.CleanQuery(query)))
 	return pagination.List(questions, questionKeyset, cursor,
@@ -44,7 +47,11 @@ func (s *Service) ListQuestions(ctx context.Context, query, cursor *string) (pag
 }
 
 // SaveQuestion creates or replaces a question.
-func (s *Service) SaveQuestion(ctx context.Context, actorID, questionID uuid.UUID, input openapi.QuestionInput) (openapi.StaffQuestion, error) {
+func (s *Service) SaveQuestion(
+	ctx context.Context,
+	actorID, questionID uuid.UUID,
+	input openapi.QuestionInput,
+) (openapi.StaffQuestion, error) {
 	var question model.QuizQuestion
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if question, err = s.storeQuestion(tx, questionID, input); err != nil {
@@ -76,7 +83,11 @@ func (s *Service) DeleteQuestion(ctx context.Context, actorID, questionID uuid.U
 	})
 }
 
-func (s *Service) storeQuestion(tx *gorm.DB, questionID uuid.UUID, input openapi.QuestionInput) (model.QuizQuestion, error) {
+func (s *Service) storeQuestion(
+	tx *gorm.DB,
+	questionID uuid.UUID,
+	input openapi.QuestionInput,
+) (model.QuizQuestion, error) {
 	question, err := cleanQuestion(input)
 	if err != nil {
 		return question, err
@@ -96,7 +107,8 @@ func cleanQuestion(input openapi.QuestionInput) (question model.QuizQuestion, er
 	if question.Text, err = text.CleanRequired("text", input.Text, maxQuestionLength); err != nil {
 		return question, err
 	}
-	if question.Explanation, err = text.CleanRequired("explanation", input.Explanation, maxExplanationLength); err != nil {
+	question.Explanation, err = text.CleanRequired("explanation", input.Explanation, maxExplanationLength)
+	if err != nil {
 		return question, err
 	}
 	for index, rawOption := range input.Options {
@@ -128,9 +140,20 @@ func findQuestion(db *gorm.DB, questionID uuid.UUID) (model.QuizQuestion, error)
 	return database.FindRow[model.QuizQuestion](db.Where("id = ?", questionID))
 }
 
-func (s *Service) recordAction(tx *gorm.DB, actorID uuid.UUID, action string, question model.QuizQuestion, reason string) error {
+func (s *Service) recordAction(
+	tx *gorm.DB,
+	actorID uuid.UUID,
+	action string,
+	question model.QuizQuestion,
+	reason string,
+) error {
 	return audit.Record(tx, s.clock.Now(), audit.Entry{
-		ActorID: actorID, Action: action, TargetKind: "question", TargetID: question.ID, TargetLabel: question.Text, Reason: reason,
+		ActorID:     actorID,
+		Action:      action,
+		TargetKind:  "question",
+		TargetID:    question.ID,
+		TargetLabel: question.Text,
+		Reason:      reason,
 	})
 }
 

@@ -20,7 +20,11 @@ import (
 
 const scheduleDayCount = 30
 
-var errDayClosed = apperror.New(apperror.Conflict, "day_closed", "That day is over, or members have already answered its question.")
+var errDayClosed = apperror.New(
+	apperror.Conflict,
+	"day_closed",
+	"That day is over, or members have already answered its question.",
+)
 
 type scheduleRow struct {
 	model.QuizQuestion
@@ -45,7 +49,12 @@ func (s *Service) ListSchedule(ctx context.Context) (pagination.Page[openapi.Sch
 }
 
 // ScheduleQuestion sets or clears the question of a day that nobody has answered yet.
-func (s *Service) ScheduleQuestion(ctx context.Context, actorID uuid.UUID, day time.Time, input openapi.ScheduleInput) error {
+func (s *Service) ScheduleQuestion(
+	ctx context.Context,
+	actorID uuid.UUID,
+	day time.Time,
+	input openapi.ScheduleInput,
+) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		hasAnswers, err := database.HasRow(tx.Table("daily_answers").Where("day = ?", day))
 		if err != nil {
@@ -54,7 +63,12 @@ func (s *Service) ScheduleQuestion(ctx context.Context, actorID uuid.UUID, day t
 		if hasAnswers || day.Before(s.clock.Today()) {
 			return errDayClosed
 		}
-		entry := audit.Entry{ActorID: actorID, TargetKind: "daily_question", TargetLabel: day.Format(time.DateOnly), Reason: input.Reason}
+		entry := audit.Entry{
+			ActorID:     actorID,
+			TargetKind:  "daily_question",
+			TargetLabel: day.Format(time.DateOnly),
+			Reason:      input.Reason,
+		}
 		if input.QuestionID == nil {
 			entry.Action = "unschedule"
 			err = tx.Where("day = ?", day).Delete(&model.DailyQuestion{}).Error

@@ -29,7 +29,12 @@ func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, cards *con
 }
 
 // gradeAnswer returns the result of choosing optionIndex, without XP.
-func (s *Service) gradeAnswer(db *gorm.DB, userID uuid.UUID, question model.QuizQuestion, optionIndex int) (openapi.QuizResult, error) {
+func (s *Service) gradeAnswer(
+	db *gorm.DB,
+	userID uuid.UUID,
+	question model.QuizQuestion,
+	optionIndex int,
+) (openapi.QuizResult, error) {
 	result := openapi.QuizResult{
 		OptionIndex: optionIndex, CorrectIndex: question.CorrectIndex,
 		Correct: optionIndex == question.CorrectIndex, Explanation: question.Explanation,

@@ -22,7 +22,11 @@ func (f fixture) listSchedule(t *testing.T) []openapi.ScheduledDay {
 }
 
 func (f fixture) deleteQuestion(t *testing.T, questionID uuid.UUID) apptest.Response {
-	return f.moderator.Post(t, "/staff/quiz/questions/"+questionID.String()+"/delete", openapi.StaffReason{Reason: "Outdated"})
+	return f.moderator.Post(
+		t,
+		"/staff/quiz/questions/"+questionID.String()+"/delete",
+		openapi.StaffReason{Reason: "Outdated"},
+	)
 }
 
 func TestInvalidQuestionIsRefusedOnItsField(t *testing.T) {
@@ -73,7 +77,9 @@ func TestTodaysQuestionCannotBeDeleted(t *testing.T) {
 
 func TestImportDoesNotRestoreDeletedQuestion(t *testing.T) {
 	f := createFixture(t)
-	questions := []content.Question{{Slug: "age", Category: "law", Text: "Minimum age?", Options: []string{"18", "16"}, Explanation: "By law."}}
+	questions := []content.Question{
+		{Slug: "age", Category: "law", Text: "Minimum age?", Options: []string{"18", "16"}, Explanation: "By law."},
+	}
 	require.NoError(t, f.App.Quiz.ImportQuestions(t.Context(), questions))
 	f.deleteQuestion(t, f.listQuestions(t, "MINIMUM")[0].ID).RequireSuccess(t)
 

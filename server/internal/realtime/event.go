@@ -61,7 +61,12 @@ func (g *Gateway) answerEvent(client *socket.Socket, userID uuid.UUID, arguments
 	}
 }
 
-func (g *Gateway) handleEvent(ctx context.Context, client *socket.Socket, userID uuid.UUID, arguments []any) (*openapi.Message, error) {
+func (g *Gateway) handleEvent(
+	ctx context.Context,
+	client *socket.Socket,
+	userID uuid.UUID,
+	arguments []any,
+) (*openapi.Message, error) {
 	if len(arguments) != 2 {
 		return nil, apperror.ErrMalformed
 	}

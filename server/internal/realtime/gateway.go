@@ -71,7 +71,10 @@ func NewGateway(options Options) (*Gateway, error) {
 		}
 		next(nil)
 	})
-	return gateway, sockets.On("connection", func(arguments ...any) { gateway.confirmSession(arguments[0].(*socket.Socket)) })
+	return gateway, sockets.On(
+		"connection",
+		func(arguments ...any) { gateway.confirmSession(arguments[0].(*socket.Socket)) },
+	)
 }
 
 // Close lets the running events finish, then closes every socket. Clients reconnect to another instance.

@@ -14,7 +14,11 @@ import (
 )
 
 // AddBuddy accepts the request of otherID if there is one, and otherwise sends one.
-func (s *Service) AddBuddy(ctx context.Context, viewerID, otherID uuid.UUID, source model.BuddySource) (openapi.Relationship, error) {
+func (s *Service) AddBuddy(
+	ctx context.Context,
+	viewerID, otherID uuid.UUID,
+	source model.BuddySource,
+) (openapi.Relationship, error) {
 	return s.changeRelationship(ctx, viewerID, otherID, func(tx *gorm.DB) error {
 		_, err := s.requestOrAccept(tx, viewerID, otherID, source)
 		return err

@@ -45,7 +45,12 @@ type InviteService struct {
 
 // NewInviteService returns an InviteService whose links start with publicURL.
 func NewInviteService(db *gorm.DB, relationships *Service, signer *media.Signer, publicURL string) *InviteService {
-	return &InviteService{db: db, relationships: relationships, signer: signer, linkPrefix: strings.TrimRight(publicURL, "/") + "/invite/"}
+	return &InviteService{
+		db:            db,
+		relationships: relationships,
+		signer:        signer,
+		linkPrefix:    strings.TrimRight(publicURL, "/") + "/invite/",
+	}
 }
 
 // IssueInvite returns the current code of ownerID, and creates one if none has minRemainingLifetime left.
@@ -63,7 +68,12 @@ func (s *InviteService) IssueInvite(ctx context.Context, ownerID uuid.UUID) (ope
 	if err != nil {
 		return openapi.Invite{}, fmt.Errorf("issue invite: %w", err)
 	}
-	return openapi.Invite{Code: invite.Code, URL: s.linkPrefix + invite.Code, ExpiresAt: invite.ExpiresAt, Uses: invite.Uses}, nil
+	return openapi.Invite{
+		Code:      invite.Code,
+		URL:       s.linkPrefix + invite.Code,
+		ExpiresAt: invite.ExpiresAt,
+		Uses:      invite.Uses,
+	}, nil
 }
 
 // RevokeInvites makes every code of ownerID expire now. Requests made with them stay.
@@ -82,13 +92,24 @@ func (s *InviteService) GetInviteOwner(ctx context.Context, viewerID uuid.UUID, 
 }
 
 // RedeemInvite sends a buddy request to the owner of code, or accepts the owner's request. A repeat changes nothing.
-func (s *InviteService) RedeemInvite(ctx context.Context, viewerID uuid.UUID, code string, source model.BuddySource) (openapi.Relationship, error) {
+func (s *InviteService) RedeemInvite(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	code string,
+	source model.BuddySource,
+) (openapi.Relationship, error) {
 	invite, err := s.findRedeemableInvite(ctx, viewerID, code)
 	if err != nil {
 		return openapi.Relationship{}, err
 	}
 	return s.relationships.changeRelationship(ctx, viewerID, invite.UserID, func(tx *gorm.DB) error {
-		if isChanged, err := s.relationships.requestOrAccept(tx, viewerID, invite.UserID, source); err != nil || !isChanged {
+		if isChanged, err := s.relationships.requestOrAccept(
+			tx,
+			viewerID,
+			invite.UserID,
+			source,
+		); err != nil ||
+			!isChanged {
 			return err
 		}
 		if err := tx.Exec("UPDATE invites SET uses = uses + 1 WHERE code = ?", invite.Code).Error; err != nil {

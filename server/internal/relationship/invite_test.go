@@ -84,7 +84,11 @@ func TestInviteExpiresAfter168Hours(t *testing.T) {
 
 	f.server.Clock.Advance(time.Second)
 
-	assert.Equal(t, "invite_expired", f.invitee.RedeemInvite(t, f.code).RequireRefusal(t, http.StatusUnprocessableEntity).Code)
+	assert.Equal(
+		t,
+		"invite_expired",
+		f.invitee.RedeemInvite(t, f.code).RequireRefusal(t, http.StatusUnprocessableEntity).Code,
+	)
 }
 
 func TestInviteOnItsLastDayIsReplacedButStaysValid(t *testing.T) {
@@ -101,7 +105,11 @@ func TestRevokedInviteIsExpired(t *testing.T) {
 
 	f.owner.Delete(t, "/me/invite").RequireSuccess(t)
 
-	assert.Equal(t, "invite_expired", f.invitee.RedeemInvite(t, f.code).RequireRefusal(t, http.StatusUnprocessableEntity).Code)
+	assert.Equal(
+		t,
+		"invite_expired",
+		f.invitee.RedeemInvite(t, f.code).RequireRefusal(t, http.StatusUnprocessableEntity).Code,
+	)
 }
 
 func TestOwnInviteIsRefused(t *testing.T) {

@@ -31,7 +31,11 @@ func NewService(db *gorm.DB, clock clock.Clock, notifications *notification.Serv
 }
 
 // changeRelationship runs change with both members locked, if viewerID may see otherID, and returns the result.
-func (s *Service) changeRelationship(ctx context.Context, viewerID, otherID uuid.UUID, change func(tx *gorm.DB) error) (openapi.Relationship, error) {
+func (s *Service) changeRelationship(
+	ctx context.Context,
+	viewerID, otherID uuid.UUID,
+	change func(tx *gorm.DB) error,
+) (openapi.Relationship, error) {
 	var row person.Row
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if err := lockPair(tx, viewerID, otherID); err != nil {

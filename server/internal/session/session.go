@@ -48,7 +48,12 @@ type Service struct {
 // NewService returns a Service that signs tokens with secret.
 func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, secret string, sockets SocketCloser) *Service {
 	parser := jwt.NewParser(
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(clock.Now))
+		jwt.WithValidMethods(
+			[]string{jwt.SigningMethodHS256.Name},
+		),
+		jwt.WithExpirationRequired(),
+		jwt.WithTimeFunc(clock.Now),
+	)
 	service := &Service{db: db, clock: clock, secret: []byte(secret), parser: parser, sockets: sockets}
 	queue.Schedule("10 4 * * *", "session:deleteExpired", service.deleteExpiredSessions)
 	return service
@@ -68,7 +73,8 @@ func (s *Service) CreateSession(tx *gorm.DB, userID uuid.UUID) (string, error) {
 // A database failure is returned as itself, so that an outage signs nobody out.
 func (s *Service) AuthenticateToken(ctx context.Context, token string) (Principal, error) {
 	var claims jwt.RegisteredClaims
-	if _, err := s.parser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil }); err != nil {
+	_, err := s.parser.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil })
+	if err != nil {
 		return Principal{}, apperror.ErrUnauthenticated
 	}
 	principal, err := database.FindRow[Principal](s.db.WithContext(ctx).Raw(`

@@ -42,7 +42,11 @@ func applyUpdate(spot *model.Spot, update openapi.SpotUpdate) (err error) {
 	if spot.Address, err = text.Clean("address", chooseLine(update.Address, spot.Address), maxAddressLength); err != nil {
 		return err
 	}
-	spot.Description, err = text.Clean("description", *cmp.Or(update.Description, &spot.Description), maxDescriptionLength)
+	spot.Description, err = text.Clean(
+		"description",
+		*cmp.Or(update.Description, &spot.Description),
+		maxDescriptionLength,
+	)
 	return err
 }
 

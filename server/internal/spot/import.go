@@ -36,7 +36,11 @@ func (s *Service) PreviewImport(ctx context.Context, file []byte) (openapi.SpotI
 }
 
 // ImportSpots adds the pharmacies and shops of a CSV file that are not on the map yet: all of them, or none.
-func (s *Service) ImportSpots(ctx context.Context, staffID uuid.UUID, input openapi.SpotImportInput) (plan openapi.SpotImport, err error) {
+func (s *Service) ImportSpots(
+	ctx context.Context,
+	staffID uuid.UUID,
+	input openapi.SpotImportInput,
+) (plan openapi.SpotImport, err error) {
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		// Concurrent imports of one file would each find its rows new.
 		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('spot import'))").Error; err != nil {

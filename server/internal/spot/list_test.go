@@ -18,7 +18,9 @@ func TestSearchMatchesNameCityAndAddressAsPeopleTypeThem(t *testing.T) {
 	member.CreateSpot(t, func(input *openapi.SpotInput) {
 		input.Name, input.City, input.Address = "Café Gruenblick", new("Köln"), new("Uferstraße 3")
 	})
-	for _, query := range []string{"koln", "Köln", "koeln", "KÖLN", "Ko\u0308ln", "grünblick", "cafe", "uferstrasse", "Uferstr. 3", " köln,  café "} {
+	for _, query := range []string{
+		"koln", "Köln", "koeln", "KÖLN", "Ko\u0308ln", "grünblick", "cafe", "uferstrasse", "Uferstr. 3", " köln,  café ",
+	} {
 		t.Run(query, func(t *testing.T) {
 			assert.Equal(t, []string{"Café Gruenblick"}, member.ListSpotNames(t, url.Values{"query": {query}}))
 		})
@@ -47,7 +49,11 @@ func TestListPagesThroughEqualDistancesWithoutGaps(t *testing.T) {
 	member := apptest.NewServer(t).CreateMember(t)
 	var expected []string
 	for index := range 45 {
-		spot := member.CreateSpot(t, apptest.WithSpotName(fmt.Sprint(index)), apptest.WithCoordinates(52.1+float64(index/25), 10))
+		spot := member.CreateSpot(
+			t,
+			apptest.WithSpotName(fmt.Sprint(index)),
+			apptest.WithCoordinates(52.1+float64(index/25), 10),
+		)
 		expected = append(expected, spot.Name)
 	}
 

@@ -62,9 +62,20 @@ func (s *Service) selectSpotRows(spots *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 
 func (s *Service) presentSpot(row spotRow) openapi.Spot {
 	presented := openapi.Spot{
-		ID: row.ID, Type: row.Type, Name: row.Name, City: row.City, Address: row.Address, Description: row.Description,
-		Lat: row.Lat, Lon: row.Lon, Visibility: openapi.SpotVisibilityPublic, Status: row.Status, IsOwn: row.IsOwn,
-		PostCount: row.PostCount, CoverURL: s.signer.SignURL(row.CoverKey), ThumbnailURL: s.signer.SignThumbnailURL(row.CoverKey),
+		ID:           row.ID,
+		Type:         row.Type,
+		Name:         row.Name,
+		City:         row.City,
+		Address:      row.Address,
+		Description:  row.Description,
+		Lat:          row.Lat,
+		Lon:          row.Lon,
+		Visibility:   openapi.SpotVisibilityPublic,
+		Status:       row.Status,
+		IsOwn:        row.IsOwn,
+		PostCount:    row.PostCount,
+		CoverURL:     s.signer.SignURL(row.CoverKey),
+		ThumbnailURL: s.signer.SignThumbnailURL(row.CoverKey),
 	}
 	if row.Audience == openapi.AudienceBuddies {
 		presented.Visibility = openapi.SpotVisibilityBuddies

@@ -23,15 +23,27 @@ func (r staffRow) Position() pagination.Position {
 }
 
 // ListStaffSpots returns the matching pharmacies and shops, newest first.
-func (s *Service) ListStaffSpots(ctx context.Context, params openapi.ListStaffSpotsParams) (pagination.Page[openapi.StaffSpot], error) {
+func (s *Service) ListStaffSpots(
+	ctx context.Context,
+	params openapi.ListStaffSpotsParams,
+) (pagination.Page[openapi.StaffSpot], error) {
 	spots := filterByType(visibility.QueryStaffSpots(s.db.WithContext(ctx)), (*openapi.SpotType)(params.Type))
-	return pagination.List(filterByText(spots, params.Query), staffKeyset, params.Cursor, func(row staffRow) openapi.StaffSpot {
-		return presentStaffSpot(row.Spot)
-	})
+	return pagination.List(
+		filterByText(spots, params.Query),
+		staffKeyset,
+		params.Cursor,
+		func(row staffRow) openapi.StaffSpot {
+			return presentStaffSpot(row.Spot)
+		},
+	)
 }
 
 // SaveStaffSpot adds a pharmacy or shop, or replaces the details of one.
-func (s *Service) SaveStaffSpot(ctx context.Context, staffID, spotID uuid.UUID, input openapi.StaffSpotInput) (openapi.StaffSpot, error) {
+func (s *Service) SaveStaffSpot(
+	ctx context.Context,
+	staffID, spotID uuid.UUID,
+	input openapi.StaffSpotInput,
+) (openapi.StaffSpot, error) {
 	spot := s.buildPublicSpot(spotID)
 	if err := applyStaffDetails(&spot, input.Details); err != nil {
 		return openapi.StaffSpot{}, err
@@ -84,7 +96,12 @@ func (s *Service) recordAction(tx *gorm.DB, staffID uuid.UUID, action string, sp
 }
 
 func presentStaffSpot(spot model.Spot) openapi.StaffSpot {
-	return openapi.StaffSpot{ID: spot.ID, Details: presentStaffDetails(spot), Status: spot.Status, CreatedAt: spot.CreatedAt}
+	return openapi.StaffSpot{
+		ID:        spot.ID,
+		Details:   presentStaffDetails(spot),
+		Status:    spot.Status,
+		CreatedAt: spot.CreatedAt,
+	}
 }
 
 func presentStaffDetails(spot model.Spot) openapi.StaffSpotDetails {

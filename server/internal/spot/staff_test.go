@@ -19,7 +19,13 @@ func createModerator(t *testing.T) apptest.Member {
 }
 
 func savePharmacy(t *testing.T, staff apptest.Member, spotID uuid.UUID, name, reason string) apptest.Response {
-	details := openapi.StaffSpotDetails{Type: openapi.StaffSpotTypePharmacy, Name: name, City: "Köln", Lat: 50.9, Lon: 6.9}
+	details := openapi.StaffSpotDetails{
+		Type: openapi.StaffSpotTypePharmacy,
+		Name: name,
+		City: "Köln",
+		Lat:  50.9,
+		Lon:  6.9,
+	}
 	return staff.Put(t, "/staff/spots/"+spotID.String(), openapi.StaffSpotInput{Details: details, Reason: reason})
 }
 

@@ -15,7 +15,12 @@ import (
 )
 
 // CreateSpot adds a spot for an author with the given role. A repeated input.ClientID returns the stored spot.
-func (s *Service) CreateSpot(ctx context.Context, authorID uuid.UUID, role openapi.Role, input openapi.SpotInput) (openapi.Spot, error) {
+func (s *Service) CreateSpot(
+	ctx context.Context,
+	authorID uuid.UUID,
+	role openapi.Role,
+	input openapi.SpotInput,
+) (openapi.Spot, error) {
 	if !canManageType(role, input.Type) {
 		return openapi.Spot{}, apperror.NewInvalidField("type", "Only brands and staff can add pharmacies and shops.")
 	}
@@ -35,11 +40,20 @@ func (s *Service) CreateSpot(ctx context.Context, authorID uuid.UUID, role opena
 	if _, err := database.InsertOnce(db, &spot); err != nil {
 		return openapi.Spot{}, err
 	}
-	return s.findSpot(queryOwnSpots(db, authorID).Where("spots.id = ? OR spots.client_id = ?", spot.ID, spot.ClientID), authorID)
+	return s.findSpot(
+		queryOwnSpots(db, authorID).Where("spots.id = ? OR spots.client_id = ?", spot.ID, spot.ClientID),
+		authorID,
+	)
 }
 
 // UpdateSpot changes the given fields of a spot by authorID, whose role must still allow its type.
-func (s *Service) UpdateSpot(ctx context.Context, authorID uuid.UUID, role openapi.Role, spotID uuid.UUID, update openapi.SpotUpdate) (openapi.Spot, error) {
+func (s *Service) UpdateSpot(
+	ctx context.Context,
+	authorID uuid.UUID,
+	role openapi.Role,
+	spotID uuid.UUID,
+	update openapi.SpotUpdate,
+) (openapi.Spot, error) {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		spot, err := lockSpot(queryOwnSpots(tx, authorID), spotID)
 		if err != nil {
@@ -78,7 +92,12 @@ func canManageType(role openapi.Role, spotType openapi.SpotType) bool {
 }
 
 func (s *Service) buildPublicSpot(spotID uuid.UUID) model.Spot {
-	return model.Spot{ID: spotID, Audience: openapi.AudienceMembers, Status: openapi.ContentStatusVisible, CreatedAt: s.clock.Now()}
+	return model.Spot{
+		ID:        spotID,
+		Audience:  openapi.AudienceMembers,
+		Status:    openapi.ContentStatusVisible,
+		CreatedAt: s.clock.Now(),
+	}
 }
 
 func queryOwnSpots(db *gorm.DB, authorID uuid.UUID) *gorm.DB {

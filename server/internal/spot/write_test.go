@@ -28,7 +28,13 @@ func TestRepeatedClientIDReturnsStoredSpot(t *testing.T) {
 
 func TestCreateSpotRefusesBadInputOnItsField(t *testing.T) {
 	author := apptest.NewServer(t).CreateMember(t)
-	badValues := apptest.JSON{"lat": 90.1, "lon": -181, "name": " \n", "type": "pharmacy", "description": strings.Repeat("a", 501)}
+	badValues := apptest.JSON{
+		"lat":         90.1,
+		"lon":         -181,
+		"name":        " \n",
+		"type":        "pharmacy",
+		"description": strings.Repeat("a", 501),
+	}
 	for field, value := range badValues {
 		t.Run(field, func(t *testing.T) {
 			input := apptest.JSON{"type": "community", "name": "Jetty", "lat": 52.5, "lon": 13.4}

@@ -33,7 +33,9 @@ func (s *Service) ListUserStories(ctx context.Context, viewerID, authorID uuid.U
 		return Page{}, err
 	}
 	active := visibility.QueryActiveStories(db, viewerID, s.Clock.Now()).Where("stories.author_id = ?", authorID)
-	rows, err := database.FindRows[storyRow](selectStoryRows(db, viewerID, active).Order("stories.expires_at, stories.id"))
+	rows, err := database.FindRows[storyRow](
+		selectStoryRows(db, viewerID, active).Order("stories.expires_at, stories.id"),
+	)
 	if err != nil {
 		return Page{}, err
 	}
@@ -44,8 +46,14 @@ func (s *Service) ListUserStories(ctx context.Context, viewerID, authorID uuid.U
 // ListArchivedStories returns the expired stories of authorID, newest first.
 func (s *Service) ListArchivedStories(ctx context.Context, authorID uuid.UUID, cursor *string) (Page, error) {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
-	expired := visibility.QueryStories(db, authorID, now).Where("stories.author_id = ? AND stories.expires_at <= ?", authorID, now)
-	rows, err := pagination.List(selectStoryRows(db, authorID, expired), archiveKeyset, cursor, func(row storyRow) storyRow { return row })
+	expired := visibility.QueryStories(db, authorID, now).
+		Where("stories.author_id = ? AND stories.expires_at <= ?", authorID, now)
+	rows, err := pagination.List(
+		selectStoryRows(db, authorID, expired),
+		archiveKeyset,
+		cursor,
+		func(row storyRow) storyRow { return row },
+	)
 	if err != nil {
 		return Page{}, err
 	}

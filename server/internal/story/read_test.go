@@ -56,10 +56,16 @@ func TestUserStoriesAreListedOldestFirst(t *testing.T) {
 func TestUserStoriesTakeAtMostFiveStatements(t *testing.T) {
 	f := createFixture(t)
 	for range 4 {
-		f.author.CreateStory(t, apptest.WithSharedRef(openapi.ContentKindPost, f.author.CreatePost(t).ID), apptest.WithStoryTag(f.viewer.ID))
+		f.author.CreateStory(
+			t,
+			apptest.WithSharedRef(openapi.ContentKindPost, f.author.CreatePost(t).ID),
+			apptest.WithStoryTag(f.viewer.ID),
+		)
 	}
 
-	statementCount := f.server.CountStatements(func() { listStoryIDs(t, f.author, "/users/"+f.author.ID.String()+"/stories") })
+	statementCount := f.server.CountStatements(
+		func() { listStoryIDs(t, f.author, "/users/"+f.author.ID.String()+"/stories") },
+	)
 
 	assert.LessOrEqual(t, statementCount, 5)
 }

@@ -33,10 +33,21 @@ func (s *Service) RemoveOwnTag(ctx context.Context, userID, storyID uuid.UUID) e
 }
 
 // tagMembers stores the tags of story. Each target who may see it gets a notification and its card in the direct chat.
-func (s *Service) tagMembers(tx *gorm.DB, story model.Story, inputs []openapi.StoryTagInput) (chat.PendingEvents, error) {
+func (s *Service) tagMembers(
+	tx *gorm.DB,
+	story model.Story,
+	inputs []openapi.StoryTagInput,
+) (chat.PendingEvents, error) {
 	var taggedIDs []uuid.UUID
 	for index, input := range inputs {
-		tag := model.StoryTag{StoryID: story.ID, UserID: input.TargetID, X: input.X, Y: input.Y, ZIndex: index, Style: input.Style}
+		tag := model.StoryTag{
+			StoryID: story.ID,
+			UserID:  input.TargetID,
+			X:       input.X,
+			Y:       input.Y,
+			ZIndex:  index,
+			Style:   input.Style,
+		}
 		isInserted, err := insertTag(tx, story.AuthorID, tag)
 		if err != nil {
 			return nil, err
@@ -62,7 +73,12 @@ func insertTag(tx *gorm.DB, authorID uuid.UUID, tag model.StoryTag) (bool, error
 }
 
 func buildTagEvent(story model.Story, taggedID uuid.UUID) notification.Event {
-	return notification.Event{Kind: openapi.NotificationKindTag, ActorID: story.AuthorID, RecipientID: taggedID, Target: buildRef(story)}
+	return notification.Event{
+		Kind:        openapi.NotificationKindTag,
+		ActorID:     story.AuthorID,
+		RecipientID: taggedID,
+		Target:      buildRef(story),
+	}
 }
 
 type tagRow struct {
@@ -72,7 +88,11 @@ type tagRow struct {
 }
 
 // loadTags returns, by story id, the tags whose targets viewerID may see.
-func loadTags(db *gorm.DB, viewerID uuid.UUID, storyIDs model.Array[uuid.UUID]) (map[uuid.UUID][]openapi.StoryTag, error) {
+func loadTags(
+	db *gorm.DB,
+	viewerID uuid.UUID,
+	storyIDs model.Array[uuid.UUID],
+) (map[uuid.UUID][]openapi.StoryTag, error) {
 	rows, err := database.FindRows[tagRow](visibility.QueryStoryTags(db, viewerID).
 		Select("story_tags.*, users.handle, CASE users.role WHEN 'brand' THEN 'brand' ELSE 'user' END AS target_type").
 		Where("story_tags.story_id = ANY(?)", storyIDs).Order("story_tags.z_index"))

@@ -24,13 +24,20 @@ const (
 )
 
 var (
-	errContentRequired = apperror.NewInvalidField("mediaKey", "A story shows one photo, one video or one thing you share.")
-	errTooManyStories  = apperror.New(apperror.Invalid, "too_many_stories",
+	errContentRequired = apperror.NewInvalidField(
+		"mediaKey",
+		"A story shows one photo, one video or one thing you share.",
+	)
+	errTooManyStories = apperror.New(apperror.Invalid, "too_many_stories",
 		fmt.Sprintf("You can have %d stories at a time. Delete one, or try again later.", maxActiveCount))
 )
 
 // CreateStory publishes a story and tells the tagged members. A repeated input.ClientID returns the stored story.
-func (s *Service) CreateStory(ctx context.Context, authorID uuid.UUID, input openapi.StoryInput) (openapi.Story, error) {
+func (s *Service) CreateStory(
+	ctx context.Context,
+	authorID uuid.UUID,
+	input openapi.StoryInput,
+) (openapi.Story, error) {
 	if (input.MediaKey == nil) == (input.SharedRef == nil) {
 		return openapi.Story{}, errContentRequired
 	}
@@ -66,7 +73,8 @@ func (s *Service) CreateStory(ctx context.Context, authorID uuid.UUID, input ope
 }
 
 func (s *Service) insertStory(tx *gorm.DB, story model.Story, input openapi.StoryInput) error {
-	active := visibility.QueryActiveStories(tx, story.AuthorID, story.CreatedAt).Where("stories.author_id = ?", story.AuthorID)
+	active := visibility.QueryActiveStories(tx, story.AuthorID, story.CreatedAt).
+		Where("stories.author_id = ?", story.AuthorID)
 	isAtLimit, err := database.HasRow(active.Offset(maxActiveCount - 1))
 	if err != nil {
 		return err

@@ -13,7 +13,10 @@ import (
 func TestCreateStoryKeepsVideoPosterAndAltText(t *testing.T) {
 	f := createFixture(t)
 	input := openapi.StoryInput{
-		ClientID: "c1", MediaKey: new(f.author.UploadVideo(t).Key), PosterKey: new(f.author.UploadImage(t).Key), AltText: new(" Fog "),
+		ClientID:  "c1",
+		MediaKey:  new(f.author.UploadVideo(t).Key),
+		PosterKey: new(f.author.UploadImage(t).Key),
+		AltText:   new(" Fog "),
 	}
 
 	created := apptest.Decode[openapi.Story](t, f.author.Post(t, "/stories", input))

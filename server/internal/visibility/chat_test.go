@@ -38,7 +38,12 @@ var chatSurfaces = []surface{
 		return f.probeWrite(t, http.MethodPost, "/chats", apptest.JSON{"type": "direct", "memberIds": []any{f.owner.ID}})
 	}},
 	{"sending a direct message", false, func(t *testing.T, f fixture) probe {
-		return f.probeWrite(t, http.MethodPost, "/messages", apptest.JSON{"chatId": f.createDirectChatID(t), "clientId": "c1", "text": "Hi"})
+		return f.probeWrite(
+			t,
+			http.MethodPost,
+			"/messages",
+			apptest.JSON{"chatId": f.createDirectChatID(t), "clientId": "c1", "text": "Hi"},
+		)
 	}},
 	{"group preview", false, func(t *testing.T, f fixture) probe {
 		f.createGroupID(t)

@@ -47,7 +47,12 @@ var postSurfaces = []surface{
 		return f.probeWrite(t, http.MethodPut, "/posts/"+f.createPostID(t)+"/like", nil)
 	}},
 	{"commenting", true, func(t *testing.T, f fixture) probe {
-		return f.probeWrite(t, http.MethodPost, "/posts/"+f.createPostID(t)+"/comments", openapi.CommentInput{ClientID: "c1", Text: "Nice"})
+		return f.probeWrite(
+			t,
+			http.MethodPost,
+			"/posts/"+f.createPostID(t)+"/comments",
+			openapi.CommentInput{ClientID: "c1", Text: "Nice"},
+		)
 	}},
 	{"owner's comment on another post", false, func(t *testing.T, f fixture) probe {
 		post := f.third.CreatePost(t)

@@ -50,13 +50,20 @@ var restrictions = []struct {
 	{name: "viewer blocks owner", apply: func(t *testing.T, f fixture) { f.viewer.BlockUser(t, f.owner.ID) }},
 	{name: "owner blocks viewer", apply: func(t *testing.T, f fixture) { f.owner.BlockUser(t, f.viewer.ID) }},
 	{name: "owner is deleted", apply: func(t *testing.T, f fixture) {
-		require.NoError(t, f.server.DB.Table("users").Where("id = ?", f.owner.ID).Update("deleted_at", apptest.StartTime).Error)
+		require.NoError(
+			t,
+			f.server.DB.Table("users").Where("id = ?", f.owner.ID).Update("deleted_at", apptest.StartTime).Error,
+		)
 	}},
 	{name: "owner is suspended", apply: func(t *testing.T, f fixture) {
 		owner := f.server.DB.Table("users").Where("id = ?", f.owner.ID)
 		require.NoError(t, owner.Update("suspended_at", apptest.StartTime).Error)
 	}},
-	{name: "buddy relation ends", isAboutAudience: true, apply: func(t *testing.T, f fixture) { f.owner.RemoveBuddy(t, f.viewer.ID) }},
+	{
+		name:            "buddy relation ends",
+		isAboutAudience: true,
+		apply:           func(t *testing.T, f fixture) { f.owner.RemoveBuddy(t, f.viewer.ID) },
+	},
 }
 
 func TestRestrictionHidesContentOnEverySurface(t *testing.T) {

@@ -27,7 +27,10 @@ func TestLegalPagesArePublicAndNameOperator(t *testing.T) {
 }
 
 func TestLegalPageEscapesOperatorDetails(t *testing.T) {
-	server := apptest.NewServer(t, func(settings *config.Config, _ *app.Dependencies) { settings.Operator.Name = "Leaf & <Co>" })
+	server := apptest.NewServer(
+		t,
+		func(settings *config.Config, _ *app.Dependencies) { settings.Operator.Name = "Leaf & <Co>" },
+	)
 
 	assert.Contains(t, string(server.Get(t, "/contact").Body), "Leaf &amp; &lt;Co&gt;")
 }

@@ -66,7 +66,8 @@ const insertAward = `
 // GrantAward stores award and returns the XP that it gave: less than the full amount near the cap, and 0 for a repeat.
 func GrantAward(tx *gorm.DB, award Award) (int, error) {
 	// The lock makes concurrent awards sum the day one after another.
-	if err := database.RequireRow(database.LockRows(tx.Table("users").Where("id = ?", award.UserID), "users")); err != nil {
+	err := database.RequireRow(database.LockRows(tx.Table("users").Where("id = ?", award.UserID), "users"))
+	if err != nil {
 		return 0, err
 	}
 	amount, err := database.FindRow[int](tx.Raw(insertAward, map[string]any{

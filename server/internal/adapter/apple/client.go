@@ -47,5 +47,11 @@ func NewClient(ctx context.Context, config Config, httpClient *http.Client, cloc
 	if err != nil {
 		return nil, err
 	}
-	return &Client{config: config, privateKey: privateKey, publicKeys: publicKeys, httpClient: httpClient, clock: clock}, nil
+	return &Client{
+		config:     config,
+		privateKey: privateKey,
+		publicKeys: publicKeys,
+		httpClient: httpClient,
+		clock:      clock,
+	}, nil
 }

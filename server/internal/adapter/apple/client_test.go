@@ -141,9 +141,16 @@ func TestClientSecretIsSignedForTeamAndApp(t *testing.T) {
 	forms := f.stubEndpoint(t, "/auth/revoke", http.StatusOK, "")
 	require.NoError(t, f.client.RevokeRefreshToken(t.Context(), "refresh-1"))
 
-	secret, err := jwt.Parse((<-forms).Get("client_secret"),
+	secret, err := jwt.Parse(
+		(<-forms).Get("client_secret"),
 		func(*jwt.Token) (any, error) { return f.privateKey.Public(), nil },
-		jwt.WithIssuer("TEAM"), jwt.WithSubject(identitytest.ClientID), jwt.WithAudience(issuer), jwt.WithExpirationRequired())
+		jwt.WithIssuer(
+			"TEAM",
+		),
+		jwt.WithSubject(identitytest.ClientID),
+		jwt.WithAudience(issuer),
+		jwt.WithExpirationRequired(),
+	)
 
 	require.NoError(t, err)
 	assert.Equal(t, "KEY", secret.Header["kid"])

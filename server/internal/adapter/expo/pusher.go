@@ -69,7 +69,10 @@ func (r result) getErrorCode() string {
 }
 
 // SendMessages implements notification.Pusher.
-func (p *Pusher) SendMessages(ctx context.Context, messages []notification.PushMessage) ([]notification.PushResult, error) {
+func (p *Pusher) SendMessages(
+	ctx context.Context,
+	messages []notification.PushMessage,
+) ([]notification.PushResult, error) {
 	var tickets []notification.PushResult
 	for batch := range slices.Chunk(messages, maxMessagesPerRequest) {
 		results, err := p.sendBatch(ctx, batch)

@@ -25,7 +25,10 @@ type fixture struct {
 func createFixture(t *testing.T) fixture {
 	t.Helper()
 	mock := startMockService(t)
-	server := apptest.NewServer(t, func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Pusher = mock.pusher })
+	server := apptest.NewServer(
+		t,
+		func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Pusher = mock.pusher },
+	)
 	recipient, follower := server.CreateMember(t), server.CreateMember(t)
 	token := recipient.EnablePush(t)
 	follower.FollowUser(t, recipient.ID)
@@ -38,8 +41,12 @@ func TestJobSendsTheMessageInExposFormat(t *testing.T) {
 	f.server.RunJobs(t)
 
 	expected := apptest.JSON{
-		"to": f.token, "body": "You have a new notification", "sound": "default", "priority": "high", "channelId": "default",
-		"data": apptest.JSON{"kind": "profile", "id": f.follower.ID.String()},
+		"to":        f.token,
+		"body":      "You have a new notification",
+		"sound":     "default",
+		"priority":  "high",
+		"channelId": "default",
+		"data":      apptest.JSON{"kind": "profile", "id": f.follower.ID.String()},
 	}
 	assert.Equal(t, [][]apptest.JSON{{expected}}, f.mock.batches)
 }

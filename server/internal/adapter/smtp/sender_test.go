@@ -65,7 +65,10 @@ func startRelay(t *testing.T, security string) (*smtp.Sender, <-chan string) {
 func TestSendDeliversTextAndHTML(t *testing.T) {
 	sender, received := startRelay(t, "none")
 
-	err := sender.Send(t.Context(), mail.Message{To: knownRecipient, Subject: "Hello", Text: "Plain", HTML: "<p>Rich</p>"})
+	err := sender.Send(
+		t.Context(),
+		mail.Message{To: knownRecipient, Subject: "Hello", Text: "Plain", HTML: "<p>Rich</p>"},
+	)
 
 	require.NoError(t, err)
 	source := <-received

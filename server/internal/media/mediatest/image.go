@@ -76,9 +76,27 @@ func BuildEXIF(orientation uint16) []byte {
 	const shortType, longType, undefinedType uint16 = 3, 4, 7
 	const directoryOffset, gpsDirectoryOffset, locationOffset = 8, 38, 56
 	return EncodeFields(
-		"MM\x00\x2a", directoryOffset,
-		uint16(2), orientationTag, shortType, 1, orientation, uint16(0), gpsDirectoryTag, longType, 1, gpsDirectoryOffset, 0,
-		uint16(1), gpsAreaTag, undefinedType, len(Location), locationOffset, 0,
+		"MM\x00\x2a",
+		directoryOffset,
+		uint16(
+			2,
+		),
+		orientationTag,
+		shortType,
+		1,
+		orientation,
+		uint16(0),
+		gpsDirectoryTag,
+		longType,
+		1,
+		gpsDirectoryOffset,
+		0,
+		uint16(1),
+		gpsAreaTag,
+		undefinedType,
+		len(Location),
+		locationOffset,
+		0,
 		Location,
 	)
 }

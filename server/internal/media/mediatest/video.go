@@ -60,7 +60,11 @@ func BuildVideo(options VideoOptions) []byte {
 		)...)
 		samples = append(samples, track.sample+Location...)
 	}
-	return slices.Concat(ftyp, BuildBox("mdat", samples), buildMoov(cmp.Or(options.EditSeconds, options.DurationSeconds), traks))
+	return slices.Concat(
+		ftyp,
+		BuildBox("mdat", samples),
+		buildMoov(cmp.Or(options.EditSeconds, options.DurationSeconds), traks),
+	)
 }
 
 // BuildBox returns a box whose payload is EncodeFields(fields...).
@@ -116,5 +120,16 @@ var RotatedMatrix = [9]int32{1: fixedPointOne, 3: -fixedPointOne, 8: 1 << 30}
 
 func buildVideoEntry(codec string) []byte {
 	compressorName := EncodeFields(byte(len(DeviceName)), DeviceName, make([]byte, 31-len(DeviceName)))
-	return BuildBox(codec, 0, 1, 0, DeviceName, [26]byte{}, compressorName, 0, BuildBox("avcC", 1), BuildBox("uuid", Location))
+	return BuildBox(
+		codec,
+		0,
+		1,
+		0,
+		DeviceName,
+		[26]byte{},
+		compressorName,
+		0,
+		BuildBox("avcC", 1),
+		BuildBox("uuid", Location),
+	)
 }

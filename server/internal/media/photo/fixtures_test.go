@@ -70,7 +70,11 @@ func buildWebP(flags byte, chunks ...[]byte) []byte {
 func buildMarkedWebP(t testing.TB, orientation uint16) []byte {
 	frame, err := base64.StdEncoding.DecodeString(markedVP8Frame)
 	require.NoError(t, err)
-	return buildWebP(webpEXIFFlag, buildRIFFChunk("VP8 ", frame), buildRIFFChunk("EXIF", mediatest.BuildEXIF(orientation)))
+	return buildWebP(
+		webpEXIFFlag,
+		buildRIFFChunk("VP8 ", frame),
+		buildRIFFChunk("EXIF", mediatest.BuildEXIF(orientation)),
+	)
 }
 
 // buildMarkedFiles returns a marked image of 40 × 20 pixels with EXIF, by format name.

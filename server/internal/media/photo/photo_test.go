@@ -170,6 +170,9 @@ func TestProcessRefusesTooManyScans(t *testing.T) {
 func FuzzProcessToleratesAnyMetadata(f *testing.F) {
 	f.Add(mediatest.BuildEXIF(6), buildP3Profile(srgbCurveTag))
 	f.Fuzz(func(t *testing.T, exif, profile []byte) {
-		requireResult(t, encodePNG(t, mediatest.NewMarkedImage(2, 2), buildPNGChunk("eXIf", exif), buildPNGProfileChunk(t, profile)))
+		requireResult(
+			t,
+			encodePNG(t, mediatest.NewMarkedImage(2, 2), buildPNGChunk("eXIf", exif), buildPNGProfileChunk(t, profile)),
+		)
 	})
 }

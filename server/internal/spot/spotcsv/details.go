@@ -28,8 +28,11 @@ func parseDetails(header header, cells []string, clean CleanFunc) (details opena
 		return details, refuseFile(encodingAdvice)
 	}
 	if len(cells) > len(header.cells) {
-		return details, refuseFile("It has %d cells, but the header has %d. Put values that hold the separator in quotation marks.",
-			len(cells), len(header.cells))
+		return details, refuseFile(
+			"It has %d cells, but the header has %d. Put values that hold the separator in quotation marks.",
+			len(cells),
+			len(header.cells),
+		)
 	}
 	getCell := func(column string) string { return header.getCell(cells, column) }
 	details = openapi.StaffSpotDetails{
@@ -61,5 +64,8 @@ func refuseValue(column, value, expected string) error {
 	if value == "" {
 		return apperror.NewInvalidField(column, fmt.Sprintf("The cell is empty. Use %s.", expected))
 	}
-	return apperror.NewInvalidField(column, fmt.Sprintf("“%s” isn’t valid. Use %s.", text.Truncate(value, maxQuotedLength), expected))
+	return apperror.NewInvalidField(
+		column,
+		fmt.Sprintf("“%s” isn’t valid. Use %s.", text.Truncate(value, maxQuotedLength), expected),
+	)
 }

@@ -29,7 +29,8 @@ type header struct {
 	repeatedColumn string
 }
 
-// findHeader returns the first row that has every required column under one of the delimiters, and a reader of the rows below it.
+// findHeader returns the first row that has every required column under one of the delimiters,
+// and a reader of the rows below it.
 func findHeader(content string) (*recordReader, header, error) {
 	fewestMissing := requiredColumns
 	for _, delimiter := range delimiters {
@@ -50,7 +51,9 @@ func findHeader(content string) (*recordReader, header, error) {
 		}
 	}
 	return nil, header{}, refuseFile(
-		"The header row lacks these columns: %s. Use a CSV file with commas, semicolons or tabs.", strings.Join(fewestMissing, ", "))
+		"The header row lacks these columns: %s. Use a CSV file with commas, semicolons or tabs.",
+		strings.Join(fewestMissing, ", "),
+	)
 }
 
 func parseHeader(record record) header {

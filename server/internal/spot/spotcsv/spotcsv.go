@@ -49,7 +49,10 @@ func readRows(records *recordReader, header header, clean CleanFunc) ([]openapi.
 			break
 		}
 		if err != nil {
-			problems = append(problems, problem{record.rowNumber, refuseFile("A quotation mark is misplaced or never closed.")})
+			problems = append(
+				problems,
+				problem{record.rowNumber, refuseFile("A quotation mark is misplaced or never closed.")},
+			)
 			break
 		}
 		details, err := parseDetails(header, record.cells, clean)
