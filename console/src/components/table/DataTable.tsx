@@ -39,7 +39,7 @@ export function ListView<Row>({
     <>
       <div className="flex flex-wrap items-center gap-2">
         <SearchField label={`Search ${label.toLowerCase()}`} />
-        {filters}
+        <div className="flex flex-wrap gap-2">{filters}</div>
       </div>
       <QueryView query={list}>
         {({ items, nextCursor }) => (
