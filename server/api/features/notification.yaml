@@ -143,7 +143,7 @@ components:
         socialPausedUntil:
           type: string
           format: date-time
-          description: Until then only messages are pushed. Absent while there is no pause.
+          description: Until then only messages and notices from staff are pushed. Absent while there is no pause.
     NotificationSettingsUpdate:
       type: object
       additionalProperties: false

@@ -97,6 +97,12 @@ func (s *Service) applyCaseAction(tx *transaction, action openapi.CaseAction, ca
 	if err != nil {
 		return err
 	}
+	// A story with tags locks its author before their chats, so a suspension must too.
+	if action == openapi.CaseActionSuspend && lockedCase.AuthorID != nil {
+		if _, err := lockMember(tx.db, *lockedCase.AuthorID); apperror.IgnoreNotFound(err) != nil {
+			return err
+		}
+	}
 	state, err := loadCaseState(tx.db, lockedCase)
 	if err != nil {
 		return err

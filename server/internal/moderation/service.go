@@ -62,7 +62,7 @@ type transaction struct {
 }
 
 // runTransaction runs change in one transaction. Unless suspendedID is nil, that member's sessions end with it.
-// Rows are locked in this order: post, case, chat, member, notice.
+// Rows are locked in this order: post, case, member, chat, notice.
 func (s *Service) runTransaction(
 	ctx context.Context,
 	suspendedID *uuid.UUID,

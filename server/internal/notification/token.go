@@ -74,11 +74,12 @@ func (s *Service) queryDevices(db *gorm.DB, topic openapi.NotificationTopic, use
 		Select("push_tokens.id AS token_id, push_tokens.token, settings.show_names IS TRUE AS show_names").
 		Joins("JOIN users ON users.id = push_tokens.user_id AND users.deleted_at IS NULL").
 		Joins("JOIN sessions ON sessions.id = push_tokens.session_id AND sessions.expires_at > ?", now).
-		Joins("JOIN consents ON consents.user_id = users.id AND consents.kind = ? AND consents.granted", openapi.ConsentKindPush).
+		Joins("JOIN consents ON consents.user_id = users.id AND consents.kind = ? AND consents.granted",
+			openapi.ConsentKindPush).
 		Joins("LEFT JOIN notification_settings settings ON settings.user_id = users.id").
 		Where("push_tokens.user_id = ANY(?)", model.Array[uuid.UUID](userIDs)).
 		Where("settings.muted_topics IS NULL OR ? <> ALL(settings.muted_topics)", topic)
-	if topic == openapi.NotificationTopicMessages {
+	if topic == openapi.NotificationTopicMessages || topic == openapi.NotificationTopicTeam {
 		return query
 	}
 	return query.Where("settings.social_paused_until IS NULL OR settings.social_paused_until <= ?", now)
