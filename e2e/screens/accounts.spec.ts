@@ -15,7 +15,7 @@ test('welcome and sign-up', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Create account' }).click();
   await captureScreen(page, 'sign-up-errors');
   await page.getByRole('link', { name: 'Privacy' }).click();
-  await captureScreen(page, 'privacy');
+  await captureScreen(page, 'legal');
 });
 
 test('provider sign-up and age refusal', async ({ openApp }) => {
@@ -64,4 +64,6 @@ test('settings', async ({ openApp }) => {
   await captureScreen(page, 'settings');
   await page.getByRole('button', { name: 'Verify your email' }).click();
   await captureScreen(page, 'verify-email');
+  await page.getByRole('button', { name: 'Use another address' }).click();
+  await captureScreen(page, 'change-email');
 });

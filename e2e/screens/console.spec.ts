@@ -2,12 +2,13 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, logInDemoMember } from '../support';
+import { captureColorSchemes, expect, logInDemoMember } from '../support';
 import { DESKTOP_VIEWPORT, loadConsolePage, submitDialog, TABLET_VIEWPORT, test } from '../support/console';
 import { createPagePaths } from '../support/console-data';
 
-function capturePage(page: Page, name: string) {
-  return captureScreen(page, `console-${name}`, [TABLET_VIEWPORT, DESKTOP_VIEWPORT]);
+async function capturePage(page: Page, name: string) {
+  await captureColorSchemes(page, `console-${name}`, TABLET_VIEWPORT);
+  await captureColorSchemes(page, `console-${name}`, DESKTOP_VIEWPORT);
 }
 
 test('console pages', async ({ openConsole }) => {

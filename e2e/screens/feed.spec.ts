@@ -31,6 +31,12 @@ test('home', async ({ openApp }) => {
   await captureScreen(page, 'post-options');
 });
 
+test('plus menu', async ({ openApp }) => {
+  const page = await openApp(await logInDemoMember('author'));
+  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await captureScreen(page, 'plus-menu');
+});
+
 test('home without posts', async ({ openApp }) => {
   const page = await openApp(await createMember());
   await selectFeed(page, 'Buddies');

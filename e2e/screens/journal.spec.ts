@@ -14,6 +14,9 @@ test('journal tabs', async ({ openApp }) => {
   const page = await openApp(await logInDemoMember(), '/journal');
   await expect(page.getByText('Long walk by the lake')).toBeVisible();
   await captureScreen(page, 'journal-entries');
+  await page.getByText('Long walk by the lake').click();
+  await captureScreen(page, 'journal-edit-entry');
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('tab', { name: 'Week' }).click();
   await captureScreen(page, 'journal-week');

@@ -95,6 +95,9 @@ test('brand and product', async ({ openApp }) => {
 
   const ownerPage = await openApp(await logInDemoMember('brand'), '/profile');
   await captureWhenShown(ownerPage, 'Stone planter', 'brand-own');
+  await pressButton(ownerPage, 'Add product');
+  await captureScreen(ownerPage, 'brand-new-product');
+  await pressButton(ownerPage, 'Back');
   for (const name of ['Stone planter', 'Product options', 'Edit product']) await pressButton(ownerPage, name);
   await captureWhenShown(ownerPage, 'Save product', 'brand-edit-product');
 });
