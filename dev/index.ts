@@ -4,5 +4,7 @@ import { startApp } from '@/start-app';
 
 import { createDevAdapters } from './adapters';
 import { findDevApiUrl } from './api-url';
+import { isDesktopBrowser, showPhoneFrame } from './phone-frame';
 
-startApp({ apiUrl: findDevApiUrl(), adapters: createDevAdapters() });
+if (isDesktopBrowser()) showPhoneFrame();
+else startApp({ apiUrl: findDevApiUrl(), adapters: createDevAdapters() });
