@@ -89,7 +89,7 @@ test('a blocked member is absent from the search until they are unblocked', asyn
   await expect(page.getByText('Nobody by that name')).toBeVisible();
 
   await page.goto('/settings');
-  for (const name of ['Blocked members', `Unblock ${other.displayName}`, 'Unblock'])
+  for (const name of ['Blocked members 1', `Unblock ${other.displayName}`, 'Unblock'])
     await page.getByRole('button', { name, exact: true }).click();
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
 

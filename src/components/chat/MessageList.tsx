@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useRef, useState } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, IconButton, Spinner, Text } from '@/components/ui';
 import type { Chat, ChatDetail, MessagePage } from '@/dtos';
@@ -44,6 +45,7 @@ function renderRow(row: ThreadRow, chat: Chat) {
 /** A chat's virtualised messages, which start at the newest and page upward. */
 export function MessageList({ detail, thread }: { detail: ChatDetail; thread: MessagePage }) {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const isMotionReduced = useReducedMotion();
   const [isAtEnd, setIsAtEnd] = useState(true);
   const history = useThreadHistory(detail.chat.id, thread.nextCursor);
   const rows = useThreadRows(detail, [...thread.items, ...history.messages], history.hasMore);
@@ -51,8 +53,8 @@ export function MessageList({ detail, thread }: { detail: ChatDetail; thread: Me
 
   const lastQueuedId = rows.findLast((row) => row.type === 'queued')?.id;
   useEffect(() => {
-    if (lastQueuedId) listRef.current?.scrollToEnd();
-  }, [lastQueuedId]);
+    if (lastQueuedId) listRef.current?.scrollToEnd({ animated: !isMotionReduced });
+  }, [lastQueuedId, isMotionReduced]);
 
   // FlashList follows a shrinking viewport with an animated scroll, which falls behind the opening keyboard.
   function keepEndVisible() {
@@ -90,7 +92,7 @@ export function MessageList({ detail, thread }: { detail: ChatDetail; thread: Me
           variant="surface"
           count={unseenCount}
           className="absolute bottom-2 right-4"
-          onPress={() => listRef.current?.scrollToEnd()}
+          onPress={() => listRef.current?.scrollToEnd({ animated: !isMotionReduced })}
         />
       )}
     </View>

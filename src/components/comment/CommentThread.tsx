@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { KeyboardScreen, PagedList, ScreenHeader } from '@/components/containers';
 import { PostCard } from '@/components/post/PostCard';
@@ -22,6 +23,7 @@ export function CommentThread({ post, startsAtComments }: { post: Post; startsAt
   const { query, rows } = useCommentRows(post.id);
   const listRef = useRef<FlashListRef<CommentRowItem>>(null);
   const inputRef = useRef<TextInput>(null);
+  const isMotionReduced = useReducedMotion();
   const [isMediaVisible, setIsMediaVisible] = useState(true);
 
   const getMediaEndOffset = () => (listRef.current?.getFirstItemOffset() ?? 0) - POST_FOOTER_HEIGHT;
@@ -32,7 +34,7 @@ export function CommentThread({ post, startsAtComments }: { post: Post; startsAt
   }
 
   function scrollToNewestComment() {
-    listRef.current?.scrollToOffset({ offset: getMediaEndOffset(), animated: true });
+    listRef.current?.scrollToOffset({ offset: getMediaEndOffset(), animated: !isMotionReduced });
   }
 
   return (

@@ -20,5 +20,13 @@ export function DraftImage({ media }: { media: DraftMedia }) {
     );
   }
   // A disk cache would keep a copy of a discarded photo.
-  return <Image source={uri} alt="" cachePolicy="memory" transition={FADE_IN_MS} className="h-full w-full" />;
+  return (
+    <Image
+      source={uri}
+      accessibilityLabel=""
+      cachePolicy="memory"
+      transition={FADE_IN_MS}
+      className="h-full w-full"
+    />
+  );
 }

@@ -17,7 +17,7 @@ export function PushPreview({ showNames }: { showNames: boolean }) {
       className="my-2 rounded-media bg-primary-soft px-3 py-5"
     >
       <Card className="flex-row items-center gap-2.5 p-3">
-        <Image source={appIcon} className="h-9 w-9 rounded-[9px]" />
+        <Image source={appIcon} accessibilityLabel="" className="h-9 w-9 rounded-[9px]" />
         <View className="flex-1">
           <View className="flex-row justify-between">
             <Text variant="smallStrong">Sepal</Text>

@@ -63,7 +63,7 @@ function TourSlide({ title, message, image, icon }: (typeof TOUR_SLIDES)[number]
   return (
     <View className="items-center gap-2 px-4" style={{ width }}>
       <View className="w-full overflow-hidden rounded-sheet" style={{ height: height * IMAGE_HEIGHT_RATIO }}>
-        <Image source={image} alt="" className="size-full" />
+        <Image source={image} accessibilityLabel="" className="size-full" />
       </View>
       <View className="-mt-10 rounded-full bg-background p-1.5">
         <IconBadge icon={icon} size={52} />

@@ -64,7 +64,7 @@ function InterestTile({ interest, isSelected, onPress }: InterestTileProps) {
       onPress={onPress}
       className="aspect-[3/2] justify-end overflow-hidden rounded-card bg-primary-soft active:opacity-80"
     >
-      <Image source={INTEREST_IMAGES[interest.id]} alt="" className="absolute inset-0" />
+      <Image source={INTEREST_IMAGES[interest.id]} accessibilityLabel="" className="absolute inset-0" />
       <LinearGradient colors={[`${scrim}00`, `${scrim}CC`]} className="px-3.5 pb-3 pt-9">
         <Text variant="bodyStrong" color="on-picture" numberOfLines={1}>
           {interest.name}

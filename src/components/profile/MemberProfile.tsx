@@ -1,5 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { View } from 'react-native';
 
 import { HelloButton } from '@/components/chat/HelloButton';
 import { BuddyButton } from '@/components/people/BuddyButton';
@@ -29,12 +28,13 @@ export function MemberProfile({ profile, onRefresh }: { profile: Profile; onRefr
           onPress={() => showActionSheet({ title: user.displayName, actions: options })}
         />
       }
-    >
-      <View className="flex-row flex-wrap gap-2.5">
-        <FollowButton person={profile} className="grow" />
-        {showsBuddyButton && <BuddyButton person={profile} className="grow" />}
-        <HelloButton person={profile} className="grow" />
-      </View>
-    </ProfileView>
+      primaryButton={<FollowButton person={profile} className="grow" />}
+      secondaryButtons={
+        <>
+          {showsBuddyButton && <BuddyButton person={profile} className="grow" />}
+          <HelloButton person={profile} className="grow" />
+        </>
+      }
+    />
   );
 }

@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback } from 'react';
-import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -54,15 +53,16 @@ export function OwnProfile({ isTab }: { isTab?: boolean }) {
           />
         </>
       }
-    >
-      <View className="flex-row flex-wrap gap-2.5">
+      primaryButton={
         <Button
           compact
           label="Edit profile"
           className="grow"
           onPress={() => navigation.navigate('EditProfile')}
         />
-        {role === 'brand' ? (
+      }
+      secondaryButtons={
+        role === 'brand' ? (
           <Button
             compact
             label="Add product"
@@ -80,8 +80,9 @@ export function OwnProfile({ isTab }: { isTab?: boolean }) {
             loading={isSharing}
             onPress={shareInviteLink}
           />
-        )}
-      </View>
+        )
+      }
+    >
       {role !== 'brand' && <LevelCard />}
       <ProfileShortcuts />
     </ProfileView>

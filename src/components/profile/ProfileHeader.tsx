@@ -1,10 +1,13 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ProfileStoryAvatar } from '@/components/story/ProfileStoryAvatar';
 import { Tag, Text } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useInterests } from '@/queries/profile/use-interests';
 import { useMe } from '@/stores/session.store';
+import { pluralise } from '@/utils/format';
 
 import type { ProfileContent } from './profile-props';
 import { ProfileCountRow } from './ProfileCountRow';
@@ -25,8 +28,35 @@ function InterestTags({ interestIds }: { interestIds: string[] }) {
   );
 }
 
+function FollowersLink({ profile: { user, counts } }: { profile: ProfileContent }) {
+  const navigation = useAppNavigation();
+  if (!counts) return null;
+
+  return (
+    <>
+      {' · '}
+      <Text
+        role="link"
+        variant="smallStrong"
+        color="primary"
+        onPress={() =>
+          navigation.push('Follows', { userId: user.id, displayName: user.displayName, list: 'followers' })
+        }
+      >
+        {pluralise(counts.followers, 'follower')}
+      </Text>
+    </>
+  );
+}
+
+interface ProfileHeaderProps {
+  profile: ProfileContent;
+  /** Stands beside a brand's avatar, where a member has their counts. */
+  brandButton: ReactNode;
+}
+
 /** A member's avatar, which overlaps the cover above it, with their counts, name, bio and interests. */
-export function ProfileHeader({ profile }: { profile: ProfileContent }) {
+export function ProfileHeader({ profile, brandButton }: ProfileHeaderProps) {
   const { user, bio, level, interests } = profile;
   const isBrand = user.role === 'brand';
 
@@ -34,13 +64,13 @@ export function ProfileHeader({ profile }: { profile: ProfileContent }) {
     <View className="gap-1">
       <View className="-ml-1 -mt-9 mb-1 flex-row items-end gap-3">
         <View className={isBrand ? 'rounded-[26px] bg-background p-1' : 'rounded-full bg-background p-1'}>
-          <ProfileStoryAvatar
-            user={user}
-            size={84}
-            className={isBrand ? 'rounded-[22px]' : undefined}
-          />
+          <ProfileStoryAvatar user={user} size={84} className={isBrand ? 'rounded-[22px]' : undefined} />
         </View>
-        <ProfileCountRow profile={profile} />
+        {isBrand ? (
+          <View className="flex-1 items-end pb-1">{brandButton}</View>
+        ) : (
+          <ProfileCountRow profile={profile} />
+        )}
       </View>
       <View>
         <View className="flex-row flex-wrap items-center gap-x-2">
@@ -50,7 +80,8 @@ export function ProfileHeader({ profile }: { profile: ProfileContent }) {
           {user.role !== 'member' && <Tag icon={BadgeCheck} label={ROLE_LABELS[user.role]} />}
         </View>
         <Text variant="small" color="foreground-muted">
-          {isBrand ? `@${user.handle}` : `@${user.handle} · Level ${level}`}
+          @{user.handle}
+          {isBrand ? <FollowersLink profile={profile} /> : ` · Level ${level}`}
         </Text>
       </View>
       {bio !== '' && <Text>{bio}</Text>}

@@ -28,8 +28,10 @@ interface ProfileViewProps {
   /** `IconButton`s of the `overlay` variant. */
   coverActions: ReactNode;
   onRefresh: () => void;
-  /** The controls between the header and the grid. */
-  children: ReactNode;
+  primaryButton: ReactNode;
+  secondaryButtons: ReactNode;
+  /** The blocks between the buttons and the grid. */
+  children?: ReactNode;
 }
 
 /** Keeps the status bar legible and the way back in reach once the cover has scrolled away. */
@@ -47,7 +49,15 @@ function TitleBar({ title }: { title?: string }) {
 }
 
 /** A whole profile that scrolls as one: cover, header, controls, and posts or a brand's products. */
-export function ProfileView({ profile, isTab, coverActions, onRefresh, children }: ProfileViewProps) {
+export function ProfileView({
+  profile,
+  isTab,
+  coverActions,
+  onRefresh,
+  primaryButton,
+  secondaryButtons,
+  children,
+}: ProfileViewProps) {
   const { user, coverUrl } = profile;
   const [section, setSection] = useState<'products' | 'posts'>('products');
   const [isScrolled, setIsScrolled] = useState(false);
@@ -66,8 +76,12 @@ export function ProfileView({ profile, isTab, coverActions, onRefresh, children 
         <CoverHeader url={coverUrl} height={COVER_HEIGHT} hideBackButton={isTab} actions={coverActions} />
       </View>
       <View className="gap-3.5">
-        <ProfileHeader profile={profile} />
+        <ProfileHeader profile={profile} brandButton={primaryButton} />
         <OfflineBanner />
+        <View className="flex-row flex-wrap gap-2.5">
+          {!isBrand && primaryButton}
+          {secondaryButtons}
+        </View>
         {children}
         <ShopLinks profile={profile} />
         {isBrand && (

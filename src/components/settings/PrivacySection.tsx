@@ -1,8 +1,8 @@
-import Ban from 'lucide-react-native/icons/ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 
+import { BlockedMembersRow } from '@/components/privacy/BlockedMembersRow';
 import { ListRow, RowGroup, SwitchRow } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useUpdateProfile } from '@/queries/profile/use-update-profile';
@@ -22,7 +22,7 @@ export function PrivacySection() {
         title="Consents and privacy"
         onPress={() => navigation.navigate('Privacy')}
       />
-      <ListRow icon={Ban} title="Blocked members" onPress={() => navigation.navigate('BlockedMembers')} />
+      <BlockedMembersRow />
       <SwitchRow
         icon={UserRoundSearch}
         title="Suggest me to others"

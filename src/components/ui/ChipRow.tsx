@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, type ChipContent } from './Chip';
 
@@ -18,13 +19,17 @@ interface ChipRowProps<Value> {
 export function ChipRow<Value>({ options, value, onChange, className }: ChipRowProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const [chipCenters, setChipCenters] = useState<Partial<Record<string, number>>>({});
   const selectedCenter = chipCenters[String(value)];
 
   useEffect(() => {
     if (selectedCenter === undefined) return;
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
-  }, [selectedCenter, windowWidth]);
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedCenter - windowWidth / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedCenter, windowWidth, isMotionReduced]);
 
   function recordChipLayout(optionValue: Value, { x, width }: LayoutRectangle) {
     setChipCenters((centers) => ({ ...centers, [String(optionValue)]: x + width / 2 }));

@@ -25,7 +25,7 @@ export function WelcomeScreen() {
   return (
     <View className="flex-1 bg-picture">
       <LightStatusBar />
-      <Image source={welcomeImage} alt="" contentPosition="top" className="absolute inset-0" />
+      <Image source={welcomeImage} accessibilityLabel="" contentPosition="top" className="absolute inset-0" />
       <ScrollView bounces={false} contentContainerClassName="grow justify-between">
         <View
           className="flex-row flex-wrap justify-between gap-2 px-4 pt-2"

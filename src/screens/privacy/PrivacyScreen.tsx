@@ -1,4 +1,3 @@
-import Ban from 'lucide-react-native/icons/ban';
 import Bug from 'lucide-react-native/icons/bug';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -7,6 +6,7 @@ import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { DiscreetModeRow } from '@/components/discreet-mode/DiscreetModeRow';
 import { PushDeviceNotice } from '@/components/notification/PushDeviceNotice';
 import { AccountDataRows } from '@/components/privacy/AccountDataRows';
+import { BlockedMembersRow } from '@/components/privacy/BlockedMembersRow';
 import { ConsentRows } from '@/components/privacy/ConsentRows';
 import { RowSkeleton } from '@/components/skeleton';
 import { ListRow, Notice, RowGroup, SwitchRow } from '@/components/ui';
@@ -58,7 +58,7 @@ export function PrivacyScreen() {
           title="What we store, and why"
           onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
         />
-        <ListRow icon={Ban} title="Blocked members" onPress={() => navigation.navigate('BlockedMembers')} />
+        <BlockedMembersRow />
         <AccountDataRows />
       </RowGroup>
     </ScrollScreen>

@@ -4,7 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
+import { clamp, useReducedMotion } from 'react-native-reanimated';
 
 import { Screen, ScreenFooter } from '@/components/containers';
 import { WorkLoader } from '@/components/knowledge/WorkLoader';
@@ -50,11 +50,13 @@ function CookingMode({ recipe }: { recipe: Recipe }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const navigation = useAppNavigation();
   const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
   const pagerRef = useRef<ScrollView>(null);
   const [stepIndex, setStepIndex] = useState(0);
   const lastIndex = recipe.steps.length - 1;
 
-  const scrollToStep = (index: number) => pagerRef.current?.scrollTo({ x: index * width });
+  const scrollToStep = (index: number) =>
+    pagerRef.current?.scrollTo({ x: index * width, animated: !isMotionReduced });
 
   function finishCooking() {
     clearCookingProgress(recipe.id);

@@ -11,6 +11,7 @@ import { useCrashReportStore } from '@/stores/crash-report.store';
 import { useSessionStore } from '@/stores/session.store';
 import { buildMe } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
+import { buildPerson } from '@tests/support/people-fixtures';
 import { renderScreen, setOnline } from '@tests/support/render';
 import { pressButton } from '@tests/support/user-actions';
 
@@ -27,6 +28,17 @@ it.each([
   await userEvent.press(await screen.findByRole('switch', { name: 'Journal' }));
 
   expect(onNavigate).toHaveBeenCalledWith(expectedRoute, undefined);
+});
+
+it.each([
+  ['1', null],
+  ['1+', 'next-page'],
+])('shows %s blocked members when the next cursor is %s', async (expectedCount, nextCursor) => {
+  mockApi.get('/me/blocks', { items: [buildPerson()], nextCursor });
+
+  await renderScreen(<PrivacyScreen />);
+
+  expect(await screen.findByText(expectedCount)).toBeOnTheScreen();
 });
 
 it('turns on crash reports although the consents failed to load', async () => {
