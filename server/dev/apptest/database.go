@@ -4,9 +4,6 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
-	"fmt"
-	"io/fs"
 	"os"
 	"strings"
 	"sync"
@@ -36,30 +33,13 @@ var prepareTemplate = sync.OnceValues(func() (template, error) {
 	if err != nil {
 		return template{}, err
 	}
-	digest, err := hashMigrations()
+	name, err := localenv.BuildTemplateName("sepal_template", "")
 	if err != nil {
 		return template{}, err
 	}
-	name := fmt.Sprintf("sepal_template_%.6x", digest)
 	err = cluster.EnsureDatabase(ctx, name, func(db *gorm.DB) error { return migrations.Apply(ctx, db) })
 	return template{cluster: cluster, name: name}, err
 })
-
-func hashMigrations() ([]byte, error) {
-	names, err := fs.Glob(migrations.Files, "*.sql")
-	if err != nil {
-		return nil, err
-	}
-	digest := sha256.New()
-	for _, name := range names {
-		content, err := migrations.Files.ReadFile(name)
-		if err != nil {
-			return nil, err
-		}
-		digest.Write(append([]byte(name), content...))
-	}
-	return digest.Sum(nil), nil
-}
 
 func createDatabase(t *testing.T) *gorm.DB {
 	t.Helper()
