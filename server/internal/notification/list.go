@@ -48,14 +48,10 @@ func (s *Service) ListNotifications(ctx context.Context, readerID uuid.UUID, top
 }
 
 // queryNotifications selects the rows of readerID whose actor, comment and target that reader may still see.
-// Its subqueries are scalar, because PostgreSQL may answer EXISTS by hashing a whole table.
 func (s *Service) queryNotifications(db *gorm.DB, readerID uuid.UUID) *gorm.DB {
 	hasActor := db.Table("(?) AS actors", queryActors(db, readerID).Limit(1)).Select("true")
-	hasComment := visibility.QueryComments(db, readerID).Select("true").Where("comments.id = notifications.comment_id")
-	query := db.Table("notifications").Where("notifications.recipient_id = ?", readerID).
-		Where("notifications.kind = ANY(?) OR (?)", listKinds(openapi.NotificationTopicTeam), hasActor).
-		Where("notifications.comment_id IS NULL OR (?)", hasComment)
-	return s.cards.ExcludeHiddenTargets(query, readerID, "notifications.link_kind", "notifications.link_id")
+	return visibility.QueryNotifications(db, readerID, s.clock.Now()).
+		Where("notifications.kind = ANY(?) OR (?)", listKinds(openapi.NotificationTopicTeam), hasActor)
 }
 
 // queryActors selects the visible actors of the enclosing query's notification, newest first.

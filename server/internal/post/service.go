@@ -66,10 +66,11 @@ func (r postRow) Position() pagination.Position {
 }
 
 // selectPostRows adds the columns of postRow to a query of visible posts.
+// With EXISTS in place of the scalar subquery, PostgreSQL would read every like that the viewer ever gave.
 func selectPostRows(posts *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return posts.Joins("JOIN users ON users.id = posts.author_id").Select(
 		"posts.*, "+person.SummaryColumns+`, posts.author_id = ? AS is_own,
-		EXISTS (SELECT FROM likes WHERE likes.user_id = ? AND likes.post_id = posts.id) AS liked, (?) AS spot_name`,
+		(SELECT true FROM likes WHERE likes.user_id = ? AND likes.post_id = posts.id) IS TRUE AS liked, (?) AS spot_name`,
 		viewerID, viewerID, querySpotName(posts, viewerID))
 }
 

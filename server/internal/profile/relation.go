@@ -31,7 +31,7 @@ var (
 
 func (r relation) queryCount(db *gorm.DB, viewerID, ownerID uuid.UUID) *gorm.DB {
 	rows := db.Table(r.table).Where(r.ownerColumn+" = ?", ownerID)
-	return visibility.ExcludeHiddenUsers(rows, viewerID, r.listedColumn).Select("count(*)")
+	return visibility.ExcludeHiddenUsersInBulk(rows, viewerID, r.listedColumn).Select("count(*)")
 }
 
 // ListFollowers returns the visible followers of a visible member, newest first.

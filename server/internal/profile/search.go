@@ -23,7 +23,7 @@ const minSubstringLength = 3
 // matchesPattern folds the pattern in a subquery, so that a generic plan does not fold it again for every row.
 const matchesPattern = "users.search_text LIKE (SELECT fold_text(?))"
 
-// searchPosition locates a match. Rank 0 is the exact handle, 1 the start of a word, and 2 any other part.
+// searchPosition locates a match. Rank 0 is the start of the handle, 1 that of another word, and 2 any other part.
 type searchPosition struct {
 	Rank   int8   `json:"r"`
 	Handle string `json:"h"`
@@ -47,15 +47,28 @@ func (s *Service) SearchPeople(ctx context.Context, viewerID uuid.UUID, query, c
 		return person.Page{Items: []openapi.Person{}}, err
 	}
 	db := s.db.WithContext(ctx)
-	matches := db.Table("(?) AS users", queryMatches(db, viewerID, term)).
-		Select(person.Columns+", match_rank", person.BindViewer(viewerID))
-	if after != nil {
-		matches = matches.Where("(match_rank, users.handle) > (?, ?)", after.Rank, after.Handle)
+	// A common term fills the page from the index on handles, without ranking thousands of other matches.
+	page, err := s.findMatches(db, viewerID, queryHandleMatches(db, viewerID, term), after)
+	if err != nil || page.NextCursor != nil {
+		return page, err
 	}
-	matches = matches.Order("match_rank, users.handle").Limit(pagination.PageSize + 1)
-	return pagination.FindPage(matches, searchRow.getPosition, func(row searchRow) openapi.Person {
+	return s.findMatches(db, viewerID, queryMatches(db, viewerID, term), after)
+}
+
+func (s *Service) findMatches(db *gorm.DB, viewerID uuid.UUID, matches *gorm.DB, after *searchPosition) (person.Page, error) {
+	query := db.Table("(?) AS users", matches).Select(person.Columns+", match_rank", person.BindViewer(viewerID))
+	if after != nil {
+		query = query.Where("(match_rank, users.handle) > (?, ?)", after.Rank, after.Handle)
+	}
+	query = query.Order("match_rank, users.handle").Limit(pagination.PageSize + 1)
+	return pagination.FindPage(query, searchRow.getPosition, func(row searchRow) openapi.Person {
 		return row.PresentPerson(s.signer)
 	})
+}
+
+func queryHandleMatches(db *gorm.DB, viewerID uuid.UUID, term string) *gorm.DB {
+	return visibility.QueryUsers(db, viewerID).Select("users.*, 0 AS match_rank").
+		Where("users.handle >= ? AND users.handle < ?", term, term+string(utf8.MaxRune))
 }
 
 func queryMatches(db *gorm.DB, viewerID uuid.UUID, term string) *gorm.DB {
@@ -65,7 +78,7 @@ func queryMatches(db *gorm.DB, viewerID uuid.UUID, term string) *gorm.DB {
 		pattern = wordStartPattern
 	}
 	return visibility.QueryUsers(db, viewerID).
-		Select("users.*, CASE WHEN users.handle = ? THEN 0 WHEN "+matchesPattern+" THEN 1 ELSE 2 END AS match_rank",
+		Select("users.*, CASE WHEN starts_with(users.handle, ?) THEN 0 WHEN "+matchesPattern+" THEN 1 ELSE 2 END AS match_rank",
 			term, wordStartPattern).
 		Where(matchesPattern, pattern)
 }

@@ -61,6 +61,6 @@ func queryScores(db *gorm.DB, periodStart time.Time) *gorm.DB {
 }
 
 func queryRankedScores(db *gorm.DB, viewerID uuid.UUID, periodStart time.Time) *gorm.DB {
-	return visibility.ExcludeHiddenUsers(queryScores(db, periodStart), viewerID, "leaderboard_scores.user_id").
+	return visibility.ExcludeHiddenUsersInBulk(queryScores(db, periodStart), viewerID, "leaderboard_scores.user_id").
 		Where("user_id NOT IN (SELECT id FROM users WHERE hidden_from_leaderboard OR role IN ('brand', 'moderator'))")
 }

@@ -8,7 +8,7 @@ import (
 // QuerySpots selects the spots that viewerID may see. A public spot ignores its author's state:
 // if it vanished on a block, a suspension or a deletion, the viewer would learn who added it.
 func QuerySpots(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	isSharedWithViewer := restrictToAudience(ExcludeHiddenUsers(db, viewerID, "spots.author_id"), viewerID, "spots")
+	isSharedWithViewer := ExcludeHiddenUsers(restrictToAudience(db, viewerID, "spots"), viewerID, "spots.author_id")
 	return excludeModerated(db.Table("spots"), viewerID, "spots").
 		Where(db.Where("spots.audience = 'members'").Or(isSharedWithViewer))
 }

@@ -9,16 +9,19 @@ import (
 
 // The subqueries do not refer to the outer row, so PostgreSQL runs each once and hashes the result.
 const (
-	hiddenUserIDs = `SELECT blocked_id FROM blocks WHERE blocker_id = ?
-		UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?
-		UNION ALL SELECT id FROM users WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL`
+	blockedUserIDs = `SELECT blocked_id FROM blocks WHERE blocker_id = ?
+		UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?`
 	buddyIDs          = "SELECT buddy_id FROM buddies WHERE user_id = ?"
 	reportedTargetIDs = "SELECT target_id FROM reports WHERE reporter_id = ?"
 )
 
+const inactiveUserIDs = `SELECT inactive.id FROM users inactive
+	WHERE (inactive.deleted_at IS NOT NULL OR inactive.suspended_at IS NOT NULL)`
+
 // QueryUsers selects the members that viewerID may see, including the viewer.
 func QueryUsers(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return ExcludeHiddenUsers(db.Table("users").Where("users.handle IS NOT NULL"), viewerID, "users.id")
+	active := db.Table("users").Where("users.handle IS NOT NULL AND users.deleted_at IS NULL AND users.suspended_at IS NULL")
+	return excludeBlockedUsers(active, viewerID, "users.id")
 }
 
 // QueryBlockListUsers selects the members who may appear in the block list of viewerID. Someone who blocked
@@ -35,7 +38,18 @@ func QueryBlockListUsers(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 // ExcludeHiddenUsers drops the rows whose userColumn names someone who is deleted, is suspended,
 // blocks the viewer or is blocked by the viewer.
 func ExcludeHiddenUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {
-	return query.Where(userColumn+" NOT IN ("+hiddenUserIDs+")", viewerID, viewerID)
+	// One lookup per row keeps the cost of a page independent of the number of inactive accounts.
+	return excludeBlockedUsers(query, viewerID, userColumn).
+		Where("NOT EXISTS (" + inactiveUserIDs + " AND inactive.id = " + userColumn + ")")
+}
+
+// ExcludeHiddenUsersInBulk is ExcludeHiddenUsers for a count of thousands of rows. It reads all inactive accounts once.
+func ExcludeHiddenUsersInBulk(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {
+	return query.Where(userColumn+" NOT IN ("+blockedUserIDs+" UNION ALL "+inactiveUserIDs+")", viewerID, viewerID)
+}
+
+func excludeBlockedUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {
+	return query.Where(userColumn+" NOT IN ("+blockedUserIDs+")", viewerID, viewerID)
 }
 
 // queryContent selects from a table with id, author_id and status, without hidden authors,

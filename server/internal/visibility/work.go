@@ -10,9 +10,7 @@ import (
 func QueryWorks(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Table("works").
 		Joins("JOIN work_revisions ON work_revisions.work_id = works.id AND work_revisions.status = 'published'").
-		Where(`works.author_id IS NULL OR works.author_id NOT IN (
-			SELECT blocked_id FROM blocks WHERE blocker_id = ? UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?)`,
-			viewerID, viewerID).
+		Where("works.author_id IS NULL OR works.author_id NOT IN ("+blockedUserIDs+")", viewerID, viewerID).
 		Where("works.status = 'visible' OR (works.status = 'hidden' AND works.author_id = ?)", viewerID).
 		Where("works.id NOT IN ("+reportedTargetIDs+")", viewerID)
 }
