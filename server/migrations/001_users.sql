@@ -6,6 +6,7 @@ CREATE FUNCTION fold_text(value text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
     RETURN lower(public.unaccent('public.unaccent'::regdictionary, value));
 
+-- With free space on its page, a changed count rewrites one row and no index.
 CREATE TABLE users (
     id                      uuid PRIMARY KEY,
     email                   text UNIQUE,
@@ -30,7 +31,7 @@ CREATE TABLE users (
     created_at              timestamptz NOT NULL,
     suspended_at            timestamptz,
     deleted_at              timestamptz
-);
+) WITH (fillfactor = 85);
 CREATE INDEX users_inactive ON users (id) WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL;
 CREATE INDEX users_creators ON users (id) WHERE role IN ('author', 'brand');
 

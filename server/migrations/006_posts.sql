@@ -1,3 +1,4 @@
+-- With free space on its page, a changed count rewrites one row and no index.
 CREATE TABLE posts (
     id            uuid PRIMARY KEY,
     author_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -13,7 +14,7 @@ CREATE TABLE posts (
     created_at    timestamptz NOT NULL,
     edited_at     timestamptz,
     UNIQUE (author_id, client_id)
-);
+) WITH (fillfactor = 85);
 -- Both indexes cover the visibility rules, so that a page of ids needs no table access.
 CREATE INDEX posts_by_time ON posts (created_at, id) INCLUDE (author_id, audience, status, interest_mask);
 CREATE INDEX posts_by_author ON posts (author_id, created_at, id) INCLUDE (audience, status);
@@ -31,6 +32,7 @@ CREATE TABLE hashtags (
     tag       text COLLATE "C" PRIMARY KEY,
     use_count integer NOT NULL
 );
+CREATE INDEX hashtags_by_use ON hashtags (use_count DESC, tag);
 
 CREATE TABLE likes (
     post_id    uuid NOT NULL REFERENCES posts ON DELETE CASCADE,

@@ -14,7 +14,7 @@ CREATE TABLE chats (
     UNIQUE (first_user_id, second_user_id),
     UNIQUE (creator_id, client_id),
     CHECK (first_user_id < second_user_id)
-);
+) WITH (fillfactor = 80);
 CREATE INDEX chats_by_second_user ON chats (second_user_id);
 CREATE INDEX chats_by_image ON chats (image_key) WHERE image_key IS NOT NULL;
 

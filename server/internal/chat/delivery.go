@@ -31,8 +31,12 @@ func (s *Service) deliverMessage(tx *transaction, chatID uuid.UUID, draft model.
 		return openapi.Message{}, err
 	}
 	if !isNew {
-		return s.loadMessage(tx.db, row.AuthorID,
-			tx.db.Table("messages").Where("author_id = ? AND chat_id = ? AND client_id = ?", row.AuthorID, chatID, row.ClientID))
+		return s.loadMessage(
+			tx.db,
+			row.AuthorID,
+			tx.db.Table("messages").
+				Where("author_id = ? AND chat_id = ? AND client_id = ?", row.AuthorID, chatID, row.ClientID),
+		)
 	}
 	if err := s.recordMessage(tx, chat, row.Message); err != nil {
 		return openapi.Message{}, err
@@ -72,7 +76,11 @@ func updateRequestStates(tx *transaction, chat chatView) error {
 }
 
 func advanceCounter(tx *gorm.DB, chatID uuid.UUID, changeCount int64) error {
-	err := tx.Exec("UPDATE chats SET change_sequence_number = change_sequence_number + ? WHERE id = ?", changeCount, chatID).Error
+	err := tx.Exec(
+		"UPDATE chats SET change_sequence_number = change_sequence_number + ? WHERE id = ?",
+		changeCount,
+		chatID,
+	).Error
 	if err != nil {
 		return fmt.Errorf("advance counter of chat %s: %w", chatID, err)
 	}
@@ -82,12 +90,18 @@ func advanceCounter(tx *gorm.DB, chatID uuid.UUID, changeCount int64) error {
 // recordActivity moves the chat to the top of its readers' lists. It advances the sender's seen mark only
 // if that skips nothing, because a message from the outbox may follow others that the sender has not seen.
 func recordActivity(tx *gorm.DB, chat chatView, message model.Message) error {
-	err := tx.Exec(`
+	err := tx.Exec(
+		`
 		UPDATE chat_members SET last_activity_at = ?,
 			last_seen_sequence_number = CASE WHEN user_id = ? AND last_seen_sequence_number = ?
 				THEN last_seen_sequence_number + 1 ELSE last_seen_sequence_number END
 		WHERE chat_id = ? AND user_id = ANY(?)`,
-		message.CreatedAt, message.AuthorID, chat.ChangeSequenceNumber, chat.ID, model.Array[uuid.UUID](chat.listReaderIDs())).Error
+		message.CreatedAt,
+		message.AuthorID,
+		chat.ChangeSequenceNumber,
+		chat.ID,
+		model.Array[uuid.UUID](chat.listReaderIDs()),
+	).Error
 	if err != nil {
 		return fmt.Errorf("record activity in chat %s: %w", chat.ID, err)
 	}
@@ -100,7 +114,9 @@ func recordTags(tx *gorm.DB, chat chatView, message model.Message) error {
 		if !message.IsStoryTag && !slices.Contains(handles, member.UserHandle) {
 			continue
 		}
-		if err := tx.Create(&model.MessageTag{MessageID: message.ID, UserID: member.UserID, ChatID: chat.ID}).Error; err != nil {
+		if err := tx.Create(
+			&model.MessageTag{MessageID: message.ID, UserID: member.UserID, ChatID: chat.ID},
+		).Error; err != nil {
 			return fmt.Errorf("insert tag of message %s: %w", message.ID, err)
 		}
 	}

@@ -73,7 +73,12 @@ func (s *Service) GetChat(ctx context.Context, viewerID, chatID uuid.UUID) (open
 	return detail, err
 }
 
-func (s *Service) presentChats(db *gorm.DB, viewerID uuid.UUID, members []memberRow, rows ...chatRow) ([]openapi.Chat, error) {
+func (s *Service) presentChats(
+	db *gorm.DB,
+	viewerID uuid.UUID,
+	members []memberRow,
+	rows ...chatRow,
+) ([]openapi.Chat, error) {
 	lastMessages, err := s.loadLastMessages(db, viewerID, rows)
 	if err != nil {
 		return nil, err
@@ -92,7 +97,11 @@ func (s *Service) presentChats(db *gorm.DB, viewerID uuid.UUID, members []member
 }
 
 // loadLastMessages returns the newest visible message of each row, keyed by chat id.
-func (s *Service) loadLastMessages(db *gorm.DB, viewerID uuid.UUID, rows []chatRow) (map[uuid.UUID]*openapi.Message, error) {
+func (s *Service) loadLastMessages(
+	db *gorm.DB,
+	viewerID uuid.UUID,
+	rows []chatRow,
+) (map[uuid.UUID]*openapi.Message, error) {
 	var messageIDs model.Array[uuid.UUID]
 	for _, row := range rows {
 		if row.LastMessageID != nil {

@@ -34,9 +34,7 @@ func (s *Service) ListMessages(
 	if err != nil {
 		return openapi.MessagePage{}, err
 	}
-	// Repeating the lower bound as a value ends the index scan where the viewer joined.
-	query := visibility.QueryMessages(db, viewerID).
-		Where("messages.chat_id = ? AND messages.sequence_number > ?", chatID, chat.viewer.JoinedSequenceNumber)
+	query := visibility.QueryChatMessages(db, viewerID, chatID)
 	if before != nil {
 		query = query.Where("messages.sequence_number < ?", *before)
 	}

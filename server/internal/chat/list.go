@@ -17,13 +17,22 @@ import (
 var chatKeyset = pagination.Keyset{TimeColumn: "membership.last_activity_at", IDColumn: "chats.id"}
 
 // ListChats returns the chats of viewerID that match params, most recently active first.
-func (s *Service) ListChats(ctx context.Context, viewerID uuid.UUID, params openapi.ListChatsParams) (openapi.ChatPage, error) {
+func (s *Service) ListChats(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	params openapi.ListChatsParams,
+) (openapi.ChatPage, error) {
 	db := s.DB.WithContext(ctx)
 	chats := queryFilteredChats(db, viewerID, *cmp.Or(params.Filter, new(openapi.ChatFilterAll)))
 	if query := text.CleanQuery(params.Query); query != "" {
 		chats = restrictToName(chats, query)
 	}
-	page, err := pagination.List(selectChatRows(db, chats, viewerID), chatKeyset, params.Cursor, func(row chatRow) chatRow { return row })
+	page, err := pagination.List(
+		selectChatRows(db, chats, viewerID),
+		chatKeyset,
+		params.Cursor,
+		func(row chatRow) chatRow { return row },
+	)
 	if err != nil {
 		return openapi.ChatPage{}, err
 	}
@@ -73,7 +82,10 @@ func queryUnreadMessages(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 
 func restrictToName(chats *gorm.DB, query string) *gorm.DB {
 	const peerName = "(SELECT display_name || ' ' || handle COLLATE \"default\" FROM users WHERE id = " + visibility.ChatPeerID + ")"
-	return chats.Where("fold_text(COALESCE("+peerName+", chats.name)) LIKE fold_text(?)", database.BuildContainsPattern(query))
+	return chats.Where(
+		"fold_text(COALESCE("+peerName+", chats.name)) LIKE fold_text(?)",
+		database.BuildContainsPattern(query),
+	)
 }
 
 // CountChats counts the unread chats and the requests of viewerID.

@@ -83,7 +83,9 @@ func loadChatView(db *gorm.DB, viewerID uuid.UUID, query *gorm.DB) (chatView, er
 
 // listMembers loads the members that viewerID may see, without their relationship to the viewer.
 func listMembers(db *gorm.DB, viewerID uuid.UUID, chatIDs ...uuid.UUID) ([]memberRow, error) {
-	return database.FindRows[memberRow](queryMembers(db, viewerID, chatIDs...).Select(memberColumns + person.SummaryColumns))
+	return database.FindRows[memberRow](
+		queryMembers(db, viewerID, chatIDs...).Select(memberColumns + person.SummaryColumns),
+	)
 }
 
 func queryMembers(db *gorm.DB, viewerID uuid.UUID, chatIDs ...uuid.UUID) *gorm.DB {
@@ -135,7 +137,9 @@ func updateMember(tx *gorm.DB, chatID, userID uuid.UUID, column string, value an
 
 // sortUniqueIDs orders ids as PostgreSQL does. Taking locks in this order prevents deadlocks.
 func sortUniqueIDs(ids ...uuid.UUID) []uuid.UUID {
-	return slices.Compact(slices.SortedFunc(slices.Values(ids), func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) }))
+	return slices.Compact(
+		slices.SortedFunc(slices.Values(ids), func(a, b uuid.UUID) int { return bytes.Compare(a[:], b[:]) }),
+	)
 }
 
 // subtractIDs returns the distinct ids that are not among excludedIDs, sorted.

@@ -56,7 +56,7 @@ func (s *Service) ListComments(ctx context.Context, viewerID, postID uuid.UUID, 
 	if err := database.RequireRow(visibility.QueryPost(db, viewerID, postID)); err != nil {
 		return Page{}, err
 	}
-	comments := visibility.QueryComments(db, viewerID).Where("comments.post_id = ?", postID)
+	comments := visibility.QueryPostComments(db, viewerID, postID)
 	return pagination.List(selectCommentRows(comments, viewerID), keyset, cursor, s.presentComment)
 }
 

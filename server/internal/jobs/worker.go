@@ -27,7 +27,8 @@ const claimDueJobs = `
 	UPDATE pending_jobs
 	SET attempt_count = attempt_count + 1,
 	    run_at = CAST(@now AS timestamptz) + least(10 * 2 ^ attempt_count, 3600) * interval '1 second'
-	WHERE id IN (SELECT id FROM pending_jobs WHERE run_at <= @now ORDER BY run_at LIMIT 500 FOR UPDATE SKIP LOCKED)
+	WHERE id = ANY(ARRAY(
+		SELECT id FROM pending_jobs WHERE run_at <= @now ORDER BY run_at LIMIT 500 FOR UPDATE SKIP LOCKED))
 	RETURNING id`
 
 // Run dispatches, schedules and works on jobs through the asynq queue queueName until ctx ends.

@@ -28,7 +28,12 @@ var keyset = pagination.Keyset{TimeColumn: "notifications.created_at", IDColumn:
 type Page = pagination.Page[openapi.Notification]
 
 // ListNotifications returns what readerID may see of their notifications, newest first. topic may be nil.
-func (s *Service) ListNotifications(ctx context.Context, readerID uuid.UUID, topic *openapi.NotificationTopic, cursor *string) (Page, error) {
+func (s *Service) ListNotifications(
+	ctx context.Context,
+	readerID uuid.UUID,
+	topic *openapi.NotificationTopic,
+	cursor *string,
+) (Page, error) {
 	db := s.db.WithContext(ctx)
 	query := s.queryNotifications(db, readerID).Select(`notifications.*,
 		(SELECT count(*) FROM (?) AS counted) AS actor_count,
@@ -73,9 +78,18 @@ func (r notificationRow) Position() pagination.Position {
 
 func presentNotification(row notificationRow) openapi.Notification {
 	return openapi.Notification{
-		ID: row.ID, Kind: row.Kind, Actors: []openapi.Person{}, ActorCount: row.ActorCount,
-		Text: text.Truncate(row.Excerpt, maxExcerptLength), Link: openapi.NotificationLink{Kind: row.LinkKind, ID: row.LinkID},
-		Read: row.Read, SequenceNumber: row.SequenceNumber, CreatedAt: row.CreatedAt,
+		ID:         row.ID,
+		Kind:       row.Kind,
+		Actors:     []openapi.Person{},
+		ActorCount: row.ActorCount,
+		Text: text.Truncate(
+			row.Excerpt,
+			maxExcerptLength,
+		),
+		Link:           openapi.NotificationLink{Kind: row.LinkKind, ID: row.LinkID},
+		Read:           row.Read,
+		SequenceNumber: row.SequenceNumber,
+		CreatedAt:      row.CreatedAt,
 	}
 }
 

@@ -89,6 +89,14 @@ func (s *Service) RecordDecision(tx *gorm.DB, decision Decision) error {
 	return s.enqueueNotificationPush(tx, row)
 }
 
+// insertActor returns a row if the notification had no other actor.
+const insertActor = `
+	WITH added AS (
+		INSERT INTO notification_actors (event_id, notification_id, actor_id, created_at, retracted)
+		VALUES (?, ?, ?, ?, false) ON CONFLICT DO NOTHING RETURNING 1
+	)
+	SELECT 1 FROM added WHERE NOT EXISTS (SELECT FROM notification_actors WHERE notification_id = ? AND NOT retracted)`
+
 func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
 	link := buildLink(event.Kind, event.Target, event.ActorID)
 	row := model.Notification{
@@ -99,12 +107,10 @@ func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
 		return err
 	}
 	// Only the first actor of a row is pushed, so that a popular post causes one push until it is read.
-	hasActors, err := database.HasRow(tx.Table("notification_actors").Where("notification_id = ? AND NOT retracted", row.ID))
-	if err != nil {
-		return err
-	}
-	actor := model.NotificationActor{EventID: event.computeID(), NotificationID: row.ID, ActorID: event.ActorID, CreatedAt: row.CreatedAt}
-	if isNew, err := database.InsertOnce(tx, &actor); err != nil || !isNew || hasActors {
+	isFirstActor, err := database.HasRow(
+		tx.Raw(insertActor, event.computeID(), row.ID, event.ActorID, row.CreatedAt, row.ID),
+	)
+	if err != nil || !isFirstActor {
 		return err
 	}
 	return s.enqueueNotificationPush(tx, row)

@@ -21,11 +21,19 @@ func (s *Service) CountUnread(ctx context.Context, readerID uuid.UUID) (openapi.
 }
 
 // MarkRead marks the rows of readerID up to throughSequenceNumber as read, and counts the others.
-func (s *Service) MarkRead(ctx context.Context, readerID uuid.UUID, throughSequenceNumber int64) (openapi.UnreadNotifications, error) {
+func (s *Service) MarkRead(
+	ctx context.Context,
+	readerID uuid.UUID,
+	throughSequenceNumber int64,
+) (openapi.UnreadNotifications, error) {
 	seen := s.db.WithContext(ctx).Table("notifications").
 		Where("recipient_id = ? AND NOT read AND sequence_number <= ?", readerID, throughSequenceNumber)
 	if err := seen.Update("read", true).Error; err != nil {
-		return openapi.UnreadNotifications{}, fmt.Errorf("mark notifications read through %d: %w", throughSequenceNumber, err)
+		return openapi.UnreadNotifications{}, fmt.Errorf(
+			"mark notifications read through %d: %w",
+			throughSequenceNumber,
+			err,
+		)
 	}
 	return s.CountUnread(ctx, readerID)
 }

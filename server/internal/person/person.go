@@ -80,7 +80,13 @@ func (r listedRow) Position() pagination.Position {
 }
 
 // ListPeople pages through users, a visibility.QueryUsers query joined to the table that keyset orders.
-func ListPeople(users *gorm.DB, signer *media.Signer, viewerID uuid.UUID, keyset pagination.Keyset, cursor *string) (Page, error) {
+func ListPeople(
+	users *gorm.DB,
+	signer *media.Signer,
+	viewerID uuid.UUID,
+	keyset pagination.Keyset,
+	cursor *string,
+) (Page, error) {
 	query := users.Select(Columns+", "+keyset.TimeColumn+" AS listed_at", BindViewer(viewerID))
 	return pagination.List(query, keyset, cursor, func(row listedRow) openapi.Person { return row.PresentPerson(signer) })
 }

@@ -15,16 +15,20 @@ import (
 var postKeyset = pagination.Keyset{TimeColumn: "posts.created_at", IDColumn: "posts.id"}
 
 // ListFeedPosts returns a page of one of the home feeds of viewerID.
-func (s *Service) ListFeedPosts(ctx context.Context, viewerID uuid.UUID, feed openapi.Feed, cursor *string) (Page, error) {
+func (s *Service) ListFeedPosts(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	feed openapi.Feed,
+	cursor *string,
+) (Page, error) {
 	db := s.db.WithContext(ctx)
 	switch feed {
 	case openapi.FeedBuddies:
 		buddies := db.Table("buddies").Select("buddy_id AS author_id").Where("user_id = ?", viewerID)
 		return s.listPostsByAuthors(db, viewerID, buddies, cursor)
 	case openapi.FeedCreators:
-		creators := db.Table("follows").Select("followee_id AS author_id").
-			Joins("JOIN users ON users.id = followee_id AND users.role IN ('author', 'brand')").
-			Where("follower_id = ?", viewerID)
+		creators := db.Table("users").Select("id AS author_id").Where("role IN ('author', 'brand')").
+			Where("id = ANY(ARRAY(SELECT followee_id FROM follows WHERE follower_id = ?))", viewerID)
 		return s.listPostsByAuthors(db, viewerID, creators, cursor)
 	default:
 		return s.listPersonalisedPosts(db, viewerID, cursor)

@@ -30,12 +30,16 @@ func (s *Service) ListHashtagPosts(ctx context.Context, viewerID uuid.UUID, tag 
 }
 
 // SuggestHashtags returns the most used hashtags that start with prefix and stand on a post that viewerID may see.
-func (s *Service) SuggestHashtags(ctx context.Context, viewerID uuid.UUID, prefix string) (pagination.Page[openapi.Hashtag], error) {
+func (s *Service) SuggestHashtags(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	prefix string,
+) (pagination.Page[openapi.Hashtag], error) {
 	db := s.db.WithContext(ctx)
-	prefix = text.NormalizeHashtag(prefix)
-	candidates := db.Table("hashtags").
-		Where("tag >= ? AND tag < ?", prefix, prefix+string(utf8.MaxRune)).
-		Order("use_count DESC, tag").Limit(hashtagCandidateCount)
+	candidates := db.Table("hashtags").Order("use_count DESC, tag").Limit(hashtagCandidateCount)
+	if prefix = text.NormalizeHashtag(prefix); prefix != "" {
+		candidates = candidates.Where("tag >= ? AND tag < ?", prefix, prefix+string(utf8.MaxRune))
+	}
 	visiblePost := queryTaggedPosts(db, viewerID).Select("1").Where("post_hashtags.tag = candidates.tag").Limit(1)
 	tags, err := database.FindRows[openapi.Hashtag](db.Table("(?) AS candidates", candidates).
 		Joins("CROSS JOIN LATERAL (?) AS visible_post", visiblePost).
@@ -67,7 +71,11 @@ func insertHashtags(tx *gorm.DB, post model.Post) error {
 }
 
 func replaceHashtags(tx *gorm.DB, post model.Post) error {
-	if err := tx.Exec("DELETE FROM post_hashtags WHERE post_id = ? AND tag <> ALL(?)", post.ID, post.Hashtags).Error; err != nil {
+	if err := tx.Exec(
+		"DELETE FROM post_hashtags WHERE post_id = ? AND tag <> ALL(?)",
+		post.ID,
+		post.Hashtags,
+	).Error; err != nil {
 		return fmt.Errorf("delete hashtags of post %s: %w", post.ID, err)
 	}
 	return insertHashtags(tx, post)
@@ -75,5 +83,6 @@ func replaceHashtags(tx *gorm.DB, post model.Post) error {
 
 func (s *Service) deleteUnusedHashtags(ctx context.Context) error {
 	return s.db.WithContext(ctx).
-		Exec("DELETE FROM hashtags WHERE NOT EXISTS (SELECT FROM post_hashtags WHERE post_hashtags.tag = hashtags.tag)").Error
+		Exec("DELETE FROM hashtags WHERE NOT EXISTS (SELECT FROM post_hashtags WHERE post_hashtags.tag = hashtags.tag)").
+		Error
 }

@@ -37,7 +37,14 @@ type Service struct {
 }
 
 // NewService returns a Service and schedules its timed work.
-func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, signer *media.Signer, notifications *notification.Service, screener TextScreener) *Service {
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	queue *jobs.Queue,
+	signer *media.Signer,
+	notifications *notification.Service,
+	screener TextScreener,
+) *Service {
 	service := &Service{db: db, clock: clock, signer: signer, notifications: notifications, screener: screener}
 	queue.Schedule("20 4 * * *", "post:deleteUnusedHashtags", service.deleteUnusedHashtags)
 	return service
@@ -45,7 +52,9 @@ func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, signer *media
 
 // GetPost returns a post that viewerID may see.
 func (s *Service) GetPost(ctx context.Context, viewerID, postID uuid.UUID) (openapi.Post, error) {
-	row, err := database.FindRow[postRow](selectPostRows(visibility.QueryPost(s.db.WithContext(ctx), viewerID, postID), viewerID))
+	row, err := database.FindRow[postRow](
+		selectPostRows(visibility.QueryPost(s.db.WithContext(ctx), viewerID, postID), viewerID),
+	)
 	if err != nil {
 		return openapi.Post{}, err
 	}

@@ -46,7 +46,12 @@ func (s *Service) ListFollowees(ctx context.Context, viewerID, userID uuid.UUID,
 
 // ListBuddies returns the viewer's buddies or requests, newest first.
 // A declined request stays in the outgoing list, because a decline is silent.
-func (s *Service) ListBuddies(ctx context.Context, viewerID uuid.UUID, list openapi.BuddyList, cursor *string) (person.Page, error) {
+func (s *Service) ListBuddies(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	list openapi.BuddyList,
+	cursor *string,
+) (person.Page, error) {
 	users := visibility.QueryUsers(s.db.WithContext(ctx), viewerID)
 	if list == openapi.BuddyListIncoming {
 		users = users.Where("NOT buddy_requests.declined")
@@ -60,7 +65,12 @@ func (s *Service) ListBlockedUsers(ctx context.Context, viewerID uuid.UUID, curs
 	return s.listRelated(users, blockedUsers, viewerID, viewerID, cursor)
 }
 
-func (s *Service) listFollows(ctx context.Context, follows relation, viewerID, userID uuid.UUID, cursor *string) (person.Page, error) {
+func (s *Service) listFollows(
+	ctx context.Context,
+	follows relation,
+	viewerID, userID uuid.UUID,
+	cursor *string,
+) (person.Page, error) {
 	db := s.db.WithContext(ctx)
 	if err := database.RequireRow(visibility.QueryUsers(db, viewerID).Where("users.id = ?", userID)); err != nil {
 		return person.Page{}, err
@@ -68,7 +78,12 @@ func (s *Service) listFollows(ctx context.Context, follows relation, viewerID, u
 	return s.listRelated(visibility.QueryUsers(db, viewerID), follows, viewerID, userID, cursor)
 }
 
-func (s *Service) listRelated(users *gorm.DB, r relation, viewerID, ownerID uuid.UUID, cursor *string) (person.Page, error) {
+func (s *Service) listRelated(
+	users *gorm.DB,
+	r relation,
+	viewerID, ownerID uuid.UUID,
+	cursor *string,
+) (person.Page, error) {
 	related := users.Joins("JOIN "+r.table+" ON "+r.listedColumn+" = users.id").Where(r.ownerColumn+" = ?", ownerID)
 	keyset := pagination.Keyset{TimeColumn: r.table + ".created_at", IDColumn: r.listedColumn}
 	return person.ListPeople(related, s.signer, viewerID, keyset, cursor)

@@ -55,7 +55,12 @@ func (s *Service) SearchPeople(ctx context.Context, viewerID uuid.UUID, query, c
 	return s.findMatches(db, viewerID, queryMatches(db, viewerID, term), after)
 }
 
-func (s *Service) findMatches(db *gorm.DB, viewerID uuid.UUID, matches *gorm.DB, after *searchPosition) (person.Page, error) {
+func (s *Service) findMatches(
+	db *gorm.DB,
+	viewerID uuid.UUID,
+	matches *gorm.DB,
+	after *searchPosition,
+) (person.Page, error) {
 	query := db.Table("(?) AS users", matches).Select(person.Columns+", match_rank", person.BindViewer(viewerID))
 	if after != nil {
 		query = query.Where("(match_rank, users.handle) > (?, ?)", after.Rank, after.Handle)

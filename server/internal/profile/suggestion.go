@@ -2,6 +2,7 @@ package profile
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -19,30 +20,37 @@ const candidateCount = 500
 
 type suggestionRow struct {
 	person.Row
-	SharedInterests model.Array[string]
+	Interests model.Array[string]
 }
 
 // ListSuggestions returns one page of members whom the viewer neither follows nor has as a buddy,
 // those who share the most interests first. Members who share none fill the rest of the page.
-func (s *Service) ListSuggestions(ctx context.Context, viewerID uuid.UUID) (pagination.Page[openapi.Suggestion], error) {
+func (s *Service) ListSuggestions(
+	ctx context.Context,
+	viewerID uuid.UUID,
+) (pagination.Page[openapi.Suggestion], error) {
 	db := s.db.WithContext(ctx)
 	viewer, err := FindAccount(db, viewerID)
 	if err != nil {
 		return pagination.Page[openapi.Suggestion]{}, err
 	}
 	rows, err := database.FindRows[suggestionRow](db.Table("(?) AS users", queryCandidates(db, viewer)).
-		Select(person.Columns+", shared_interests", person.BindViewer(viewerID)).
-		Order("cardinality(shared_interests) DESC, users.follower_count DESC, users.id DESC").
+		Select(person.Columns+", users.interests", person.BindViewer(viewerID)).
+		Order("shared_interest_count DESC, users.follower_count DESC, users.id DESC").
 		Limit(pagination.PageSize))
 	return pagination.NewPage(rows, func(row suggestionRow) openapi.Suggestion {
-		return openapi.Suggestion{Person: row.PresentPerson(s.signer), SharedInterests: row.SharedInterests}
+		shared := slices.DeleteFunc(row.Interests, func(id string) bool { return !slices.Contains(viewer.Interests, id) })
+		return openapi.Suggestion{Person: row.PresentPerson(s.signer), SharedInterests: shared}
 	}), err
 }
 
 func queryCandidates(db *gorm.DB, viewer model.User) *gorm.DB {
+	sharedCount := gorm.Expr("0")
+	for _, interest := range viewer.Interests {
+		sharedCount = gorm.Expr("? + CAST(? = ANY(users.interests) AS integer)", sharedCount, interest)
+	}
 	return visibility.QueryUsers(db, viewer.ID).
-		Select("users.*, ARRAY(SELECT interest FROM unnest(users.interests) interest WHERE interest = ANY(?)) AS shared_interests",
-			viewer.Interests).
+		Select("users.*, ? AS shared_interest_count", sharedCount).
 		Where("users.id <> ? AND NOT users.hidden_from_suggestions", viewer.ID).
 		Where("users.id NOT IN (SELECT followee_id FROM follows WHERE follower_id = ?)", viewer.ID).
 		Where("users.id NOT IN (SELECT buddy_id FROM buddies WHERE user_id = ?)", viewer.ID).

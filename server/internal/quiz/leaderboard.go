@@ -27,7 +27,12 @@ type leaderRow struct {
 
 // GetLeaderboard ranks the members that viewerID may see. Equal XP shares a rank.
 // A member who opted out is in no list, but still learns their own rank.
-func (s *Service) GetLeaderboard(ctx context.Context, viewerID uuid.UUID, role openapi.Role, period openapi.LeaderboardPeriod) (board openapi.Leaderboard, err error) {
+func (s *Service) GetLeaderboard(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	role openapi.Role,
+	period openapi.LeaderboardPeriod,
+) (board openapi.Leaderboard, err error) {
 	periodStart := xp.AllTimeStart
 	if period == openapi.LeaderboardPeriodWeekly {
 		periodStart = clock.FindWeekStart(s.clock.Today())
@@ -40,7 +45,9 @@ func (s *Service) GetLeaderboard(ctx context.Context, viewerID uuid.UUID, role o
 	if err = apperror.IgnoreNotFound(err); err != nil || role == openapi.RoleBrand || role == openapi.RoleModerator {
 		return board, err
 	}
-	ownRank, err := database.FindRow[int](queryRankedScores(db, viewerID, periodStart).Select("count(*) + 1").Where("xp > ?", board.OwnXP))
+	ownRank, err := database.FindRow[int](
+		queryRankedScores(db, viewerID, periodStart).Select("count(*) + 1").Where("xp > ?", board.OwnXP),
+	)
 	board.OwnRank = &ownRank
 	return board, err
 }

@@ -30,7 +30,11 @@ type distancePosition struct {
 
 // ListSpots returns the matching spots that viewerID may see, nearest first.
 // The origin may be where the member is, so it must reach neither a table nor an error message.
-func (s *Service) ListSpots(ctx context.Context, viewerID uuid.UUID, params openapi.ListSpotsParams) (page pagination.Page[openapi.Spot], err error) {
+func (s *Service) ListSpots(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	params openapi.ListSpotsParams,
+) (page pagination.Page[openapi.Spot], err error) {
 	if (params.Lat == nil) != (params.Lon == nil) {
 		return page, apperror.NewInvalidField("lat", "Give both lat and lon, or neither.")
 	}
@@ -71,7 +75,10 @@ func filterByType(spots *gorm.DB, spotType *openapi.SpotType) *gorm.DB {
 // filterByText keeps the spots whose name, city and address hold every word of query, in any order.
 func filterByText(spots *gorm.DB, query *string) *gorm.DB {
 	phrase := text.CleanQuery(query)
-	words := strings.FieldsFunc(phrase, func(character rune) bool { return unicode.In(character, unicode.Space, unicode.Punct) })
+	words := strings.FieldsFunc(
+		phrase,
+		func(character rune) bool { return unicode.In(character, unicode.Space, unicode.Punct) },
+	)
 	if len(words) == 0 && phrase != "" {
 		words = []string{phrase}
 	}

@@ -33,7 +33,11 @@ type cell struct {
 }
 
 // GetMapMarkers returns each spot inside the bounds that viewerID may see once, as a pin or as part of a cluster.
-func (s *Service) GetMapMarkers(ctx context.Context, viewerID uuid.UUID, params openapi.GetMapMarkersParams) (openapi.MapMarkers, error) {
+func (s *Service) GetMapMarkers(
+	ctx context.Context,
+	viewerID uuid.UUID,
+	params openapi.GetMapMarkersParams,
+) (openapi.MapMarkers, error) {
 	if params.South > params.North {
 		return openapi.MapMarkers{}, apperror.NewInvalidField("north", "North must not be less than south.")
 	}

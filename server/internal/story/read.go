@@ -87,9 +87,12 @@ func selectStoryRows(db *gorm.DB, viewerID uuid.UUID, stories *gorm.DB) *gorm.DB
 		viewerID, countViews(), viewerID, countViews().Where("story_views.hearted"))
 }
 
+// joinAuthorAndOwnView has a LIMIT so that PostgreSQL looks each view up, and does not read all that the viewer has.
 func joinAuthorAndOwnView(stories *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return stories.Joins("JOIN users ON users.id = stories.author_id").
-		Joins("LEFT JOIN story_views own_view ON own_view.viewer_id = ? AND own_view.story_id = stories.id", viewerID)
+		Joins(`LEFT JOIN LATERAL (
+			SELECT viewer_id, hearted FROM story_views WHERE viewer_id = ? AND story_id = stories.id LIMIT 1
+		) AS own_view ON true`, viewerID)
 }
 
 func (s *Service) findStory(db *gorm.DB, viewerID uuid.UUID, query *gorm.DB) (openapi.Story, error) {

@@ -27,6 +27,13 @@ func QueryMessages(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 		Where("EXISTS (?)", restrictToMembership(QueryChats(db, viewerID).Select("1")))
 }
 
+// QueryChatMessages is QueryMessages for one chat. It checks the membership once.
+func QueryChatMessages(db *gorm.DB, viewerID, chatID uuid.UUID) *gorm.DB {
+	joinedSequenceNumber := QueryChat(db, viewerID, chatID).Select("membership.joined_sequence_number")
+	return queryContent(db, viewerID, "messages").
+		Where("messages.chat_id = ? AND messages.sequence_number > (?)", chatID, joinedSequenceNumber)
+}
+
 // QueryMembershipMessages is QueryMessages for one chat, as a subquery of a QueryChats query.
 // It drops the erased messages of a purged account, which have no sender to show.
 func QueryMembershipMessages(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
@@ -34,5 +41,7 @@ func QueryMembershipMessages(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 }
 
 func restrictToMembership(query *gorm.DB) *gorm.DB {
-	return query.Where("messages.chat_id = membership.chat_id AND messages.sequence_number > membership.joined_sequence_number")
+	return query.Where(
+		"messages.chat_id = membership.chat_id AND messages.sequence_number > membership.joined_sequence_number",
+	)
 }

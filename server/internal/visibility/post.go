@@ -20,3 +20,9 @@ func QueryComments(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	parent := QueryPosts(db, viewerID).Select("1").Where("posts.id = comments.post_id")
 	return queryContent(db, viewerID, "comments").Where("EXISTS (?)", parent)
 }
+
+// QueryPostComments is QueryComments for one post. It checks the post once.
+func QueryPostComments(db *gorm.DB, viewerID, postID uuid.UUID) *gorm.DB {
+	visiblePostID := QueryPost(db, viewerID, postID).Select("posts.id")
+	return queryContent(db, viewerID, "comments").Where("comments.post_id = (?)", visiblePostID)
+}

@@ -20,7 +20,8 @@ const inactiveUserIDs = `SELECT inactive.id FROM users inactive
 
 // QueryUsers selects the members that viewerID may see, including the viewer.
 func QueryUsers(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	active := db.Table("users").Where("users.handle IS NOT NULL AND users.deleted_at IS NULL AND users.suspended_at IS NULL")
+	active := db.Table("users").
+		Where("users.handle IS NOT NULL AND users.deleted_at IS NULL AND users.suspended_at IS NULL")
 	return excludeBlockedUsers(active, viewerID, "users.id")
 }
 

@@ -44,7 +44,12 @@ type trackFixture struct {
 func BuildVideo(options VideoOptions) []byte {
 	options.DurationSeconds = cmp.Or(options.DurationSeconds, 1)
 	tracks := []trackFixture{
-		{1, "vide", buildVideoEntry(cmp.Or(options.Codec, "avc1")), VideoSample + string(make([]byte, options.SamplePaddingBytes))},
+		{
+			1,
+			"vide",
+			buildVideoEntry(cmp.Or(options.Codec, "avc1")),
+			VideoSample + string(make([]byte, options.SamplePaddingBytes)),
+		},
 		{2, "meta", BuildBox("gpmd", 0, 1), metadataSample},
 		{3, "soun", BuildBox("mp4a", 0, 1, 0, DeviceName, uint16(1), uint16(16), 0, 0), SoundSample},
 	}
