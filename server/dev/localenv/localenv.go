@@ -66,7 +66,8 @@ func (c *Cluster) BuildURL(name string) string {
 	return address.String()
 }
 
-func (c *Cluster) hasDatabase(ctx context.Context, name string) (bool, error) {
+// HasDatabase reports whether a database exists.
+func (c *Cluster) HasDatabase(ctx context.Context, name string) (bool, error) {
 	return database.HasRow(c.DB.WithContext(ctx).Table("pg_database").Where("datname = ?", name))
 }
 
@@ -88,7 +89,7 @@ func (c *Cluster) EnsureDatabase(ctx context.Context, name string, prepare func(
 	}
 	defer func() { err = errors.Join(err, c.executeStatement(ctx, "SELECT pg_advisory_unlock_all()")) }()
 
-	if exists, err := c.hasDatabase(ctx, name); err != nil || exists {
+	if exists, err := c.HasDatabase(ctx, name); err != nil || exists {
 		return err
 	}
 	draftName := name + "_draft"

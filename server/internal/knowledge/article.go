@@ -27,7 +27,7 @@ func (s *Service) ListArticles(
 	cursor *string,
 ) (ArticlePage, error) {
 	db := s.db.WithContext(ctx)
-	articles := queryArticleRows(db, viewerID)
+	articles := omitBodies(queryArticleRows(db, viewerID))
 	switch {
 	case section == nil:
 		articles = articles.Where(isTextSection)

@@ -14,8 +14,10 @@ import (
 )
 
 // WorkColumns selects a WorkRow from a query on works and work_revisions that has AuthorJoin.
-const WorkColumns = `works.id, works.kind, works.by_editors, works.status AS moderation_status, works.published_at,
-	work_revisions.content, work_revisions.cover, work_revisions.video, work_revisions.reading_minutes,
+const WorkColumns = metadataColumns + ", work_revisions.content"
+
+const metadataColumns = `works.id, works.kind, works.by_editors, works.status AS moderation_status, works.published_at,
+	work_revisions.cover, work_revisions.video, work_revisions.reading_minutes,
 	work_revisions.changed_at, ` + person.SummaryColumns
 
 // AuthorJoin joins the author of a work, unless their account is deleted or suspended.
@@ -65,6 +67,12 @@ func selectPublishedRows(works *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return works.Joins(AuthorJoin).
 		Joins("LEFT JOIN bookmarks ON bookmarks.work_id = works.id AND bookmarks.user_id = ?", viewerID).
 		Select(WorkColumns + ", bookmarks.created_at AS bookmarked_at")
+}
+
+// omitBodies narrows a query of selectPublishedRows to what a summary shows.
+func omitBodies(rows *gorm.DB) *gorm.DB {
+	return rows.Select(
+		metadataColumns + ", work_revisions.content - 'body' - 'sources' AS content, bookmarks.created_at AS bookmarked_at")
 }
 
 // CopyItems returns the items of an optional list, and an empty slice for an absent one.

@@ -23,15 +23,6 @@ type Notification struct {
 	CreatedAt      time.Time
 }
 
-// NotificationActor is one member's part in a Notification.
-type NotificationActor struct {
-	EventID        uuid.UUID
-	NotificationID uuid.UUID
-	ActorID        uuid.UUID
-	Retracted      bool
-	CreatedAt      time.Time
-}
-
 // NotificationSettings decides what is pushed to a member. The zero value holds the defaults.
 type NotificationSettings struct {
 	UserID            uuid.UUID `gorm:"primaryKey"`
