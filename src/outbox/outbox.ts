@@ -3,11 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
 import { reportError } from '@/adapters/report-error';
-import { getErrorMessage, isApiError, UserFacingError } from '@/services/api-error';
+import { getErrorMessage, isApiError, UserFacingError, type ApiError } from '@/services/api-error';
 import { openAccountStorage } from '@/stores/account-storage';
 import { STORAGE_FAILURE_MESSAGE, type RecordStorage } from '@/stores/record-storage';
 import { useSessionStore } from '@/stores/session.store';
 
+import { describeDelay } from './describe-delay';
 import type { HandlerMap, QueuedItem, SendContext } from './types';
 
 const OUTBOX_FORMAT_VERSION = 1;
@@ -171,12 +172,16 @@ export class Outbox<Payloads> {
   }
 
   private handleFailure(itemId: string, error: unknown): void {
-    if (isApiError(error) && error.isTransient) return this.scheduleRetry(itemId);
+    if (isApiError(error) && error.isTransient) return this.scheduleRetry(itemId, error);
     if (!(error instanceof UserFacingError)) reportError(error);
-    this.saveItem(itemId, { status: 'failed', errorMessage: getErrorMessage(error) }).catch(reportError);
+    this.saveItem(itemId, {
+      status: 'failed',
+      errorMessage: getErrorMessage(error),
+      delayMessage: undefined,
+    }).catch(reportError);
   }
 
-  private scheduleRetry(itemId: string): void {
+  private scheduleRetry(itemId: string, error: ApiError): void {
     const failureCount = this.failureCounts.get(itemId) ?? 0;
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     const timer = setTimeout(() => {
@@ -185,6 +190,8 @@ export class Outbox<Payloads> {
     }, delayMs);
     this.failureCounts.set(itemId, failureCount + 1);
     this.retryTimers.set(itemId, timer);
+    // A single failure is common while a connection changes, and would only flash the banner.
+    if (failureCount > 0) this.updateItem(itemId, { delayMessage: describeDelay(error) });
   }
 
   private clearRetryTimers(): void {
@@ -222,7 +229,7 @@ export class Outbox<Payloads> {
     if (!item) return;
     // An item is never stored as 'sending', so that one interrupted by a restart is sent again.
     const status = item.status === 'failed' ? 'failed' : 'waiting';
-    await this.storage.write(itemId, { ...item, status, progress: undefined });
+    await this.storage.write(itemId, { ...item, status, progress: undefined, delayMessage: undefined });
   }
 
   private async deleteItem(itemId: string): Promise<void> {

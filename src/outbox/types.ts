@@ -16,6 +16,8 @@ export interface QueuedItem<Payload, Kind = string> {
   progress?: number;
   /** Why the item failed, in words for the member. */
   errorMessage?: string;
+  /** Why the item's retries have not succeeded yet, in words for the member. It is not stored. */
+  delayMessage?: string;
 }
 
 /** What a handler may use while it sends one item. */

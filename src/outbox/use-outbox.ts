@@ -20,6 +20,11 @@ export function useAllOutboxItems(): OutboxItem[] {
   return useStore(useOutbox().store, (state) => state.items);
 }
 
+/** Returns whether the retries of an item keep failing, as during a server outage. */
+export function useIsOutboxDelayed(): boolean {
+  return useStore(useOutbox().store, (state) => state.items.some((item) => item.delayMessage !== undefined));
+}
+
 /** Returns the unsent items of `kind` that match `filter`, oldest first, to merge with server data at render time. */
 export function useOutboxItems<Kind extends OutboxKind>(
   kind: Kind,

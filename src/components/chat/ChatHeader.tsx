@@ -7,6 +7,7 @@ import { Icon, IconButton, OfflineBanner, Text } from '@/components/ui';
 import type { ChatDetail } from '@/dtos';
 import { useChatActions } from '@/hooks/use-chat-actions';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsOutboxDelayed } from '@/outbox/use-outbox';
 import { useSocketStore } from '@/realtime/socket';
 import { useTypingUsers } from '@/stores/typing.store';
 import { formatTyping } from '@/utils/chat-text';
@@ -25,6 +26,7 @@ export function ChatHeader({ detail }: { detail: ChatDetail }) {
   const { chat } = detail;
   const { openDetails, showOptions } = useChatActions(chat);
   const isOnline = useIsOnline();
+  const isDelayed = useIsOutboxDelayed();
   const isConnecting = useSocketStore((state) => state.socket === null) && isOnline;
   const typing = formatTyping(useTypingUsers(chat.id), chat.type);
 
@@ -50,7 +52,7 @@ export function ChatHeader({ detail }: { detail: ChatDetail }) {
           </View>
         </Pressable>
       </ScreenHeader>
-      {!isOnline && <OfflineBanner className="mx-4 mb-2" />}
+      {(!isOnline || isDelayed) && <OfflineBanner className="mx-4 mb-2" />}
     </>
   );
 }

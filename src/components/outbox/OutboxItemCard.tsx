@@ -31,6 +31,11 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
       </View>
       {!!summary && <Text numberOfLines={3}>{summary}</Text>}
       {item.progress !== undefined && <ProgressBar progress={item.progress} label="Upload progress" />}
+      {!!item.delayMessage && (
+        <Text variant="small" color="foreground-muted">
+          {item.delayMessage}
+        </Text>
+      )}
       {!!item.errorMessage && (
         <Text variant="small" color="danger">
           {item.errorMessage}

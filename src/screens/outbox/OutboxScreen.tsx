@@ -1,3 +1,4 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
@@ -6,12 +7,13 @@ import { OutboxItemCard } from '@/components/outbox/OutboxItemCard';
 import { EmptyState, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useAllOutboxItems } from '@/outbox/use-outbox';
+import { useAllOutboxItems, useIsOutboxDelayed } from '@/outbox/use-outbox';
 
 /** Lists the writes that are waiting or have failed. */
 export function OutboxScreen() {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const isDelayed = useIsOutboxDelayed();
   const items = useAllOutboxItems();
 
   return (
@@ -22,6 +24,14 @@ export function OutboxScreen() {
           icon={CloudOff}
           title="You’re offline."
           message="We’ll send what’s waiting as soon as you’re back."
+        />
+      )}
+      {isOnline && isDelayed && (
+        <Notice
+          tone="accent"
+          icon={CloudAlert}
+          title="Sending is delayed."
+          message="Nothing is lost, and we’ll keep trying."
         />
       )}
       {items.map((item) => (

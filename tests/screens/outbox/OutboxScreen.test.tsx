@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { OfflineBanner } from '@/components/ui';
 import { OutboxScreen } from '@/screens/outbox/OutboxScreen';
@@ -14,6 +14,15 @@ function enqueueComment() {
 
 function refuseComments() {
   return mockApi.post('/posts/{id}/comments', createRefusal(404, { message: 'This post is gone.' }));
+}
+
+/** Enqueues a comment whose first attempt and first retry get 503. */
+async function enqueueDelayedComment() {
+  mockApi.post('/posts/{id}/comments', createRefusal(503));
+  const { outbox } = getAccountServices();
+  await enqueueComment();
+  await waitFor(() => expect(outbox.getItems()).toMatchObject([{ status: 'waiting' }]));
+  await act(() => outbox.flush());
 }
 
 describe('OfflineBanner', () => {
@@ -36,6 +45,14 @@ describe('OfflineBanner', () => {
     expect(onNavigate).toHaveBeenCalledWith('Outbox', undefined);
   });
 
+  it('reports a delay while the server answers 503', async () => {
+    await renderScreen(<OfflineBanner />);
+
+    await enqueueDelayedComment();
+
+    expect(await screen.findByText('Sending is delayed. 1 comment is waiting.')).toBeOnTheScreen();
+  });
+
   it('reports a failed item while online', async () => {
     refuseComments();
     await renderScreen(<OfflineBanner />);
@@ -54,6 +71,14 @@ describe('OutboxScreen', () => {
     await enqueueComment();
 
     expect(await screen.findByText('This post is gone.')).toBeOnTheScreen();
+  });
+
+  it('shows why an item is delayed', async () => {
+    await renderScreen(<OutboxScreen />);
+
+    await enqueueDelayedComment();
+
+    expect(await screen.findByText('Something’s wrong on our side right now.')).toBeOnTheScreen();
   });
 
   it('sends a failed item again', async () => {
