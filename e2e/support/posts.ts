@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
 
 import type { Comment, Post, PostInput } from '@/dtos';
 

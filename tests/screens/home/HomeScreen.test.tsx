@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createDeferred } from '@tests/support/deferred';
-import { buildMe, buildPage, buildUserSummary } from '@tests/support/fixtures';
-import { createRefusal, mockApi } from '@tests/support/mock-api';
-import { buildPost } from '@tests/support/post-fixtures';
-import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 
 import type { Me, Post, PostPage } from '@/dtos';
 import { flattenPages } from '@/queries/paged';
 import { postKeys } from '@/queries/post/post-keys';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { createDeferred } from '@tests/support/deferred';
+import { buildMe, buildPage, buildUserSummary } from '@tests/support/fixtures';
+import { createRefusal, mockApi } from '@tests/support/mock-api';
+import { buildPost } from '@tests/support/post-fixtures';
+import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 import { pressButton } from '@tests/support/user-actions';
 
 async function renderFeed(posts: Post[], user?: Me) {

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
+import { PostScreen } from '@/screens/post/PostScreen';
 import { buildMe, buildPage } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { buildComment, buildPost } from '@tests/support/post-fixtures';
 import { renderScreen } from '@tests/support/render';
 import { pressButton } from '@tests/support/user-actions';
-
-import { PostScreen } from '@/screens/post/PostScreen';
 
 const getCommentField = () => screen.getByLabelText('Add a comment…');
 

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildPage, buildUserSummary } from '@tests/support/fixtures';
-import { createRefusal, mockApi } from '@tests/support/mock-api';
-import { renderScreen } from '@tests/support/render';
-import { pressButton } from '@tests/support/user-actions';
 
 import type { QuizQuestion, QuizResult } from '@/dtos';
 import { DailyQuestionScreen } from '@/screens/quiz/DailyQuestionScreen';
 import { LeaderboardScreen } from '@/screens/quiz/LeaderboardScreen';
 import { QuizRoundScreen } from '@/screens/quiz/QuizRoundScreen';
 import { QuizScreen } from '@/screens/quiz/QuizScreen';
+import { buildPage, buildUserSummary } from '@tests/support/fixtures';
+import { createRefusal, mockApi } from '@tests/support/mock-api';
+import { renderScreen } from '@tests/support/render';
+import { pressButton } from '@tests/support/user-actions';
 
 const question: QuizQuestion = {
   id: 'question',
