@@ -2235,6 +2235,10 @@ components:
         detail: {type: string, description: 'A short qualifier, such as the author or the reading time.'}
         promoted: {type: boolean}
         imageUrl: {type: string}
+        authorId:
+          type: string
+          format: uuid
+          description: Lets the app hide a cached preview after a block. Absent for public spots, articles and recipes, which can be anonymous.
     ClientID:
       type: string
       description: Chosen once by the app, so that a repeated write is stored once.

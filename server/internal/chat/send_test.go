@@ -133,3 +133,23 @@ func TestEventResolvesCardForEachReader(t *testing.T) {
 	assert.NotNil(t, f.listEvents(f.reader, chat.EventMessageNew)[0].(openapi.Message).Card.Preview)
 	assert.Nil(t, f.listEvents(f.third, chat.EventMessageNew)[0].(openapi.Message).Card.Preview)
 }
+
+func TestCardOfPostNamesItsAuthor(t *testing.T) {
+	f := createDirectChat(t)
+
+	f.sender.Post(t, "/shares", f.buildShare(t, 1)).RequireSuccess(t)
+
+	card := f.listEvents(f.reader, chat.EventMessageNew)[0].(openapi.Message).Card
+	assert.Equal(t, &f.sender.ID, card.Preview.AuthorID)
+}
+
+func TestCardOfPublicSpotNamesNoAuthor(t *testing.T) {
+	f := createDirectChat(t)
+	input := f.buildShare(t, 1)
+	input.Card = openapi.ContentRef{Kind: openapi.ContentKindSpot, ID: f.sender.CreateSpot(t, apptest.WithPublicVisibility).ID}
+
+	f.sender.Post(t, "/shares", input).RequireSuccess(t)
+
+	card := f.listEvents(f.reader, chat.EventMessageNew)[0].(openapi.Message).Card
+	assert.Nil(t, card.Preview.AuthorID)
+}

@@ -36,9 +36,10 @@ type previewRow struct {
 	Detail   string
 	Promoted bool
 	ImageKey *string
+	AuthorID *uuid.UUID
 }
 
-// previewQueries selects, for each kind, id, title, detail, promoted and image_key of all that a reader may see.
+// previewQueries selects, for each kind, id, title, detail, promoted, image_key and author_id of all that a reader may see.
 var previewQueries = map[openapi.ContentKind]func(db *gorm.DB, reader reader) *gorm.DB{
 	openapi.ContentKindArticle: queryArticlePreviews,
 	openapi.ContentKindPost:    queryPostPreviews,
@@ -87,7 +88,7 @@ func (r *Resolver) ResolvePreviews(db *gorm.DB, readerID uuid.UUID, refs []opena
 	for _, row := range rows {
 		previews[openapi.ContentRef{Kind: row.Kind, ID: row.ID}] = &openapi.ContentPreview{
 			Title: text.Truncate(row.Title, maxTitleLength), Detail: row.Detail, Promoted: row.Promoted,
-			ImageURL: r.signer.SignThumbnailURL(row.ImageKey),
+			ImageURL: r.signer.SignThumbnailURL(row.ImageKey), AuthorID: row.AuthorID,
 		}
 	}
 	return previews, nil
@@ -113,7 +114,7 @@ func (r *Resolver) buildQueries(db *gorm.DB, readerID uuid.UUID, refs []openapi.
 		if ids := idsByKind[kind]; len(ids) > 0 {
 			visible := previewQueries[kind](db, r.buildReader(readerID))
 			queries = append(queries, db.Table("(?) AS previews", visible).
-				Select("CAST(? AS text) AS kind, id, title, detail, promoted, image_key", kind).Where("id = ANY(?)", ids))
+				Select("CAST(? AS text) AS kind, id, title, detail, promoted, image_key, author_id", kind).Where("id = ANY(?)", ids))
 		}
 	}
 	return queries

@@ -12,5 +12,5 @@ const postImageKey = "posts.media->0->>(CASE posts.media->0->>'type' WHEN 'image
 func queryPostPreviews(db *gorm.DB, reader reader) *gorm.DB {
 	return visibility.QueryPosts(db, reader.id).
 		Joins("JOIN users ON users.id = posts.author_id").
-		Select("posts.id, posts.caption AS title, users.display_name AS detail, false AS promoted, " + postImageKey + " AS image_key")
+		Select("posts.id, posts.author_id, posts.caption AS title, users.display_name AS detail, false AS promoted, " + postImageKey + " AS image_key")
 }

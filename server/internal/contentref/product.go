@@ -9,5 +9,5 @@ import (
 func queryProductPreviews(db *gorm.DB, reader reader) *gorm.DB {
 	return visibility.QueryProducts(db, reader.id, reader.seesPromotedProducts).
 		Joins("JOIN users ON users.id = products.author_id").
-		Select("products.id, products.name AS title, users.display_name AS detail, products.promoted, products.image_key")
+		Select("products.id, products.author_id, products.name AS title, users.display_name AS detail, products.promoted, products.image_key")
 }

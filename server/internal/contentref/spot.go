@@ -18,5 +18,6 @@ func QuerySpotCoverKey(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 func querySpotPreviews(db *gorm.DB, reader reader) *gorm.DB {
 	return visibility.QuerySpots(db, reader.id).
 		Select(`spots.id, spots.name AS title, false AS promoted, (?) AS image_key,
+		CASE spots.audience WHEN 'buddies' THEN spots.author_id END AS author_id,
 		CASE spots.audience WHEN 'buddies' THEN 'Buddies only' ELSE spots.city END AS detail`, QuerySpotCoverKey(db, reader.id))
 }

@@ -6,7 +6,8 @@ import (
 	"sepal/server/internal/visibility"
 )
 
-const workPreviewColumns = "works.id, work_revisions.title, false AS promoted, work_revisions.cover->>'key' AS image_key, "
+const workPreviewColumns = `works.id, work_revisions.title, false AS promoted, work_revisions.cover->>'key' AS image_key,
+	CAST(NULL AS uuid) AS author_id, `
 
 func queryArticlePreviews(db *gorm.DB, reader reader) *gorm.DB {
 	return visibility.QueryArticles(db, reader.id).Select(workPreviewColumns + `CASE work_revisions.section
