@@ -1,67 +1,69 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { MediaSource } from '@/adapters/media-picker';
-import type { Audience, StoryTag } from '@/dtos';
 import { useOutbox } from '@/outbox/use-outbox';
 import { deleteDraftMedia } from '@/services/draft-media.service';
-import { showErrorToast } from '@/services/error-toast';
-import type { DraftMedia } from '@/utils/draft-media';
+import { getLastAudience } from '@/stores/audience.store';
+import { getStoryDraft, saveStoryDraft, type StoryDraft, type StoryEdits } from '@/stores/story-draft.store';
 
 import { useAppNavigation } from './use-app-navigation';
 import { useDiscardGuard } from './use-discard-guard';
 import { useMediaPicker } from './use-media-picker';
+import { useSingleFlight } from './use-single-flight';
 
 const DISCARD_PROMPT = {
   title: 'Discard this story?',
   message: 'It hasn’t been shared, and won’t be saved.',
 };
 
-/** What the editor adds to a picked photo or video. */
-export interface StoryEdits {
-  tags: StoryTag[];
-  altText: string;
-  audience: Audience;
+function discardStoredDraft(): void {
+  const draft = getStoryDraft();
+  if (!draft) return;
+  saveStoryDraft(null);
+  void deleteDraftMedia([draft.media]);
 }
 
-/** Holds the file of a new story until it goes to the outbox, and deletes it if the member leaves instead. */
+/** Keeps the draft of a new story on the phone until it goes to the outbox, and discards it if the member leaves instead. */
 export function useStoryEditor() {
   const navigation = useAppNavigation();
   const outbox = useOutbox();
   const { pickMedia, isPreparing } = useMediaPicker();
-  const [media, setMedia] = useState<DraftMedia>();
+  // A copy of the stored draft, so that the editor stays on screen during the closing animation.
+  const [draft, setDraft] = useState(getStoryDraft);
   const [mediaError, setMediaError] = useState<string>();
-  const { allowLeave } = useDiscardGuard(media !== undefined, DISCARD_PROMPT);
-  const isQueuedRef = useRef(false);
+  const { allowLeave } = useDiscardGuard(draft !== null, DISCARD_PROMPT);
 
-  useEffect(
-    () => () => {
-      if (media && !isQueuedRef.current) void deleteDraftMedia([media]);
-    },
-    [media],
-  );
+  useEffect(() => discardStoredDraft, []);
+
+  function replaceDraft(nextDraft: StoryDraft) {
+    saveStoryDraft(nextDraft);
+    setDraft(nextDraft);
+  }
+
+  function editDraft(getChanges: (edits: StoryEdits) => Partial<StoryEdits>) {
+    const storedDraft = getStoryDraft();
+    if (storedDraft) replaceDraft({ ...storedDraft, ...getChanges(storedDraft) });
+  }
 
   async function chooseMedia(source: MediaSource) {
-    const result = await pickMedia({ source, types: ['image', 'video'], limit: 1 });
+    const { media, refusal } = await pickMedia({ source, types: ['image', 'video'], limit: 1 });
     // The member left while the file was being prepared.
-    if (!navigation.isFocused()) return deleteDraftMedia(result.media);
-    setMedia(result.media.at(0));
-    setMediaError(result.refusal);
+    if (!navigation.isFocused()) return deleteDraftMedia(media);
+    if (media[0]) replaceDraft({ media: media[0], tags: [], altText: '', audience: getLastAudience() });
+    setMediaError(refusal);
   }
 
-  async function shareStory({ tags, altText, audience }: StoryEdits) {
-    if (!media || isQueuedRef.current) return;
-    isQueuedRef.current = true;
-    const tagInputs = tags.map(({ targetId, x, y, style }) => ({ targetId, x, y, style }));
-    try {
-      await outbox.enqueue('story', { media: [{ ...media, altText }], tags: tagInputs, audience });
-    } catch (error) {
-      isQueuedRef.current = false;
-      return showErrorToast(error);
-    }
+  const shareStory = useSingleFlight(async () => {
+    const storedDraft = getStoryDraft();
+    if (!storedDraft) return;
+    const { media, altText, audience } = storedDraft;
+    const tags = storedDraft.tags.map(({ targetId, x, y, style }) => ({ targetId, x, y, style }));
+    await outbox.enqueue('story', { media: [{ ...media, altText }], tags, audience });
+    saveStoryDraft(null);
     allowLeave();
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
-  }
+  });
 
-  return { media, mediaError, isPreparing, chooseMedia, shareStory };
+  return { draft, mediaError, isPreparing, chooseMedia, editDraft, shareStory };
 }

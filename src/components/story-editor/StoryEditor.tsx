@@ -10,9 +10,8 @@ import { IconBadge, Scrim } from '@/components/ui';
 import type { Audience, StoryTag, UserSummary } from '@/dtos';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
-import type { StoryEdits } from '@/hooks/use-story-editor';
-import { getLastAudience, setLastAudience } from '@/stores/audience.store';
-import type { DraftMedia } from '@/utils/draft-media';
+import { setLastAudience } from '@/stores/audience.store';
+import type { StoryDraft, StoryEdits } from '@/stores/story-draft.store';
 import { findAltTextError } from '@/utils/post-validation';
 import { computeStoryLayout } from '@/utils/story-layout';
 import { createStoryTag } from '@/utils/story-tags';
@@ -25,47 +24,49 @@ import { TagSheet } from './TagSheet';
 const REMOVAL_BADGE_SIZE = 52;
 
 interface StoryEditorProps {
-  media: DraftMedia;
-  onShare: (edits: StoryEdits) => void;
+  draft: StoryDraft;
+  onEdit: (getChanges: (edits: StoryEdits) => Partial<StoryEdits>) => void;
+  onShare: () => void;
   onClose: () => void;
 }
 
 /** The editor's second step: tags, alt text and audience for the picked photo or video. */
-export function StoryEditor({ media, onShare, onClose }: StoryEditorProps) {
+export function StoryEditor({ draft, onEdit, onShare, onClose }: StoryEditorProps) {
+  const { media, tags, altText, audience } = draft;
   const { size: viewport, onLayout } = useMeasuredSize(useWindowDimensions());
   const layout = computeStoryLayout(media, viewport, useSafeAreaInsets());
   const bottom = useBottomInset();
-  const [tags, setTags] = useState<StoryTag[]>([]);
-  const [altText, setAltText] = useState('');
-  const [audience, setAudience] = useState(getLastAudience);
   const [openSheet, setOpenSheet] = useState<EditorSheet>();
   const [isDragging, setIsDragging] = useState(false);
-  const edits = { tags, altText, audience };
   const removalPoint = { x: viewport.width / 2, y: viewport.height - bottom - REMOVAL_BADGE_SIZE / 2 };
 
   const closeSheet = () => setOpenSheet(undefined);
 
+  function updateTags(update: (current: StoryTag[]) => StoryTag[]) {
+    onEdit((edits) => ({ tags: update(edits.tags) }));
+  }
+
   function addTag(user: UserSummary) {
-    setTags([...tags, createStoryTag(user, tags)]);
+    updateTags((current) => [...current, createStoryTag(user, current)]);
     closeSheet();
   }
 
   function updateTag(targetId: string, changes: Partial<StoryTag>) {
-    setTags((current) => current.map((tag) => (tag.targetId === targetId ? { ...tag, ...changes } : tag)));
+    updateTags((current) => current.map((tag) => (tag.targetId === targetId ? { ...tag, ...changes } : tag)));
   }
 
   function removeTag(targetId: string) {
-    setTags((current) => current.filter((tag) => tag.targetId !== targetId));
+    updateTags((current) => current.filter((tag) => tag.targetId !== targetId));
   }
 
   function selectAudience(nextAudience: Audience) {
-    setAudience(nextAudience);
+    onEdit(() => ({ audience: nextAudience }));
     setLastAudience(nextAudience);
   }
 
   function shareIfValid() {
     if (findAltTextError(altText)) setOpenSheet('altText');
-    else onShare(edits);
+    else onShare();
   }
 
   return (
@@ -79,7 +80,7 @@ export function StoryEditor({ media, onShare, onClose }: StoryEditorProps) {
         </View>
       ) : (
         <StoryEditorControls
-          edits={edits}
+          edits={draft}
           onOpenSheet={setOpenSheet}
           onShare={shareIfValid}
           onClose={onClose}
@@ -107,7 +108,7 @@ export function StoryEditor({ media, onShare, onClose }: StoryEditorProps) {
         visible={openSheet === 'altText'}
         picture={<DraftImage media={media} />}
         value={altText}
-        onChange={setAltText}
+        onChange={(text) => onEdit(() => ({ altText: text }))}
         onClose={closeSheet}
       />
       <AudienceSheet

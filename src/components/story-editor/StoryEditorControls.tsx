@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AUDIENCE_OPTIONS } from '@/components/composer/AudienceSheet';
 import { Button, IconButton, Tag } from '@/components/ui';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import type { StoryEdits } from '@/hooks/use-story-editor';
+import type { StoryEdits } from '@/stores/story-draft.store';
 import { layout } from '@/theme';
 
 /** The sheets that the editor can open. */

@@ -9,13 +9,13 @@ import { useStoryEditor } from '@/hooks/use-story-editor';
 /** Picks a photo or video, then edits and shares it as a story. */
 export function NewStoryScreen() {
   const navigation = useAppNavigation();
-  const { media, mediaError, isPreparing, chooseMedia, shareStory } = useStoryEditor();
+  const { draft, mediaError, isPreparing, chooseMedia, editDraft, shareStory } = useStoryEditor();
 
   return (
     <View className="flex-1 bg-picture">
       <LightStatusBar />
-      {media ? (
-        <StoryEditor media={media} onShare={shareStory} onClose={navigation.goBack} />
+      {draft ? (
+        <StoryEditor draft={draft} onEdit={editDraft} onShare={shareStory} onClose={navigation.goBack} />
       ) : (
         <StorySourcePicker
           isPreparing={isPreparing}

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters';
@@ -39,6 +40,14 @@ async function shareStory() {
   return getAccountServices().outbox.getItems()[0].payload;
 }
 
+/** Renders the screen again from the storage that a termination, which runs no clean-up, leaves. */
+async function relaunchAfterTermination() {
+  const records = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await screen.unmountAsync();
+  await AsyncStorage.multiSet(records.map(([key, value]) => [key, value ?? '']));
+  await renderScreen(<NewStoryScreen />);
+}
+
 describe('NewStoryScreen', () => {
   it('queues the picked photo for the chosen audience', async () => {
     await renderEditor();
@@ -68,6 +77,25 @@ describe('NewStoryScreen', () => {
     await runTagAction('remove');
 
     expect(await shareStory()).toMatchObject({ tags: [] });
+  });
+
+  it('reopens its draft after the app was terminated', async () => {
+    await renderEditor();
+    await addTag();
+
+    await relaunchAfterTermination();
+
+    expect(await screen.findByRole('button', { name: /^Tag @aylin/ })).toBeOnTheScreen();
+  });
+
+  it('leaves the file of a shared story to the outbox', async () => {
+    await renderEditor();
+    const deleteFile = jest.spyOn(getAdapters().draftFiles, 'deleteFile');
+    await shareStory();
+
+    await screen.unmountAsync();
+
+    expect(deleteFile).not.toHaveBeenCalled();
   });
 
   it('deletes the picked file when the editor closes without sharing', async () => {
