@@ -3,10 +3,13 @@ import { emitMessage } from '@/realtime/client-events';
 
 import type { OutboxHandler } from '../types';
 
-/** Sends each chat's messages in order. It needs no `signal`: the socket closes with its session. */
+/** All chat writes share one partition, because a share or a story reply must keep its position in several or yet unknown chats. */
+export const CHAT_PARTITION = 'chats';
+
+/** Sends a message. It needs no `signal`: the socket closes with its session. */
 export const messageHandler: OutboxHandler<{ chatId: string; text: string }> = {
   noun: { singular: 'message', plural: 'messages' },
-  getPartition: ({ chatId }) => `chat:${chatId}`,
+  getPartition: () => CHAT_PARTITION,
   getSummary: ({ text }) => text,
 
   async send({ chatId, text }, { clientId, queryClient }) {

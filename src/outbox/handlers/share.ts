@@ -4,11 +4,12 @@ import { openDirectChat, shareCard } from '@/services/chat.service';
 import { describeShare } from '@/utils/chat-text';
 
 import type { OutboxHandler } from '../types';
+import { CHAT_PARTITION } from './message';
 
 /** Sends a card to `chatIds`, and to the direct chats with `userIds`, which it opens first. */
 export const shareHandler: OutboxHandler<{ card: ContentRef; chatIds: string[]; userIds: string[] }> = {
   noun: { singular: 'share', plural: 'shares' },
-  getPartition: () => 'share',
+  getPartition: () => CHAT_PARTITION,
   getSummary: ({ card }) => describeShare(card.kind),
 
   async send({ card, chatIds, userIds }, { clientId, queryClient, signal }) {

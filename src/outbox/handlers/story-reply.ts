@@ -2,11 +2,12 @@ import { storeMessage } from '@/queries/chat/thread-sync';
 import { openDirectChat, sendMessage } from '@/services/chat.service';
 
 import type { OutboxHandler } from '../types';
+import { CHAT_PARTITION } from './message';
 
 /** Sends a reply, with the story's card, to the direct chat with the story's author. */
 export const storyReplyHandler: OutboxHandler<{ storyId: string; authorId: string; text: string }> = {
   noun: { singular: 'reply', plural: 'replies' },
-  getPartition: ({ authorId }) => `story-reply:${authorId}`,
+  getPartition: () => CHAT_PARTITION,
   getSummary: ({ text }) => text,
 
   async send({ storyId, authorId, text }, { clientId, queryClient, signal }) {
