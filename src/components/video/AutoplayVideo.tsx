@@ -40,10 +40,12 @@ export function AutoplayVideo({ isVisible, children, ...playbackProps }: Autopla
 
 function Playback({ media, contentFit, renderControls }: PlaybackProps) {
   // A refetch signs media.url anew; following it would restart the video.
-  const [uri] = useState(() => resolveApiUrl(media.url));
+  const [url, setUrl] = useState(media.url);
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
-  const player = useMutedVideoPlayer(uri);
+  const player = useMutedVideoPlayer(resolveApiUrl(url));
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  // The signature of a cached post may have expired before its refetch arrived.
+  if (status === 'error' && url !== media.url) setUrl(media.url);
 
   useEffect(() => {
     player.play();
