@@ -3,6 +3,7 @@ import { signOutEverywhere } from '@/services/account.service';
 import { showErrorToast } from '@/services/error-toast';
 import { signOutAndRevoke } from '@/services/revocation.service';
 import { confirm } from '@/stores/dialog.store';
+import { useWorkDraftStore } from '@/stores/work-draft.store';
 import { pluralise } from '@/utils/format';
 
 const SIGN_OUT_SCOPES = {
@@ -20,7 +21,8 @@ const SIGN_OUT_SCOPES = {
 
 /** Returns a function that asks for confirmation, with a warning about unsent items, and then signs out. */
 export function useSignOut(scope: keyof typeof SIGN_OUT_SCOPES = 'thisPhone') {
-  const unsentCount = useAllOutboxItems().length;
+  const unsavedWorkCount = useWorkDraftStore(({ drafts }) => drafts.filter(({ isDirty }) => isDirty).length);
+  const unsentCount = useAllOutboxItems().length + unsavedWorkCount;
   const { label, message, endSessions } = SIGN_OUT_SCOPES[scope];
 
   async function confirmSignOut() {

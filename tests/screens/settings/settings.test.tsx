@@ -4,6 +4,7 @@ import { VerifyEmailPrompt } from '@/components/settings/VerifyEmailPrompt';
 import { ChangeEmailScreen } from '@/screens/settings/ChangeEmailScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useAppearanceStore } from '@/stores/appearance.store';
+import { editWorkDraft, startWorkDraft } from '@/stores/work-draft.store';
 import { buildMe } from '@tests/support/fixtures';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 
@@ -19,6 +20,15 @@ it('warns about unsent items before signing out', async () => {
   await renderScreen(<SettingsScreen />);
   await setOnline(false);
   await act(() => getAccountServices().outbox.enqueue('like', { postId: 'post-1', liked: true }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText(/You have 1 item waiting to be sent/)).toBeOnTheScreen();
+});
+
+it('counts an article with unsaved changes as unsent', async () => {
+  await renderScreen(<SettingsScreen />);
+  await act(async () => editWorkDraft(startWorkDraft('article'), { title: 'Living soil' }));
 
   await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
