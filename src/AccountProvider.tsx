@@ -5,6 +5,7 @@ import { reportError } from '@/adapters/report-error';
 import { Outbox } from '@/outbox/outbox';
 import { outboxHandlers, type OutboxPayloads } from '@/outbox/registry';
 import { OutboxContext } from '@/outbox/use-outbox';
+import { isBookmarkQuery } from '@/queries/knowledge/knowledge-cache';
 import { createQueryPersistence } from '@/queries/persistence';
 import { createQueryClient } from '@/queries/query-client';
 import { restoreAccountStores } from '@/stores/account-store';
@@ -18,7 +19,7 @@ function QueryProvider({ children }: PropsWithChildren) {
 /** Loads the account's stored queries, stores and unsent items, and renders `children` once they can show them. */
 function StoredDataProvider({ accountId, children }: PropsWithChildren<{ accountId: string }>) {
   const queryClient = useQueryClient();
-  const [persistence] = useState(() => createQueryPersistence(queryClient, accountId));
+  const [persistence] = useState(() => createQueryPersistence(queryClient, accountId, isBookmarkQuery));
   const [outbox] = useState(
     () => new Outbox<OutboxPayloads>({ accountId, queryClient, handlers: outboxHandlers }),
   );

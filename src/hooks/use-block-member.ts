@@ -20,7 +20,7 @@ export function useBlockMember(onQueued?: () => void): (user: UserSummary) => Pr
       successMessage: `${displayName} is blocked`,
       async action() {
         await outbox.enqueue('block', { id, handle });
-        removeCachedMember(queryClient, { id, handle });
+        removeCachedMember(queryClient, { id });
         onQueued?.();
       },
     });

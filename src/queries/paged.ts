@@ -35,6 +35,13 @@ export function flattenPages<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+/** Returns the items of every cached list under `keyPrefix`, which must hold only lists of `Item`. */
+export function getCachedItems<Item>(queryClient: QueryClient, keyPrefix: QueryKey): Item[] {
+  return queryClient
+    .getQueriesData<PagedData<Item>>({ queryKey: keyPrefix })
+    .flatMap(([, data]) => flattenPages(data));
+}
+
 /** Replaces the items of each page of every cached list under `keyPrefix`, which must hold only lists of `Item`. */
 export function transformCachedItems<Item>(
   queryClient: QueryClient,

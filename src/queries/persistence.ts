@@ -32,8 +32,13 @@ function createStoredQuery({ queryKey, state }: Query): StoredQuery {
 /**
  * Creates the link between `queryClient` and the stored queries of `accountId`. TanStack's persisters do not fit:
  * one rewrites the whole cache as a single value, and the other misses `setQueryData` and has no size limit.
+ * A full cache evicts the queries that match `isPinned` last.
  */
-export function createQueryPersistence(queryClient: QueryClient, accountId: string) {
+export function createQueryPersistence(
+  queryClient: QueryClient,
+  accountId: string,
+  isPinned: (queryClient: QueryClient, query: Query) => boolean,
+) {
   const queryCache = queryClient.getQueryCache();
   const storage = openAccountStorage<StoredQuery>({
     accountId,
@@ -48,12 +53,20 @@ export function createQueryPersistence(queryClient: QueryClient, accountId: stri
     if (recordLengths.delete(queryHash)) storage.remove(queryHash).catch(reportError);
   }
 
+  function isPinnedRecord(queryHash: string): boolean {
+    const query = queryCache.get(queryHash);
+    return query !== undefined && isPinned(queryClient, query);
+  }
+
   function evictOldestRecords(): void {
     let cacheLength = [...recordLengths.values()].reduce((sum, length) => sum + length, 0);
-    for (const [queryHash, length] of recordLengths) {
-      if (cacheLength <= MAX_CACHE_LENGTH) return;
-      removeRecord(queryHash);
-      cacheLength -= length;
+    for (const evictsPinned of [false, true]) {
+      for (const [queryHash, length] of recordLengths) {
+        if (cacheLength <= MAX_CACHE_LENGTH) return;
+        if (!evictsPinned && isPinnedRecord(queryHash)) continue;
+        removeRecord(queryHash);
+        cacheLength -= length;
+      }
     }
   }
 
@@ -65,7 +78,7 @@ export function createQueryPersistence(queryClient: QueryClient, accountId: stri
     recordLengths.delete(query.queryHash);
     recordLengths.set(query.queryHash, length);
     evictOldestRecords();
-    storage.write(query.queryHash, record).catch(reportError);
+    if (recordLengths.has(query.queryHash)) storage.write(query.queryHash, record).catch(reportError);
   }
 
   return {

@@ -8,3 +8,17 @@ export async function waitForRunningFetches(queryClient: QueryClient, keyPrefix:
   const queries = queryClient.getQueryCache().findAll({ queryKey: keyPrefix, fetchStatus: 'fetching' });
   await Promise.allSettled(queries.flatMap((query) => query.promise ?? []));
 }
+
+/**
+ * Runs the cache update of a mutation, whose screen cannot wait for running fetches: once now, and again
+ * after the fetches under `keyPrefix` that could overwrite it. `updateCache` must be idempotent.
+ */
+export function applyCacheUpdate(
+  queryClient: QueryClient,
+  keyPrefix: QueryKey,
+  updateCache: () => void,
+): void {
+  updateCache();
+  if (queryClient.isFetching({ queryKey: keyPrefix }) > 0)
+    void waitForRunningFetches(queryClient, keyPrefix).then(updateCache);
+}

@@ -1,5 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { isBookmarkQuery } from '@/queries/knowledge/knowledge-cache';
+import { knowledgeKeys } from '@/queries/knowledge/knowledge-keys';
 import { flattenPages, pagedQueryOptions, removeCachedItems } from '@/queries/paged';
 import { createQueryPersistence, persistedQueryOptions } from '@/queries/persistence';
 import { createQueryClient } from '@/queries/query-client';
@@ -16,7 +18,7 @@ const listOptions = pagedQueryOptions({
 /** Creates a query client from storage, as a launch of the app does. */
 async function launchClient() {
   const queryClient = createQueryClient();
-  const persistence = createQueryPersistence(queryClient, getMe().id);
+  const persistence = createQueryPersistence(queryClient, getMe().id, isBookmarkQuery);
   await persistence.restore();
   persistence.subscribe();
   return queryClient;
@@ -86,4 +88,16 @@ it('evicts the oldest record when the cache is full', async () => {
   const restoredClient = await launchClient();
 
   expect(keys.filter((key) => !restoredClient.getQueryData([key]))).toEqual(['1']);
+});
+
+it.each([
+  ['a bookmarked article', knowledgeKeys.detail('article', 'id'), { bookmarked: true }],
+  ['the list of bookmarks', knowledgeKeys.bookmarks, []],
+])('keeps %s when newer records fill the cache', async (_name, queryKey, data) => {
+  const queryClient = await launchClient();
+  await queryClient.fetchQuery({ queryKey, queryFn: () => data, ...persistedQueryOptions });
+
+  for (const key of '12345678') await fetchPersistedText(queryClient, key, 'x'.repeat(200_000));
+
+  expect((await launchClient()).getQueryData(queryKey)).toEqual(data);
 });

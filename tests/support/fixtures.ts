@@ -41,3 +41,8 @@ export function buildMedia(overrides: Partial<Media> = {}): Media {
 export function buildPage<Item>(items: Item[], nextCursor: string | null = null): Page<Item> {
   return { items, nextCursor };
 }
+
+/** Builds the cached data of a list with one page. */
+export function buildPagedData<Item>(items: Item[]) {
+  return { pages: [buildPage(items)], pageParams: [null] };
+}

@@ -55,15 +55,28 @@ export function removeCachedChat(queryClient: QueryClient, chatId: string): void
   }
 }
 
+/** Removes the matching messages from every thread and chat preview. */
+export function removeCachedMessages(
+  queryClient: QueryClient,
+  shouldRemove: (message: Message) => boolean,
+): void {
+  queryClient.setQueriesData<MessagePage>(
+    { queryKey: chatKeys.threads },
+    (thread) => thread && { ...thread, items: thread.items.filter((message) => !shouldRemove(message)) },
+  );
+  removeCachedItems(queryClient, chatKeys.histories, shouldRemove);
+  updateCachedItems<Chat>(queryClient, chatKeys.lists, (chat) =>
+    chat.lastMessage && shouldRemove(chat.lastMessage) ? { ...chat, lastMessage: undefined } : chat,
+  );
+}
+
 /** Erases the direct chat with a blocked member, and their messages and membership in shared groups. */
 export function removeCachedChatMember(queryClient: QueryClient, userId: string): void {
   const isDirectChat = (chat: Chat) =>
     chat.type === 'direct' && chat.otherMembers.some(({ id }) => id === userId);
-  const isFromMember = (message?: Message) => message?.sender.id === userId;
   const removeMember = (chat: Chat): Chat => ({
     ...chat,
     otherMembers: chat.otherMembers.filter(({ id }) => id !== userId),
-    lastMessage: isFromMember(chat.lastMessage) ? undefined : chat.lastMessage,
   });
 
   for (const [, detail] of queryClient.getQueriesData<ChatDetail>({ queryKey: chatKeys.details })) {
@@ -71,11 +84,7 @@ export function removeCachedChatMember(queryClient: QueryClient, userId: string)
   }
   removeCachedItems(queryClient, chatKeys.lists, isDirectChat);
   updateCachedItems(queryClient, chatKeys.lists, removeMember);
-  removeCachedItems<Message>(queryClient, chatKeys.histories, isFromMember);
-  queryClient.setQueriesData<MessagePage>(
-    { queryKey: chatKeys.threads },
-    (thread) => thread && { ...thread, items: thread.items.filter((message) => !isFromMember(message)) },
-  );
+  removeCachedMessages(queryClient, ({ sender }) => sender.id === userId);
   queryClient.setQueriesData<ChatDetail>(
     { queryKey: chatKeys.details },
     (detail) =>

@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 import type { Comment } from '@/dtos';
 import { pagedQueryOptions, removeCachedItems } from '@/queries/paged';
 import { postKeys } from '@/queries/post/post-keys';
+import { applyCacheUpdate } from '@/queries/running-fetches';
 import { deleteComment, listComments } from '@/services/comment.service';
 
 import { commentKeys } from './comment-keys';
@@ -23,7 +24,9 @@ export function useDeleteComment() {
   return useMutation({
     mutationFn: (comment: Comment) => deleteComment(comment.id),
     onSuccess: (_result, { id, postId }) => {
-      removeCachedItems<Comment>(queryClient, commentKeys.byPost(postId), (comment) => comment.id === id);
+      applyCacheUpdate(queryClient, commentKeys.byPost(postId), () =>
+        removeCachedItems<Comment>(queryClient, commentKeys.byPost(postId), (comment) => comment.id === id),
+      );
       void queryClient.invalidateQueries({ queryKey: postKeys.detail(postId) });
     },
   });

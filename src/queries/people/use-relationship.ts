@@ -2,6 +2,7 @@ import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-q
 
 import type { Person, Relationship } from '@/dtos';
 import { postKeys } from '@/queries/post/post-keys';
+import { storyKeys } from '@/queries/story/story-keys';
 import { showErrorToast } from '@/services/error-toast';
 import { addBuddy, followUser, removeBuddy, unfollowUser } from '@/services/relationship.service';
 
@@ -18,7 +19,7 @@ export function applyStoredRelationship(queryClient: QueryClient, userId: string
   updateCachedRelationship(queryClient, userId, stored);
   // An open list of follows or suggestions keeps its rows, so that a mistaken press can be undone.
   void queryClient.invalidateQueries({ queryKey: personKeys.lists, refetchType: 'none' });
-  for (const queryKey of [personKeys.buddyLists, personKeys.details, postKeys.lists])
+  for (const queryKey of [personKeys.buddyLists, personKeys.details, postKeys.lists, storyKeys.all])
     void queryClient.invalidateQueries({ queryKey });
 }
 

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 
 import type { Product, ProductInput } from '@/dtos';
 import { pagedQueryOptions } from '@/queries/paged';
+import { applyCacheUpdate } from '@/queries/running-fetches';
 import {
   createProduct,
   deleteProduct,
@@ -58,6 +59,9 @@ export function useDeleteProduct() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: deleteProduct,
-    onSuccess: (_result, productId) => removeCachedProducts(queryClient, ({ id }) => id === productId),
+    onSuccess: (_result, productId) =>
+      applyCacheUpdate(queryClient, productKeys.lists, () =>
+        removeCachedProducts(queryClient, ({ id }) => id === productId),
+      ),
   });
 }

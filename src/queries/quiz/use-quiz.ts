@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tansta
 
 import type { DailyQuestion, LeaderboardPeriod, QuizCategory } from '@/dtos';
 import { persistedQueryOptions } from '@/queries/persistence';
+import { applyCacheUpdate } from '@/queries/running-fetches';
 import { meQueryKey } from '@/queries/use-session-refresh';
 import { showErrorToast } from '@/services/error-toast';
 import {
@@ -73,7 +74,9 @@ export function useAnswerDailyQuestion() {
   return useMutation({
     mutationFn: answerDailyQuestion,
     onSuccess: (result) => {
-      queryClient.setQueryData<DailyQuestion>(quizKeys.daily, (daily) => daily && { ...daily, result });
+      applyCacheUpdate(queryClient, quizKeys.daily, () =>
+        queryClient.setQueryData<DailyQuestion>(quizKeys.daily, (daily) => daily && { ...daily, result }),
+      );
     },
     // The day may have changed, or another phone may have answered.
     onError: (error) => {

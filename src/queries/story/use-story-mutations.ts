@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import type { Story } from '@/dtos';
 import { removeCachedItems } from '@/queries/paged';
+import { applyCacheUpdate } from '@/queries/running-fetches';
 import { deleteStory, removeOwnStoryTag, viewStory } from '@/services/story.service';
 import { getMe } from '@/stores/session.store';
 
@@ -23,7 +24,9 @@ export function useDeleteStory() {
   return useMutation({
     mutationFn: deleteStory,
     onSuccess(_result, storyId) {
-      removeCachedItems<Story>(queryClient, storyKeys.lists, (story) => story.id === storyId);
+      applyCacheUpdate(queryClient, storyKeys.lists, () =>
+        removeCachedItems<Story>(queryClient, storyKeys.lists, (story) => story.id === storyId),
+      );
       void queryClient.invalidateQueries({ queryKey: storyKeys.rail });
     },
   });
