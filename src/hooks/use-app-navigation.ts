@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 
 /** The params of every root route; `navigation/root-stack` declares them, so screens need not import it. */
 export type RootParamList = {
@@ -8,7 +9,22 @@ export type RootParamList = {
 
 export type AppNavigation = NativeStackNavigationProp<RootParamList>;
 
-/** Returns the navigation object, typed with the root stack's routes and actions. */
+/**
+ * Returns the navigation object, typed with the root stack's routes and actions. `goBack` and `replace` act on the
+ * top screen, so they do nothing unless the caller's screen is focused, as when a request outlives its form.
+ */
 export function useAppNavigation(): AppNavigation {
-  return useNavigation<AppNavigation>();
+  const navigation = useNavigation<AppNavigation>();
+  return useMemo(
+    (): AppNavigation => ({
+      ...navigation,
+      goBack() {
+        if (navigation.isFocused()) navigation.goBack();
+      },
+      replace(...args) {
+        if (navigation.isFocused()) navigation.replace(...args);
+      },
+    }),
+    [navigation],
+  );
 }

@@ -26,7 +26,7 @@ export function useProductOptions({ id, name, brand, status }: Product): SheetAc
       successMessage: 'Product deleted',
       async action() {
         await deleteProduct(id);
-        if (navigation.isFocused()) navigation.goBack();
+        navigation.goBack();
       },
     });
 

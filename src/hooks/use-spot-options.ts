@@ -33,7 +33,7 @@ export function useSpotOptions(spot: Spot): SheetAction[] {
       successMessage: 'Spot deleted',
       async action() {
         await deleteSpot(spot.id);
-        if (navigation.isFocused()) navigation.goBack();
+        navigation.goBack();
         setCachedSpot(queryClient, spot.id, null);
       },
     });

@@ -1,8 +1,9 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useState } from 'react';
 
+import { registerSignOutCleanup } from '@/stores/session.store';
 import { palettes, useThemeScheme, type ColorScheme } from '@/theme';
 
 import { navigationRef } from './navigation-ref';
@@ -21,6 +22,9 @@ const initialRouteNames: Record<AccountStage, string> = {
   onboarding: Object.keys(onboardingRoutes)[0],
   member: 'Tabs',
 };
+
+// The navigator remounts for the next account, and would open this account's last link again.
+registerSignOutCleanup(clearInitialURL);
 
 function createNavigationTheme(colorScheme: ColorScheme): Theme {
   const { primary, background, surface, foreground, border, accent } = palettes[colorScheme];

@@ -1,17 +1,26 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Animated } from 'react-native';
 
 import type { Me } from '@/dtos';
 import { navigationRef } from '@/navigation/navigation-ref';
+import { signOut } from '@/stores/session.store';
+import { createDeferred } from '@tests/support/deferred';
 import { buildMe } from '@tests/support/fixtures';
+import { mockApi } from '@tests/support/mock-api';
 import { renderApp } from '@tests/support/render-app';
+import { signInTestUser } from '@tests/support/session';
 import { pressButton } from '@tests/support/user-actions';
 
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+}));
 
 function launchApp(user: Me | null, url: string | null = null) {
   jest.mocked(getLinkingURL).mockReturnValue(url);
+  jest.mocked(clearInitialURL).mockImplementation(() => jest.mocked(getLinkingURL).mockReturnValue(null));
   return renderApp({ user });
 }
 
@@ -42,6 +51,29 @@ it('keeps a member in onboarding until it is done', async () => {
 
 it('opens the tabs for an unknown link', async () => {
   await launchApp(buildMe(), 'sepal://unknown');
+
+  expect(listOpenRoutes()).toEqual(['Tabs']);
+});
+
+it('does not open the link of one account for the next', async () => {
+  await launchApp(buildMe(), 'sepal://hashtags/sleep');
+  await act(signOut);
+
+  await act(() => signInTestUser(buildMe({ id: 'next-account' })));
+
+  expect(listOpenRoutes()).toEqual(['Tabs']);
+});
+
+it('stays on the open screen when the request of a closed form finishes', async () => {
+  const response = createDeferred<Me>();
+  mockApi.put('/me/email', () => response.promise);
+  await launchApp(buildMe({ hasPassword: false }));
+  await act(async () => navigationRef.navigate('ChangeEmail'));
+  await fireEventAsync.changeText(screen.getByLabelText('New email'), 'new@example.com');
+  await pressButton('Send code');
+  await act(async () => navigationRef.goBack());
+
+  await act(async () => response.resolve(buildMe({ pendingEmail: 'new@example.com' })));
 
   expect(listOpenRoutes()).toEqual(['Tabs']);
 });

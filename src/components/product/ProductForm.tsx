@@ -32,7 +32,7 @@ export function ProductForm({ title, product }: { title: string; product?: Produ
     async onSubmit(values) {
       await saveProduct(values);
       showToast('Product saved', { tone: 'success' });
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     },
   });
   const { control } = form;

@@ -71,7 +71,7 @@ export function StoryPager({ pageIds, initialIndex = 0, renderPage }: StoryPager
   const { width, height } = viewport;
 
   function closeViewer() {
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
   function settleValue(value: SharedValue<number>, target: number) {

@@ -32,7 +32,7 @@ export function EditProfileScreen() {
       // The name is on the member's content everywhere, and the interests shape the feed.
       void queryClient.invalidateQueries();
       showToast('Profile saved', { tone: 'success' });
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     },
   });
   useDiscardGuard(request.hasUnsentInput);
