@@ -54,7 +54,7 @@ const OBSERVATION_STEP = {
 };
 
 /** What to do in one situation. */
-export interface FirstAidGuide {
+interface FirstAidGuide {
   id: string;
   title: string;
   subtitle: string;

@@ -1,11 +1,14 @@
 import { setStringAsync } from 'expo-clipboard';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
+import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import type { ContentStatus, UserSummary } from '@/dtos';
 import type { SheetAction } from '@/stores/action-sheet.store';
+import { openReportSheet, type ReportSubject } from '@/stores/report-sheet.store';
 import { showToast } from '@/stores/toast.store';
+import { getTargetNoun } from '@/utils/moderation-text';
 
 /** Creates the menu entry that copies `text`. */
 export function createCopyAction(text: string): SheetAction {
@@ -27,4 +30,13 @@ export function createBlockAction(
 /** Lists the menu entry that edits own content, or none while that content is under review. */
 export function listEditActions(status: ContentStatus, label: string, onPress: () => void): SheetAction[] {
   return status === 'visible' ? [{ label, icon: Pencil, onPress }] : [];
+}
+
+/** Creates the menu entry that opens the report sheet. */
+export function createReportAction(subject: ReportSubject): SheetAction {
+  return {
+    label: `Report ${getTargetNoun(subject.kind)}`,
+    icon: Flag,
+    onPress: () => openReportSheet(subject),
+  };
 }

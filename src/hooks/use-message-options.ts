@@ -7,8 +7,7 @@ import { emitDeletion } from '@/realtime/client-events';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
-import { createBlockAction, createCopyAction } from './common-sheet-actions';
-import { createReportAction } from './report-action';
+import { createBlockAction, createCopyAction, createReportAction } from './common-sheet-actions';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useBlockMember } from './use-block-member';
 

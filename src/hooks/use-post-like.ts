@@ -1,14 +1,14 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import type { Post } from '@/dtos';
-import { useOutbox, useOutboxItems } from '@/outbox/use-outbox';
+import { useOutbox, useQueuedChange } from '@/outbox/use-outbox';
 import { showErrorToast } from '@/services/error-toast';
 
 /** Returns the post's like state with any queued like applied, and a function that changes it. */
 export function usePostLike(post: Post) {
   const outbox = useOutbox();
-  const queuedLikes = useOutboxItems('like', ({ postId }) => postId === post.id);
-  const liked = queuedLikes.findLast(({ status }) => status !== 'failed')?.payload.liked ?? post.liked;
+  const queuedLike = useQueuedChange('like', ({ postId }) => postId === post.id);
+  const liked = queuedLike?.liked ?? post.liked;
 
   function setLiked(nextLiked: boolean) {
     if (nextLiked) void impactAsync(ImpactFeedbackStyle.Light);

@@ -5,8 +5,7 @@ import { useDeletePost } from '@/queries/post/use-delete-post';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
-import { createBlockAction, listEditActions } from './common-sheet-actions';
-import { createReportAction } from './report-action';
+import { createBlockAction, createReportAction, listEditActions } from './common-sheet-actions';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';

@@ -4,9 +4,8 @@ import type { BuddyState, Person } from '@/dtos';
 import { useRelationship } from '@/queries/people/use-relationship';
 import type { SheetAction } from '@/stores/action-sheet.store';
 
-import { createBlockAction } from './common-sheet-actions';
+import { createBlockAction, createReportAction } from './common-sheet-actions';
 import { confirmBuddyRemoval } from './confirm-buddy-removal';
-import { createReportAction } from './report-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
 

@@ -10,8 +10,7 @@ import type { SheetAction } from '@/stores/action-sheet.store';
 import { showToast } from '@/stores/toast.store';
 import { formatCoordinates } from '@/utils/geo';
 
-import { listEditActions } from './common-sheet-actions';
-import { createReportAction } from './report-action';
+import { createReportAction, listEditActions } from './common-sheet-actions';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 

@@ -1,5 +1,4 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
-import Ban from 'lucide-react-native/icons/ban';
 import CircleFadingPlus from 'lucide-react-native/icons/circle-fading-plus';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -8,7 +7,7 @@ import { useDeleteStory, useRemoveOwnStoryTag } from '@/queries/story/use-story-
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { useMe } from '@/stores/session.store';
 
-import { createReportAction } from './report-action';
+import { createBlockAction, createReportAction } from './common-sheet-actions';
 import { runConfirmedAction } from './run-confirmed-action';
 import { useAppNavigation } from './use-app-navigation';
 import { useBlockMember } from './use-block-member';
@@ -49,6 +48,6 @@ export function useStoryOptions(story: Story): SheetAction[] {
   return [
     ...(isTagged ? [{ label: 'Remove my tag', icon: AtSign, onPress: confirmTagRemoval }] : []),
     createReportAction({ kind: 'story', id: story.id, author }),
-    { label: `Block @${author.handle}`, icon: Ban, destructive: true, onPress: () => blockMember(author) },
+    createBlockAction(author, blockMember),
   ];
 }

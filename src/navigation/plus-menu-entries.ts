@@ -11,7 +11,7 @@ import type { Role } from '@/dtos';
 import { openWorkEditor } from '@/hooks/open-work-editor';
 import type { AppNavigation } from '@/hooks/use-app-navigation';
 
-export interface PlusMenuEntry {
+interface PlusMenuEntry {
   title: string;
   subtitle: string;
   icon: LucideIcon;

@@ -36,3 +36,11 @@ export function useOutboxItems<Kind extends OutboxKind>(
     useShallow((state) => state.items.filter(isOfKind).filter((item) => filter(item.payload))),
   );
 }
+
+/** Returns the newest queued change of `kind` that matches `filter` and has not failed, such as a like. */
+export function useQueuedChange<Kind extends OutboxKind>(
+  kind: Kind,
+  filter: (payload: OutboxPayloads[Kind]) => boolean,
+): OutboxPayloads[Kind] | undefined {
+  return useOutboxItems(kind, filter).findLast(({ status }) => status !== 'failed')?.payload;
+}

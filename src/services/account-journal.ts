@@ -1,14 +1,14 @@
 import { EncryptedStorage } from '@/stores/journal/encrypted-storage';
 import { LocalJournal } from '@/stores/journal/local-journal';
-import { getMe, useSessionStore } from '@/stores/session.store';
+import { getMe, subscribeToAccountChange } from '@/stores/session.store';
 
 import { JournalSync } from './journal-sync';
 
 let accountJournal: { journal: LocalJournal; sync: JournalSync } | undefined;
 
 // Decrypted entries must not stay in memory for the next account.
-useSessionStore.subscribe((session, previousSession) => {
-  if (session.user?.id !== previousSession.user?.id) accountJournal = undefined;
+subscribeToAccountChange(() => {
+  accountJournal = undefined;
 });
 
 /** Returns the signed-in account's journal and its synchronisation. */

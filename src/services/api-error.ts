@@ -33,6 +33,17 @@ export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 
+/** Tests whether `error` says that its target is deleted or hidden. */
+export function isNotFoundError(error: unknown): boolean {
+  return isApiError(error) && error.status === 404;
+}
+
+/** Turns a 404 into null, which replaces a cached copy that would otherwise show again offline. */
+export function convertNotFoundToNull(error: unknown): null {
+  if (isNotFoundError(error)) return null;
+  throw error;
+}
+
 /** Returns a sentence about any error that is fit to show to the member. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof UserFacingError ? error.message : FALLBACK_ERROR_MESSAGE;

@@ -34,11 +34,6 @@ export function logInWithProvider({ provider, ...body }: ProviderLogin) {
   return api.post(`/auth/${provider}`, { body });
 }
 
-/** Revokes the current session. */
-export function logOut() {
-  return api.post('/auth/logout');
-}
-
 /** Mails a reset code to `email` if it is a verified address. */
 export function requestPasswordReset(email: string) {
   return api.post('/auth/password-reset', { body: { email } });

@@ -8,7 +8,7 @@ import {
 } from '@/stores/work-draft.store';
 import { createWorkContent, createWorkForm, findNumberErrors } from '@/utils/work-form';
 
-import { ApiError, isApiError } from './api-error';
+import { ApiError, isApiError, isNotFoundError } from './api-error';
 import {
   createOwnWork,
   deleteOwnWork,
@@ -106,7 +106,7 @@ export async function deleteWorkDraft(draftId: string): Promise<undefined> {
   try {
     if (workId) await deleteOwnWork(workId);
   } catch (error) {
-    if (!isApiError(error, 'not_found')) throw error;
+    if (!isNotFoundError(error)) throw error;
   }
   removeWorkDraft(draftId);
 }

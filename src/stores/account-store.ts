@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { openAccountStorage } from './account-storage';
 import type { RecordStorage } from './record-storage';
-import { useSessionStore } from './session.store';
+import { subscribeToAccountChange, useSessionStore } from './session.store';
 import { watchDraftWrite } from './storage-failure.store';
 
 const STATE_KEY = 'state';
@@ -30,8 +30,7 @@ export function createAccountStore<State extends object>(options: {
     storage = accountStorage;
   });
 
-  useSessionStore.subscribe((session, previousSession) => {
-    if (session.user?.id === previousSession.user?.id) return;
+  subscribeToAccountChange(() => {
     storage = undefined;
     useStore.setState(initialState, true);
   });

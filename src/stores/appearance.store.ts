@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ColorScheme } from '@/theme';
 
-export type Appearance = ColorScheme | 'system';
+type Appearance = ColorScheme | 'system';
 
 /** The appearance preference of this phone. */
 export const useAppearanceStore = create<{ appearance: Appearance }>()(

@@ -5,7 +5,7 @@ import type { MapPin, SpotType } from '@/dtos';
 import type { Coordinates } from '@/utils/geo';
 import type { MapCamera } from '@/utils/map-camera';
 
-import { useSessionStore } from './session.store';
+import { subscribeToAccountChange } from './session.store';
 
 interface MapState {
   searchText: string;
@@ -24,10 +24,7 @@ interface MapState {
 /** The state of the Map tab. It tells where the member is, so it lives in memory only. */
 export const useMapStore = create<MapState>(() => ({ searchText: '', isListShown: false }));
 
-useSessionStore.subscribe((session, previousSession) => {
-  if (session.user?.id !== previousSession.user?.id)
-    useMapStore.setState(useMapStore.getInitialState(), true);
-});
+subscribeToAccountChange(() => useMapStore.setState(useMapStore.getInitialState(), true));
 
 /** Changes the given parts of the Map tab's state. */
 export function updateMapState(changes: Partial<MapState>): void {

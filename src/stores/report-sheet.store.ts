@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { ReportTarget, UserSummary } from '@/dtos';
 
-import { useSessionStore } from './session.store';
+import { subscribeToAccountChange } from './session.store';
 
 /** What is being reported. The sheet offers to block `author`, which spots and the editors' works do not have. */
 export interface ReportSubject extends ReportTarget {
@@ -18,9 +18,7 @@ interface ReportSheetState {
 /** What `ReportSheetHost` shows. */
 export const useReportSheetStore = create<ReportSheetState>(() => ({ isVisible: false }));
 
-useSessionStore.subscribe(({ user }) => {
-  if (!user) useReportSheetStore.setState(useReportSheetStore.getInitialState(), true);
-});
+subscribeToAccountChange(() => useReportSheetStore.setState(useReportSheetStore.getInitialState(), true));
 
 /** Opens the report sheet. */
 export function openReportSheet(subject: ReportSubject): void {

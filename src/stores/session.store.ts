@@ -77,6 +77,13 @@ export function updateMe(user: Me): void {
   meStorage.write(ME_KEY, user).catch(reportError);
 }
 
+/** Calls `listener` at every sign-in and sign-out, so that no state in memory reaches the next account. */
+export function subscribeToAccountChange(listener: () => void): void {
+  useSessionStore.subscribe((session, previousSession) => {
+    if (session.user?.id !== previousSession.user?.id) listener();
+  });
+}
+
 /** Registers a function that deletes a feature's files or secrets at every explicit sign-out. */
 export function registerSignOutCleanup(cleanup: SignOutCleanup): void {
   signOutCleanups.add(cleanup);

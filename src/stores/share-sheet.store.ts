@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { ContentRef } from '@/dtos';
 
-import { useSessionStore } from './session.store';
+import { subscribeToAccountChange } from './session.store';
 
 /** What `ShareSheetHost` shows; `card` outlives `isVisible` for the closing animation. */
 export const useShareSheetStore = create<{ card?: ContentRef; isVisible: boolean; openCount: number }>(
@@ -13,9 +13,7 @@ export const useShareSheetStore = create<{ card?: ContentRef; isVisible: boolean
 );
 
 // The host outlives the session, and one account's sheet must not open for the next.
-useSessionStore.subscribe(({ user }) => {
-  if (!user) useShareSheetStore.setState({ card: undefined, isVisible: false });
-});
+subscribeToAccountChange(() => useShareSheetStore.setState(useShareSheetStore.getInitialState(), true));
 
 /** Opens the sheet that sends content to chats or to the member's story. */
 export function openShareSheet({ kind, id }: ContentRef): void {

@@ -6,7 +6,7 @@ import { pluralise } from './format';
 const MAX_OTHER_ACTOR_COUNT = 999;
 
 /** A piece of a notification's sentence; names and titles are strong. */
-export interface SentencePart {
+interface SentencePart {
   text: string;
   isStrong?: boolean;
 }

@@ -3,7 +3,7 @@ const LINK_PATTERN = /\b(?:https?:\/\/|www\.)[\p{L}\p{N}][^\s<>"\p{C}]*/giu;
 const TRAILING_PUNCTUATION = ".,;:!?'’”…]";
 
 /** A run of text; it is a web link if it has a `url`. */
-export interface LinkSegment {
+interface LinkSegment {
   text: string;
   url?: string;
 }

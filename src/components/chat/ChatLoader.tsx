@@ -5,7 +5,7 @@ import { QueryView, Screen, ScreenHeader } from '@/components/containers';
 import type { ChatDetail } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useChatDetail } from '@/queries/chat/use-chats';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 
 interface ChatLoaderProps {
   chatId: string;
@@ -19,7 +19,7 @@ interface ChatLoaderProps {
 export function ChatLoader({ chatId, title, skeleton, children }: ChatLoaderProps) {
   const navigation = useAppNavigation();
   const query = useChatDetail(chatId);
-  const isGone = isApiError(query.error) && query.error.status === 404;
+  const isGone = isNotFoundError(query.error);
   // A push for another chat changes the open route's chatId; the key resets the screen's state with it.
   if (query.data && !isGone) return <Fragment key={chatId}>{children(query.data)}</Fragment>;
 

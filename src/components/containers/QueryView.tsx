@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
 import { EmptyState, ErrorState, type EmptyStateProps } from '@/components/ui';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 
 const DEFAULT_NOT_FOUND: EmptyStateProps = {
   icon: SearchX,
@@ -21,8 +21,7 @@ interface QueryViewProps<Data> {
 /** Renders a query's data, or its loading, error, offline or not-found state. */
 export function QueryView<Data>({ query, skeleton, notFound, children }: QueryViewProps<Data>): ReactNode {
   // Checked before the data, so that a cached copy of deleted or hidden content is not shown.
-  if (isApiError(query.error) && query.error.status === 404)
-    return <EmptyState {...DEFAULT_NOT_FOUND} {...notFound} />;
+  if (isNotFoundError(query.error)) return <EmptyState {...DEFAULT_NOT_FOUND} {...notFound} />;
   if (query.data !== undefined) return children(query.data);
   if (query.error && !query.isFetching) return <ErrorState onRetry={() => query.refetch()} />;
   return skeleton;

@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 
 import { IconButton } from '@/components/ui';
-import { useOutbox, useOutboxItems } from '@/outbox/use-outbox';
+import { useOutbox, useQueuedChange } from '@/outbox/use-outbox';
 import { showErrorToast } from '@/services/error-toast';
 import { showToast } from '@/stores/toast.store';
 import type { WorkListing } from '@/utils/work-listing';
@@ -17,9 +17,8 @@ export interface BookmarkButtonProps {
 /** Adds or removes a bookmark through the outbox. */
 export function BookmarkButton({ work, bookmarked, variant }: BookmarkButtonProps) {
   const outbox = useOutbox();
-  const queuedChanges = useOutboxItems('bookmark', (change) => change.work.id === work.id);
-  const isBookmarked =
-    queuedChanges.findLast(({ status }) => status !== 'failed')?.payload.bookmarked ?? bookmarked;
+  const queuedChange = useQueuedChange('bookmark', (change) => change.work.id === work.id);
+  const isBookmarked = queuedChange?.bookmarked ?? bookmarked;
 
   function addBookmark() {
     void selectionAsync();

@@ -6,6 +6,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { describeItem } from '@/outbox/describe-items';
 import type { OutboxItem } from '@/outbox/registry';
 import { useOutbox } from '@/outbox/use-outbox';
+import { capitalise } from '@/utils/capitalise';
 import { formatRelativeTime } from '@/utils/format';
 
 import { OutboxStatusTag } from './OutboxStatusTag';
@@ -22,7 +23,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
     <Card role="group" aria-label={`Unsent ${noun}`} className="gap-2.5">
       <View className="flex-row items-start gap-3">
         <View className="flex-1">
-          <Text variant="bodyStrong">{noun.charAt(0).toUpperCase() + noun.slice(1)}</Text>
+          <Text variant="bodyStrong">{capitalise(noun)}</Text>
           <Text variant="caption" color="foreground-muted">
             {formatRelativeTime(item.createdAt)}
           </Text>

@@ -6,7 +6,7 @@ import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { EmptyState } from '@/components/ui';
 import type { Product } from '@/dtos';
 import { useProduct } from '@/queries/product/use-products';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 
 const NOT_FOUND = {
   icon: PackageX,
@@ -33,7 +33,7 @@ interface ProductLoaderProps {
 export function ProductLoader({ productId, title, children }: ProductLoaderProps) {
   const query = useProduct(productId);
 
-  if (query.data && !isApiError(query.error, 'not_found')) return children(query.data);
+  if (query.data && !isNotFoundError(query.error)) return children(query.data);
   return (
     <Screen>
       <ScreenHeader title={title} />

@@ -7,7 +7,7 @@ import type { PagedQuery } from '@/components/containers/PagedList';
 import { IconButton, Spinner } from '@/components/ui';
 import type { Story } from '@/dtos';
 import { flattenPages } from '@/queries/paged';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 
 import { StoryNotice } from './StoryNotice';
 import { StorySequence } from './StorySequence';
@@ -21,7 +21,7 @@ interface StoryPageProps {
 /** The stories of one author, or their loading, failed or unavailable state. */
 export function StoryPage({ query, page }: StoryPageProps) {
   const insets = useSafeAreaInsets();
-  const isNotFound = isApiError(query.error) && query.error.status === 404;
+  const isNotFound = isNotFoundError(query.error);
   const stories = isNotFound ? [] : flattenPages(query.data);
   const hasStories = stories.length > 0;
 

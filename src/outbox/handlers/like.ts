@@ -1,7 +1,7 @@
 import { removeCachedPosts, updateCachedPost } from '@/queries/post/post-cache';
 import { postKeys } from '@/queries/post/post-keys';
 import { waitForRunningFetches } from '@/queries/running-fetches';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 import { likePost, unlikePost } from '@/services/post.service';
 
 import type { OutboxHandler } from '../types';
@@ -19,7 +19,7 @@ export const likeHandler: OutboxHandler<{ postId: string; liked: boolean }> = {
       updateCachedPost(queryClient, postId, (post) => ({ ...post, ...likeState }));
       void queryClient.invalidateQueries({ queryKey: postKeys.likers(postId) });
     } catch (error) {
-      if (!isApiError(error) || error.status !== 404) throw error;
+      if (!isNotFoundError(error)) throw error;
       removeCachedPosts(queryClient, (post) => post.id === postId);
     }
   },

@@ -1,7 +1,7 @@
 import type { ReportInput } from '@/dtos';
 import { removeCachedTarget } from '@/queries/moderation/remove-cached-target';
 import { waitForRunningFetches } from '@/queries/running-fetches';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 import { createReport } from '@/services/moderation.service';
 import { showToast } from '@/stores/toast.store';
 import { getTargetNoun } from '@/utils/moderation-text';
@@ -18,7 +18,7 @@ export const reportHandler: OutboxHandler<{ report: ReportInput; authorId?: stri
     try {
       await createReport(report, signal);
     } catch (error) {
-      if (!isApiError(error, 'not_found')) throw error;
+      if (!isNotFoundError(error)) throw error;
       showToast(`That ${getTargetNoun(report.target.kind)} was already gone, so we couldn’t report it.`);
     }
     await waitForRunningFetches(queryClient, []);

@@ -1,7 +1,7 @@
 import { waitForRunningFetches } from '@/queries/running-fetches';
 import { updateCachedStory } from '@/queries/story/story-cache';
 import { storyKeys } from '@/queries/story/story-keys';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 import { setStoryHearted } from '@/services/story.service';
 
 import type { OutboxHandler } from '../types';
@@ -18,7 +18,7 @@ export const storyHeartHandler: OutboxHandler<{ storyId: string; hearted: boolea
       await waitForRunningFetches(queryClient, storyKeys.lists);
       updateCachedStory(queryClient, storyId, { hearted });
     } catch (error) {
-      if (!isApiError(error) || error.status !== 404) throw error;
+      if (!isNotFoundError(error)) throw error;
       void queryClient.invalidateQueries({ queryKey: storyKeys.all });
     }
   },

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Message, MessagePage } from '@/dtos';
 import { transformCachedItems } from '@/queries/paged';
 import { waitForRunningFetches } from '@/queries/running-fetches';
-import { isApiError } from '@/services/api-error';
+import { isApiError, isNotFoundError } from '@/services/api-error';
 import { listChatChanges } from '@/services/chat.service';
 import { mergeChanges, mergeMessage, replaceMessages, type MessageChanges } from '@/utils/thread';
 
@@ -49,7 +49,7 @@ export async function catchUpThread(queryClient: QueryClient, chatId: string): P
     await applyChangesAfter(queryClient, chatId, thread.changeSequenceNumber);
   } catch (error) {
     if (!isApiError(error)) throw error;
-    if (error.status === 404) removeCachedChat(queryClient, chatId);
+    if (isNotFoundError(error)) removeCachedChat(queryClient, chatId);
   }
 }
 

@@ -3,16 +3,10 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Recipe } from '@/dtos';
 import { flattenPages, type PagedData } from '@/queries/paged';
 import { persistedQueryOptions } from '@/queries/persistence';
-import { isApiError } from '@/services/api-error';
+import { convertNotFoundToNull } from '@/services/api-error';
 import { getArticle, getRecipe } from '@/services/knowledge.service';
 
 import { knowledgeKeys } from './knowledge-keys';
-
-// Null replaces the stored copy, which would otherwise show again offline.
-function convertNotFoundToNull(error: unknown): null {
-  if (isApiError(error) && error.status === 404) return null;
-  throw error;
-}
 
 /** Loads an article and keeps it readable offline; `data` is null once it is unpublished. */
 export function useArticle(articleId: string) {

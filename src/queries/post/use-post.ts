@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import type { Post } from '@/dtos';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 import { getPost } from '@/services/post.service';
 
 import { findCachedPost, removeCachedPosts, updateCachedPost } from './post-cache';
@@ -18,7 +18,7 @@ export async function refreshPost(
     updateCachedPost(queryClient, postId, () => post);
     return post;
   } catch (error) {
-    if (!isApiError(error) || error.status !== 404) throw error;
+    if (!isNotFoundError(error)) throw error;
     removeCachedPosts(queryClient, (post) => post.id === postId);
     return null;
   }

@@ -2,7 +2,7 @@ import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tansta
 
 import type { SpotType } from '@/dtos';
 import { pagedQueryOptions } from '@/queries/paged';
-import { isApiError } from '@/services/api-error';
+import { convertNotFoundToNull } from '@/services/api-error';
 import { getMapMarkers, getSpot, listSpotPosts, listSpots } from '@/services/spot.service';
 import { roundCoordinates, type Coordinates } from '@/utils/geo';
 import { buildMarkerRequest, type MapViewport } from '@/utils/map-camera';
@@ -30,20 +30,11 @@ export function useSpots(query: string, type: SpotType | undefined, origin: Coor
   );
 }
 
-async function findSpot(spotId: string, signal: AbortSignal) {
-  try {
-    return await getSpot(spotId, signal);
-  } catch (error) {
-    if (isApiError(error) && error.status === 404) return null;
-    throw error;
-  }
-}
-
 /** Loads one spot; `data` is null once it is deleted or no longer shared with the member. */
 export function useSpot(spotId: string | undefined) {
   return useQuery({
     queryKey: spotKeys.detail(spotId),
-    queryFn: spotId ? ({ signal }) => findSpot(spotId, signal) : skipToken,
+    queryFn: spotId ? ({ signal }) => getSpot(spotId, signal).catch(convertNotFoundToNull) : skipToken,
   });
 }
 

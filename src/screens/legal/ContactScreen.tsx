@@ -1,8 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { Linking } from 'react-native';
 
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { OperatorCard } from '@/components/legal/OperatorCard';
@@ -10,17 +8,7 @@ import { Button, ListRow, Notice, RowGroup, Text } from '@/components/ui';
 import { LEGAL_PAGES } from '@/constants/legal.gen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOperator } from '@/queries/legal/use-operator';
-import { showErrorToast } from '@/services/error-toast';
-import { showToast } from '@/stores/toast.store';
-
-async function composeMail(address: string): Promise<void> {
-  try {
-    await Linking.openURL(`mailto:${address}`);
-  } catch {
-    await setStringAsync(address);
-    showToast('No mail app found, so we copied the address.');
-  }
-}
+import { composeMail } from '@/services/mail.service';
 
 /** Says how to reach the operator. It needs no account. */
 export function ContactScreen() {
@@ -31,13 +19,7 @@ export function ContactScreen() {
     <ScrollScreen
       header={<ScreenHeader title="Contact" />}
       footer={
-        operator && (
-          <Button
-            icon={Mail}
-            label="Write to us"
-            onPress={() => void composeMail(operator.email).catch(showErrorToast)}
-          />
-        )
+        operator && <Button icon={Mail} label="Write to us" onPress={() => composeMail(operator.email)} />
       }
     >
       <Text color="foreground-muted">

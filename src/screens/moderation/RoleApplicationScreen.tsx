@@ -1,14 +1,13 @@
 import Mail from 'lucide-react-native/icons/mail';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Store from 'lucide-react-native/icons/store';
-import { Linking } from 'react-native';
 
 import { QueryView, ScreenHeader, ScrollScreen } from '@/components/containers';
 import { RowSkeleton } from '@/components/skeleton';
 import { Button, Card, ListRow, Text } from '@/components/ui';
 import { useOperator } from '@/queries/legal/use-operator';
+import { composeMail } from '@/services/mail.service';
 import { useMe } from '@/stores/session.store';
-import { showToast } from '@/stores/toast.store';
 
 const applications = [
   {
@@ -24,12 +23,6 @@ const applications = [
     buttonLabel: 'Apply as a brand',
   },
 ];
-
-function composeMail(address: string, subject: string) {
-  Linking.openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`).catch(() =>
-    showToast(`We couldn’t open your mail app. Write to ${address}.`, { tone: 'error' }),
-  );
-}
 
 /** Explains how to apply for the author or the brand role. */
 export function RoleApplicationScreen() {

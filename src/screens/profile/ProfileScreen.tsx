@@ -8,7 +8,7 @@ import { OwnProfile } from '@/components/profile/OwnProfile';
 import { ProfileSkeleton } from '@/components/skeleton/ProfileSkeleton';
 import { EmptyState } from '@/components/ui';
 import { useProfile } from '@/queries/people/use-people';
-import { isApiError } from '@/services/api-error';
+import { isNotFoundError } from '@/services/api-error';
 import { useMe } from '@/stores/session.store';
 
 const NOT_FOUND = {
@@ -20,7 +20,7 @@ const NOT_FOUND = {
 function MemberProfileLoader({ handle }: { handle: string }) {
   const query = useProfile(handle);
 
-  if (query.data && !isApiError(query.error, 'not_found'))
+  if (query.data && !isNotFoundError(query.error))
     return <MemberProfile key={handle} profile={query.data} onRefresh={() => void query.refetch()} />;
   return (
     <Screen>

@@ -29,7 +29,7 @@ export interface EntryRecord {
 }
 
 /** Returns the entry that `record` shows, or undefined if it is deleted. */
-export function getEntry({ id, synced, pending }: EntryRecord): Entry | undefined {
+function getEntry({ id, synced, pending }: EntryRecord): Entry | undefined {
   if (!pending) return synced;
   return pending.content ? { ...pending.content, id } : undefined;
 }
