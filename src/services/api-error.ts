@@ -33,9 +33,9 @@ export function isApiError(error: unknown, code?: string): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 
-/** Tests whether `error` says that its target is deleted or hidden. */
+/** Tests whether `error` says that its target is deleted or hidden, or has a malformed id, as from a truncated link. */
 export function isNotFoundError(error: unknown): boolean {
-  return isApiError(error) && error.status === 404;
+  return isApiError(error) && (error.status === 404 || 'id' in error.fields);
 }
 
 /** Turns a 404 into null, which replaces a cached copy that would otherwise show again offline. */

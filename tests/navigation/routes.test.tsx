@@ -47,7 +47,7 @@ const MEMBER_CASES: RouteCase[] = [
   ['PostViewer', '1 of 2', { postId: 'post-1', mediaIndex: 0 }],
   ['Hashtag', 'Week five', { tag: 'balcony' }],
   ['NewPost', 'Share post'],
-  ['EditPost', 'Save changes', { postId: 'post-1' }],
+  ['EditPost', 'Save changes', { postId: 'own-post' }],
   ['NewStory', 'Share a moment'],
   ['MemberStories', 'Jonas', { authorIds: ['jonas'], initialIndex: 0 }],
   ['Story', 'Jonas', { storyId: 'story-1' }],

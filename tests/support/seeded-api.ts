@@ -1,3 +1,5 @@
+import { getMe } from '@/stores/session.store';
+
 import { buildChat, buildChatDetail, buildMessage, buildThread } from './chat-fixtures';
 import { buildMedia, buildPage, buildUserSummary } from './fixtures';
 import { buildJournalEntry, FakeJournalServer } from './journal';
@@ -19,7 +21,9 @@ function seedPosts(): void {
   mockApi.get('/hashtags/{tag}/posts', buildPage([post]));
   mockApi.get('/users/{id}/posts', buildPage([post]));
   mockApi.get('/spots/{id}/posts', buildPage([post]));
-  mockApi.get('/posts/{id}', post);
+  mockApi.get('/posts/{id}', ({ path }) =>
+    path.id === 'own-post' ? { ...post, author: buildUserSummary({ id: getMe().id }) } : post,
+  );
   mockApi.get('/posts/{id}/comments', buildPage([buildComment(post)]));
   mockApi.get('/posts/{id}/likes', buildPage([buildPerson()]));
   mockApi.get('/stories/{id}', buildStory());

@@ -123,6 +123,12 @@ describe('the spot form', () => {
 
     expect(updateSpot).toHaveBeenCalledTimes(expectedCount);
   });
+
+  it('is replaced by the page for a spot of another member', async () => {
+    await renderScreen(<EditSpotScreen route={mockSpotRoute(buildSpot({ isOwn: false }))} />);
+
+    expect(await screen.findByRole('button', { name: 'Post here' })).toBeOnTheScreen();
+  });
 });
 
 describe('the spot page', () => {
