@@ -3,6 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters';
 import { NewStoryScreen } from '@/screens/story/NewStoryScreen';
+import { getMe } from '@/stores/session.store';
 import { buildPage, buildUserSummary } from '@tests/support/fixtures';
 import { buildAsset } from '@tests/support/media';
 import { mockApi } from '@tests/support/mock-api';
@@ -45,7 +46,7 @@ async function relaunchAfterTermination() {
   const records = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await screen.unmountAsync();
   await AsyncStorage.multiSet(records.map(([key, value]) => [key, value ?? '']));
-  await renderScreen(<NewStoryScreen />);
+  await renderScreen(<NewStoryScreen />, { user: getMe() });
 }
 
 describe('NewStoryScreen', () => {
