@@ -1,5 +1,6 @@
 import {
   captureScreen,
+  createBuddy,
   createMember,
   expect,
   failRequests,
@@ -40,6 +41,20 @@ test('chat list, threads and group details', async ({ openApp }) => {
 
   await pressButton(page, 'Add buddies');
   await captureScreen(page, 'chat-add-members');
+});
+
+test('group details with a hidden member', async ({ openApp }) => {
+  const admin = await createMember({ displayName: 'Ada' });
+  const [listed, blocked] = [await createBuddy(admin, 'Ben'), await createBuddy(admin, 'Cem')];
+  const body = { type: 'group' as const, name: 'Seeds', memberIds: [listed.id, blocked.id] };
+  const group = await admin.api.post('/chats', { body });
+  await admin.api.put('/users/{id}/block', { path: { id: blocked.id } });
+
+  const page = await openApp(admin, `/chats/${group.id}`);
+  await pressButton(page, 'Chat options');
+  await pressButton(page, 'Group details');
+  await expect(page.getByText('Remove 1 hidden member')).toBeVisible();
+  await captureScreen(page, 'chat-group-hidden-member');
 });
 
 test('message request, new chat and new group', async ({ openApp }) => {

@@ -25,7 +25,7 @@ export function HiddenMembersRow({ chatId, memberCount }: { chatId: string; memb
       destructive
       icon={UserRoundMinus}
       title={`Remove ${label}`}
-      subtitle="Still in the group, but blocked or unavailable"
+      subtitle="Blocked or unavailable"
       trailing={null}
       onPress={confirmRemoval}
     />
