@@ -1,8 +1,8 @@
-import { useJournalSync } from '@/hooks/use-journal-sync';
-import { usePushSync } from '@/hooks/use-push-sync';
-import { useQueuedRemovalFilter } from '@/hooks/use-queued-removal-filter';
-import { useStepTimerAlerts } from '@/hooks/use-step-timer';
-import { useWorkAutosave } from '@/hooks/use-work-autosave';
+import { useJournalSync } from '@/hooks/journal/use-journal-sync';
+import { useStepTimerAlerts } from '@/hooks/knowledge/use-step-timer';
+import { usePushSync } from '@/hooks/notification/use-push-sync';
+import { useQueuedRemovalFilter } from '@/hooks/outbox/use-queued-removal-filter';
+import { useWorkAutosave } from '@/hooks/writing/use-work-autosave';
 import { useBookmarkDownload } from '@/queries/knowledge/use-bookmarks';
 import { useSessionRefresh } from '@/queries/use-session-refresh';
 import { useRealtime } from '@/realtime/use-realtime';

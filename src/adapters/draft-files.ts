@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { DraftFile } from '@/utils/draft-media';
+import type { DraftFile } from '@/utils/media/draft-media';
 
 /** Storage for unpublished media that survives a restart. Every path is relative to it. */
 export interface DraftFilesAdapter {

@@ -4,7 +4,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import type { Coordinates } from '@/utils/geo';
+import type { Coordinates } from '@/utils/spot/geo';
 
 const MAX_POSITION_AGE_MS = 60_000;
 

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import type { Coordinates } from '@/utils/geo';
-import type { MapCamera } from '@/utils/map-camera';
+import type { Coordinates } from '@/utils/spot/geo';
+import type { MapCamera } from '@/utils/spot/map-camera';
 
 /** A view that is centered on its coordinates. */
 export interface MapMarker {

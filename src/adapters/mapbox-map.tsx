@@ -5,8 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { MAP_ZOOM } from '@/constants/map';
 import { layout, useThemeScheme } from '@/theme';
-import type { Coordinates } from '@/utils/geo';
-import type { MapCamera } from '@/utils/map-camera';
+import type { Coordinates } from '@/utils/spot/geo';
+import type { MapCamera } from '@/utils/spot/map-camera';
 
 import type { MapViewProps } from './map';
 import { reportError } from './report-error';

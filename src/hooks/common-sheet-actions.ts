@@ -8,7 +8,7 @@ import type { ContentStatus, UserSummary } from '@/dtos';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { openReportSheet, type ReportSubject } from '@/stores/report-sheet.store';
 import { showToast } from '@/stores/toast.store';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 
 /** Creates the menu entry that copies `text`. */
 export function createCopyAction(text: string): SheetAction {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '@/utils/zoom';
+import type { Size } from '@/utils/media/zoom';
 
 /** Returns the last non-empty size of the view that receives `onLayout`; a covered screen can measure as empty. */
 export function useMeasuredSize(initialSize: Size) {

@@ -8,8 +8,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 import { WRITER_ROLES } from '@/constants/writing';
 import type { Role } from '@/dtos';
-import { openWorkEditor } from '@/hooks/open-work-editor';
 import type { AppNavigation } from '@/hooks/use-app-navigation';
+import { openWorkEditor } from '@/hooks/writing/open-work-editor';
 
 interface PlusMenuEntry {
   title: string;

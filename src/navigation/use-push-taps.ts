@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getAdapters } from '@/adapters';
 import type { NotificationLink } from '@/dtos';
-import { openNotificationLink } from '@/hooks/open-notification-link';
+import { openNotificationLink } from '@/hooks/notification/open-notification-link';
 
 import { navigationRef } from './navigation-ref';
 

@@ -2,7 +2,7 @@ import type { MediaInput } from '@/dtos';
 import { isApiError } from '@/services/api-error';
 import { deleteDraftMedia } from '@/services/draft-media.service';
 import { uploadMedia } from '@/services/media.service';
-import type { DraftFile, DraftMedia } from '@/utils/draft-media';
+import type { DraftFile, DraftMedia } from '@/utils/media/draft-media';
 
 import type { SendContext } from './types';
 

@@ -6,7 +6,7 @@ import { getAdapters } from '@/adapters';
 import { reportError } from '@/adapters/report-error';
 import { MAX_UPLOAD_EDGE, UPLOAD_JPEG_QUALITY, VIDEO_EXTENSIONS } from '@/constants/media';
 import { registerSignOutCleanup } from '@/stores/session.store';
-import { type DraftMedia, listDraftFiles } from '@/utils/draft-media';
+import { type DraftMedia, listDraftFiles } from '@/utils/media/draft-media';
 
 /** Encodes from pixels, which converts HEIC and drops EXIF data, so small images need it too. */
 async function encodeJpeg(uri: string): Promise<ImageResult> {

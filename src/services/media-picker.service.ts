@@ -2,9 +2,9 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 
 import { getAdapters } from '@/adapters';
 import type { PickOptions } from '@/adapters/media-picker';
-import type { DraftMedia } from '@/utils/draft-media';
 import { pluralise } from '@/utils/format';
-import { findMediaRefusal } from '@/utils/media-limits';
+import type { DraftMedia } from '@/utils/media/draft-media';
+import { findMediaRefusal } from '@/utils/media/media-limits';
 
 import { createDraftMedia, deleteTemporaryFiles } from './draft-media.service';
 

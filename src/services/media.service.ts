@@ -1,7 +1,7 @@
 import { getAdapters } from '@/adapters';
 import { UPLOAD_IDLE_TIMEOUT_MS } from '@/constants/media';
 import type { Media } from '@/dtos';
-import type { DraftFile } from '@/utils/draft-media';
+import type { DraftFile } from '@/utils/media/draft-media';
 
 import { api } from './api';
 import { UserFacingError } from './api-error';

@@ -2,7 +2,7 @@ import { getAdapters } from '@/adapters';
 import { reportError } from '@/adapters/report-error';
 import { setStepTimer, useCookingStore } from '@/stores/cooking.store';
 import { showToast } from '@/stores/toast.store';
-import type { StepTimer } from '@/utils/step-timer';
+import type { StepTimer } from '@/utils/knowledge/step-timer';
 
 /** It names no recipe, because it can appear on the lock screen. */
 export const TIMER_DONE_MESSAGE = 'Your kitchen timer is done.';

@@ -6,7 +6,7 @@ import {
   updateWorkDraft,
   type WorkDraft,
 } from '@/stores/work-draft.store';
-import { createWorkContent, createWorkForm, findNumberErrors } from '@/utils/work-form';
+import { createWorkContent, createWorkForm, findNumberErrors } from '@/utils/writing/work-form';
 
 import { ApiError, isApiError, isNotFoundError } from './api-error';
 import {

@@ -1,4 +1,4 @@
-import type { StepTimer } from '@/utils/step-timer';
+import type { StepTimer } from '@/utils/knowledge/step-timer';
 
 import { createAccountStore } from './account-store';
 

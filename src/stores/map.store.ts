@@ -2,8 +2,8 @@ import { create } from 'zustand';
 
 import { MAP_ZOOM } from '@/constants/map';
 import type { MapPin, SpotType } from '@/dtos';
-import type { Coordinates } from '@/utils/geo';
-import type { MapCamera } from '@/utils/map-camera';
+import type { Coordinates } from '@/utils/spot/geo';
+import type { MapCamera } from '@/utils/spot/map-camera';
 
 import { subscribeToAccountChange } from './session.store';
 

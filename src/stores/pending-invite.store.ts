@@ -2,7 +2,7 @@ import { addEventListener, getLinkingURL } from 'expo-linking';
 import { create } from 'zustand';
 
 import { reportError } from '@/adapters/report-error';
-import { parseInviteCode } from '@/utils/invite-code';
+import { parseInviteCode } from '@/utils/people/invite-code';
 
 import { openRecordStorage } from './record-storage';
 

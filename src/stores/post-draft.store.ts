@@ -1,6 +1,6 @@
 import type { Audience } from '@/dtos';
-import type { DraftMedia } from '@/utils/draft-media';
-import type { SpotLabel } from '@/utils/spot';
+import type { DraftMedia } from '@/utils/media/draft-media';
+import type { SpotLabel } from '@/utils/spot/spot';
 
 import { createAccountStore } from './account-store';
 import { getLastAudience } from './audience.store';

@@ -1,5 +1,5 @@
 import type { Audience, StoryTag } from '@/dtos';
-import type { DraftMedia } from '@/utils/draft-media';
+import type { DraftMedia } from '@/utils/media/draft-media';
 
 import { createAccountStore } from './account-store';
 

@@ -7,7 +7,7 @@ import {
   getFormKey,
   type WorkFieldErrors,
   type WorkForm,
-} from '@/utils/work-form';
+} from '@/utils/writing/work-form';
 
 import { createAccountStore } from './account-store';
 

@@ -7,7 +7,7 @@ import { removeCachedMember } from '@/queries/people/remove-cached-member';
 import { quizKeys } from '@/queries/quiz/quiz-keys';
 import { spotKeys } from '@/queries/spot/spot-keys';
 import { storyKeys } from '@/queries/story/story-keys';
-import { createArticleListing } from '@/utils/work-listing';
+import { createArticleListing } from '@/utils/knowledge/work-listing';
 import { buildMessage, buildThread } from '@tests/support/chat-fixtures';
 import { buildPagedData, buildUserSummary } from '@tests/support/fixtures';
 import { buildArticle } from '@tests/support/knowledge-fixtures';

@@ -1,21 +1,20 @@
-import '@tests/support/list-layout-mock';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Post } from '@/dtos';
-import { usePostLike } from '@/hooks/use-post-like';
+import { usePostLike } from '@/hooks/post/use-post-like';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { buildMe, buildPage } from '@tests/support/fixtures';
 import { buildJournalEntry, FakeJournalServer } from '@tests/support/journal';
+import '@tests/support/list-layout-mock';
 import { mockApi, resetMockApi } from '@tests/support/mock-api';
 import { buildPost } from '@tests/support/post-fixtures';
 import { getAccountServices, renderScreen } from '@tests/support/render';
 
 // Each render of a card calls this hook, so its calls identify the cards that rendered.
-jest.mock('@/hooks/use-post-like', () => ({
-  usePostLike: jest.fn(jest.requireActual('@/hooks/use-post-like').usePostLike),
+jest.mock('@/hooks/post/use-post-like', () => ({
+  usePostLike: jest.fn(jest.requireActual('@/hooks/post/use-post-like').usePostLike),
 }));
 
 const MAX_MOUNTED_ROW_COUNT = 100;

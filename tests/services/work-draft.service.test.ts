@@ -1,6 +1,6 @@
 import { saveWorkDraft } from '@/services/work-draft.service';
 import { editWorkDraft, getWorkDraft, startWorkDraft } from '@/stores/work-draft.store';
-import type { WorkForm } from '@/utils/work-form';
+import type { WorkForm } from '@/utils/writing/work-form';
 import { buildWork } from '@tests/support/knowledge-fixtures';
 import { createNetworkFailure, mockApi } from '@tests/support/mock-api';
 import { signInTestUser } from '@tests/support/session';

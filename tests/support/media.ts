@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { File, Paths } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
+import { randomUUID } from 'node:crypto';
 
 import { getAdapters } from '@/adapters';
 import type { MediaType } from '@/dtos';
-import { type DraftMedia, listDraftFiles } from '@/utils/draft-media';
+import { type DraftMedia, listDraftFiles } from '@/utils/media/draft-media';
 
 /** Writes a file into the cache directory, as the picker and the manipulator do, and returns its URI. */
 export function createTemporaryFile(): string {

@@ -1,5 +1,10 @@
 import type { Media, Work, WorkContent } from '@/dtos';
-import { createEmptyWorkForm, createWorkContent, createWorkForm, type WorkForm } from '@/utils/work-form';
+import {
+  createEmptyWorkForm,
+  createWorkContent,
+  createWorkForm,
+  type WorkForm,
+} from '@/utils/writing/work-form';
 
 import { WORK_FORMATS, type WorkFormat } from './work';
 

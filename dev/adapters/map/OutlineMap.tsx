@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { MapViewProps } from '@/adapters/map';
 import { Text } from '@/components/ui';
-import { convertToCoordinates, convertToPoint } from '@/utils/map-camera';
+import { convertToCoordinates, convertToPoint } from '@/utils/spot/map-camera';
 
 import { Terrain } from './Terrain';
 import { useOutlineCamera } from './use-outline-camera';

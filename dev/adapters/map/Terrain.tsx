@@ -1,7 +1,7 @@
 import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 
 import { fontFamilies, useThemeColors, useThemeScheme } from '@/theme';
-import { convertToPoint, type MapViewport } from '@/utils/map-camera';
+import { convertToPoint, type MapViewport } from '@/utils/spot/map-camera';
 
 import { RIVERS, TOWNS } from './geography';
 import { buildGridPath, buildLandPath, buildRiverPath } from './paths';

@@ -3,7 +3,7 @@ import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
 import type { MapBounds } from '@/dtos';
-import type { Coordinates } from '@/utils/geo';
+import type { Coordinates } from '@/utils/spot/geo';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would make the type checker read 750 kB of JSON.
 const atlas: Topology<{ countries: GeometryCollection }> = require('world-atlas/countries-50m.json');

@@ -1,5 +1,5 @@
-import type { Coordinates } from '@/utils/geo';
-import { convertToPoint, getViewportBounds, type MapPoint, type MapViewport } from '@/utils/map-camera';
+import type { Coordinates } from '@/utils/spot/geo';
+import { convertToPoint, getViewportBounds, type MapPoint, type MapViewport } from '@/utils/spot/map-camera';
 
 import { OUTLINES } from './geography';
 

@@ -7,7 +7,7 @@ import {
   type MapCamera,
   type MapPoint,
   type MapSize,
-} from '@/utils/map-camera';
+} from '@/utils/spot/map-camera';
 
 const MOVE_DURATION_MS = 450;
 

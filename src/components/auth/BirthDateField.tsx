@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 
 import { FieldError, Text, TextField } from '@/components/ui';
-import { isDatePartComplete, type DateParts } from '@/utils/birth-date';
+import { isDatePartComplete, type DateParts } from '@/utils/auth/birth-date';
 
 const PARTS = [
   { name: 'day', label: 'Day', placeholder: 'DD', maxValue: 31, className: 'flex-[2]' },

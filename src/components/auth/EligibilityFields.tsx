@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 
 import { Checkbox } from '@/components/ui';
-import type { eligibilitySchema } from '@/utils/account-schemas';
+import type { eligibilitySchema } from '@/utils/auth/account-schemas';
 
 import { BirthDateField } from './BirthDateField';
 import { LegalLinks } from './LegalLinks';

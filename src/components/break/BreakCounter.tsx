@@ -3,8 +3,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { View } from 'react-native';
 
 import { Button, Card, Text } from '@/components/ui';
+import { useBreakActions } from '@/hooks/break/use-break';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBreakActions } from '@/hooks/use-break';
 import { confirm } from '@/stores/dialog.store';
 import type { BreakProgress } from '@/utils/break-progress';
 

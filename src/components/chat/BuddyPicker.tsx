@@ -7,7 +7,7 @@ import { CheckMark, EmptyState, SearchField, UserRow } from '@/components/ui';
 import type { UserSummary } from '@/dtos';
 import { getCheckboxProps, type Selection } from '@/hooks/use-selection';
 import { useAllBuddies } from '@/queries/chat/use-all-buddies';
-import { filterUsers } from '@/utils/filter-users';
+import { filterUsers } from '@/utils/people/filter-users';
 
 interface BuddyPickerProps {
   selection: Selection<UserSummary>;

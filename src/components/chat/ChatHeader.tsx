@@ -5,12 +5,12 @@ import { Pressable, View } from 'react-native';
 import { ScreenHeader } from '@/components/containers';
 import { Icon, IconButton, OfflineBanner, Text } from '@/components/ui';
 import type { ChatDetail } from '@/dtos';
-import { useChatActions } from '@/hooks/use-chat-actions';
+import { useChatActions } from '@/hooks/chat/use-chat-actions';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsOutboxDelayed } from '@/outbox/use-outbox';
 import { useSocketStore } from '@/realtime/socket';
 import { useTypingUsers } from '@/stores/typing.store';
-import { formatTyping } from '@/utils/chat-text';
+import { formatTyping } from '@/utils/chat/chat-text';
 import { pluralise } from '@/utils/format';
 
 import { ChatAvatar } from './ChatAvatar';

@@ -9,7 +9,7 @@ import { useOutbox } from '@/outbox/use-outbox';
 import { emitTyping } from '@/realtime/client-events';
 import { updateMessageDraft, useMessageDraft } from '@/stores/message-draft.store';
 import { useMe } from '@/stores/session.store';
-import { filterUsers } from '@/utils/filter-users';
+import { filterUsers } from '@/utils/people/filter-users';
 
 const TYPING_INTERVAL_MS = 3_000;
 

@@ -3,14 +3,14 @@ import { Pressable, View } from 'react-native';
 
 import { CountBadge, formatBadgeLabel, Icon, Text, type TextProps } from '@/components/ui';
 import type { Chat } from '@/dtos';
+import { useChatActions } from '@/hooks/chat/use-chat-actions';
+import { useQueuedChatItems } from '@/hooks/chat/use-thread-rows';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useChatActions } from '@/hooks/use-chat-actions';
-import { useQueuedChatItems } from '@/hooks/use-thread-rows';
 import { describeItem } from '@/outbox/describe-items';
 import { useMessageDraft } from '@/stores/message-draft.store';
 import { useMe } from '@/stores/session.store';
 import { useTypingUsers } from '@/stores/typing.store';
-import { formatChatPreview, formatChatTime, formatTyping } from '@/utils/chat-text';
+import { formatChatPreview, formatChatTime, formatTyping } from '@/utils/chat/chat-text';
 
 import { ChatAvatar } from './ChatAvatar';
 

@@ -8,13 +8,13 @@ import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormTextField, ListRow, Sheet, Spinner } from '@/components/ui';
 import { MAX_GROUP_MEMBER_COUNT, MAX_GROUP_NAME_CHARACTERS } from '@/constants/chat';
 import type { Chat } from '@/dtos';
+import { useImageUpload } from '@/hooks/media/use-image-upload';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useImageUpload } from '@/hooks/use-image-upload';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { useChatMutation } from '@/queries/chat/use-chat-mutation';
 import { updateGroup } from '@/services/chat.service';
 import { showErrorToast } from '@/services/error-toast';
-import { groupNameSchema } from '@/utils/group-schema';
+import { groupNameSchema } from '@/utils/chat/group-schema';
 
 function RenameForm({ chat, onSaved }: { chat: Chat; onSaved: () => void }) {
   const { mutateAsync: saveGroup } = useChatMutation(chat.id, updateGroup);

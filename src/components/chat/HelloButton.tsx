@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { openDirectChat } from '@/services/chat.service';
 import { showErrorToast } from '@/services/error-toast';
 import { updateMessageDraft } from '@/stores/message-draft.store';
-import { getFirstName } from '@/utils/chat-text';
+import { getFirstName } from '@/utils/chat/chat-text';
 
 interface HelloButtonProps {
   person: Person;

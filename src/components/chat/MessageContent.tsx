@@ -5,9 +5,9 @@ import { ContentCard } from '@/components/content/ContentCard';
 import { ContentStatusTag } from '@/components/post/ContentStatusTag';
 import { Text } from '@/components/ui';
 import type { Message } from '@/dtos';
-import { useMessageOptions } from '@/hooks/use-message-options';
+import { useMessageOptions } from '@/hooks/chat/use-message-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
-import { describeStoryMessage, formatClockTime, formatMessageDay } from '@/utils/chat-text';
+import { describeStoryMessage, formatClockTime, formatMessageDay } from '@/utils/chat/chat-text';
 
 import { TextBubble } from './TextBubble';
 

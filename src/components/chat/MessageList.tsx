@@ -6,11 +6,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, IconButton, Spinner, Text } from '@/components/ui';
 import type { Chat, ChatDetail, MessagePage } from '@/dtos';
-import { useMarkSeen } from '@/hooks/use-mark-seen';
-import { useThreadRows, type ThreadRow } from '@/hooks/use-thread-rows';
+import { useMarkSeen } from '@/hooks/chat/use-mark-seen';
+import { useThreadRows, type ThreadRow } from '@/hooks/chat/use-thread-rows';
 import { useThreadHistory } from '@/queries/chat/use-thread';
 import { layout } from '@/theme';
-import { formatMessageDay } from '@/utils/chat-text';
+import { formatMessageDay } from '@/utils/chat/chat-text';
 
 import { QueuedMessage } from './QueuedMessage';
 import { SentMessage } from './SentMessage';

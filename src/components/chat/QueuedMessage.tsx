@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { OutboxStatusTag } from '@/components/outbox/OutboxStatusTag';
 import { Button, Text } from '@/components/ui';
 import { createCopyAction } from '@/hooks/common-sheet-actions';
-import { useDiscardOutboxItem } from '@/hooks/use-discard-outbox-item';
+import { useDiscardOutboxItem } from '@/hooks/outbox/use-discard-outbox-item';
 import { describeItem } from '@/outbox/describe-items';
 import type { OutboxItem } from '@/outbox/registry';
 import { useOutbox } from '@/outbox/use-outbox';

@@ -3,12 +3,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Card, Text } from '@/components/ui';
 import type { Chat } from '@/dtos';
-import { useBlockMember } from '@/hooks/use-block-member';
-import { useChatActions } from '@/hooks/use-chat-actions';
+import { useChatActions } from '@/hooks/chat/use-chat-actions';
+import { useBlockMember } from '@/hooks/people/use-block-member';
 import { useChatMutation } from '@/queries/chat/use-chat-mutation';
 import { acceptChatRequest } from '@/services/chat.service';
 import { showErrorToast } from '@/services/error-toast';
-import { getFirstName } from '@/utils/chat-text';
+import { getFirstName } from '@/utils/chat/chat-text';
 
 /** Asks whether to accept a message request. It leaves its space to the messages while the keyboard is open. */
 export function RequestBar({ chat }: { chat: Chat }) {

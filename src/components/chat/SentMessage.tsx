@@ -6,8 +6,8 @@ import { Avatar, Icon, Text } from '@/components/ui';
 import type { UserSummary } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { mergeClasses } from '@/theme';
-import { formatClockTime } from '@/utils/chat-text';
-import type { MessageRow } from '@/utils/thread-rows';
+import { formatClockTime } from '@/utils/chat/chat-text';
+import type { MessageRow } from '@/utils/chat/thread-rows';
 
 import { MessageContent } from './MessageContent';
 

@@ -10,7 +10,7 @@ import { useOutbox } from '@/outbox/use-outbox';
 import { UserFacingError } from '@/services/api-error';
 import { showQueuedToast } from '@/services/queued-toast';
 import { useThemeColors } from '@/theme';
-import { getFirstName } from '@/utils/chat-text';
+import { getFirstName } from '@/utils/chat/chat-text';
 import { formatCount } from '@/utils/format';
 import { countCharacters } from '@/utils/text';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import type { Chat } from '@/dtos';
-import { getFirstName } from '@/utils/chat-text';
+import { getFirstName } from '@/utils/chat/chat-text';
 
 import { ChatAvatar } from './ChatAvatar';
 

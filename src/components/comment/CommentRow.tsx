@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 import { ContentStatusTag } from '@/components/post/ContentStatusTag';
 import { IconButton, Text } from '@/components/ui';
 import type { Comment } from '@/dtos';
+import { useCommentOptions } from '@/hooks/comment/use-comment-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useCommentOptions } from '@/hooks/use-comment-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
 
 import { CommentLayout } from './CommentLayout';

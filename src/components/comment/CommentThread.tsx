@@ -8,7 +8,7 @@ import { PostCard } from '@/components/post/PostCard';
 import { RowSkeleton } from '@/components/skeleton';
 import { SectionHeading, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
-import { useCommentRows, type CommentRowItem } from '@/hooks/use-comment-rows';
+import { useCommentRows, type CommentRowItem } from '@/hooks/comment/use-comment-rows';
 import { addMentionToCommentDraft } from '@/stores/comment-draft.store';
 
 import { CommentInput } from './CommentInput';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { OutboxStatusTag } from '@/components/outbox/OutboxStatusTag';
 import { Button, Text } from '@/components/ui';
-import { useDiscardOutboxItem } from '@/hooks/use-discard-outbox-item';
+import { useDiscardOutboxItem } from '@/hooks/outbox/use-discard-outbox-item';
 import type { OutboxItem } from '@/outbox/registry';
 import { useOutbox } from '@/outbox/use-outbox';
 import { useMe } from '@/stores/session.store';

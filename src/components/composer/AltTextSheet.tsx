@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button, Sheet, Text, TextField } from '@/components/ui';
 import { MAX_ALT_TEXT_LENGTH } from '@/constants/composer';
-import { findAltTextError } from '@/utils/post-validation';
+import { findAltTextError } from '@/utils/post/post-validation';
 
 interface AltTextFieldProps {
   value: string;

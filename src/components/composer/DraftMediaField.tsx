@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 import type { MediaSource } from '@/adapters/media-picker';
 import { Notice, Spinner, Text } from '@/components/ui';
 import { MAX_POST_MEDIA_COUNT } from '@/constants/composer';
-import { createMediaSourceActions } from '@/hooks/use-media-picker';
+import { createMediaSourceActions } from '@/hooks/media/use-media-picker';
 import { showActionSheet } from '@/stores/action-sheet.store';
-import type { DraftMedia } from '@/utils/draft-media';
+import type { DraftMedia } from '@/utils/media/draft-media';
 
 import { DraftMediaRow } from './DraftMediaRow';
 import { MediaPrompt } from './MediaPrompt';

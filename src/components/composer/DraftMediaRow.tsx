@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { DraftImage } from '@/components/media/DraftImage';
 import { deleteDraftMedia } from '@/services/draft-media.service';
 import { showActionSheet } from '@/stores/action-sheet.store';
-import type { DraftMedia } from '@/utils/draft-media';
+import type { DraftMedia } from '@/utils/media/draft-media';
 import { moveItem } from '@/utils/move-item';
 
 import { formatMediaName, MEDIA_TILE_GAP, MEDIA_TILE_SIZE, MediaTile } from './MediaTile';

@@ -11,7 +11,7 @@ import { isApiError } from '@/services/api-error';
 import { showErrorToast } from '@/services/error-toast';
 import { showToast } from '@/stores/toast.store';
 import { layout } from '@/theme';
-import { isPostTextValid } from '@/utils/post-validation';
+import { isPostTextValid } from '@/utils/post/post-validation';
 
 import { AudienceRow } from './AudienceRow';
 import { formatMediaName, MEDIA_TILE_GAP, MediaTile } from './MediaTile';

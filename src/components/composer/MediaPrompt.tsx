@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import type { MediaSource } from '@/adapters/media-picker';
 import { Icon, Text } from '@/components/ui';
 import { MAX_POST_MEDIA_COUNT } from '@/constants/composer';
-import { MEDIA_SOURCE_OPTIONS } from '@/hooks/use-media-picker';
+import { MEDIA_SOURCE_OPTIONS } from '@/hooks/media/use-media-picker';
 
 import { MEDIA_TILE_SIZE } from './MediaTile';
 

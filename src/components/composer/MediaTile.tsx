@@ -7,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, Tag } from '@/components/ui';
 import type { MediaType } from '@/dtos';
 import { formatDuration } from '@/utils/format-time';
-import { findAltTextError } from '@/utils/post-validation';
+import { findAltTextError } from '@/utils/post/post-validation';
 
 import { AltTextSheet } from './AltTextSheet';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ThumbnailCover } from '@/components/discreet-mode/ThumbnailCover';
 import { DraftImage } from '@/components/media/DraftImage';
 import { Button, Card, IconButton, Text } from '@/components/ui';
-import { usePendingPostActions } from '@/hooks/use-pending-post-actions';
+import { usePendingPostActions } from '@/hooks/composer/use-pending-post-actions';
 import type { OutboxItem } from '@/outbox/registry';
 
 import { PendingPostStatus } from './PendingPostStatus';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { FormScreen, ScreenHeader } from '@/components/containers';
-import { findCaptionError } from '@/utils/post-validation';
+import { findCaptionError } from '@/utils/post/post-validation';
 import { completeToken, findTokenAtCaret, type TextToken } from '@/utils/text-segments';
 
 import { CaptionField } from './CaptionField';

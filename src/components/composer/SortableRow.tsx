@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { type DragState, useDragReorder } from '@/hooks/use-drag-reorder';
+import { type DragState, useDragReorder } from '@/hooks/composer/use-drag-reorder';
 import { layout } from '@/theme';
 
 const DRAGGED_SCALE = 1.05;

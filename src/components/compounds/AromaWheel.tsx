@@ -5,11 +5,11 @@ import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
 import type { Terpene } from '@/dtos';
-import { useWheelRotation } from '@/hooks/use-wheel-rotation';
+import { useWheelRotation } from '@/hooks/knowledge/use-wheel-rotation';
 import { aromaColors, fontFamilies, layout, shadows, useThemeColors } from '@/theme';
 import { createRingSegmentPath } from '@/utils/arc-geometry';
 import { capitalise } from '@/utils/capitalise';
-import { getShortestTurn } from '@/utils/wheel-rotation';
+import { getShortestTurn } from '@/utils/knowledge/wheel-rotation';
 
 const MAX_SIZE = 380;
 /** An SVG arc cannot span the full circle that a single terpene would take. */

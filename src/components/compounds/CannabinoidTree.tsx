@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { toneStyles, type ToneStyle } from '@/components/ui/tones';
 import type { Cannabinoid } from '@/dtos';
 import { fontFamilies, layout, mergeClasses, typeScale, useThemeColors } from '@/theme';
-import { layOutTree, type TreeNode } from '@/utils/tree-layout';
+import { layOutTree, type TreeNode } from '@/utils/knowledge/tree-layout';
 
 const NODE_HEIGHT = layout.touchTarget;
 const MAX_NODE_WIDTH = 92;

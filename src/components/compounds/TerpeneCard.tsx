@@ -6,7 +6,7 @@ import { Card, Tag, Text } from '@/components/ui';
 import type { Terpene } from '@/dtos';
 import { aromaColors } from '@/theme';
 import { capitalise } from '@/utils/capitalise';
-import { getThumbnailUrl } from '@/utils/work-listing';
+import { getThumbnailUrl } from '@/utils/knowledge/work-listing';
 
 import { RelatedArticleButton } from './RelatedArticleButton';
 

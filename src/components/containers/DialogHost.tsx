@@ -3,7 +3,7 @@ import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button, Text } from '@/components/ui';
-import { useBackHandler } from '@/hooks/use-back-handler';
+import { useBackHandler } from '@/hooks/navigation/use-back-handler';
 import { closeDialog, useDialogStore } from '@/stores/dialog.store';
 import { durations } from '@/theme';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { RowSkeleton } from '@/components/skeleton';
 import { Notice, OfflineBanner, Spinner } from '@/components/ui';
+import { useTabBarScroll } from '@/hooks/navigation/use-tab-bar-scroll';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { useTabBarScroll } from '@/hooks/use-tab-bar-scroll';
 import { flattenPages, type PagedData } from '@/queries/paged';
 import { showToast } from '@/stores/toast.store';
 import { layout } from '@/theme';

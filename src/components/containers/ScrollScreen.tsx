@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
+import { useTabBarScroll } from '@/hooks/navigation/use-tab-bar-scroll';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
-import { useTabBarScroll } from '@/hooks/use-tab-bar-scroll';
 import { layout } from '@/theme';
 
 import { Screen } from './Screen';

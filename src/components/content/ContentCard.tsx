@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, RemoteImage, Tag, Text } from '@/components/ui';
 import type { ContentCard as Card } from '@/dtos';
-import { openContent } from '@/hooks/open-content';
+import { openContent } from '@/hooks/navigation/open-content';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { mergeClasses } from '@/theme';
 

@@ -5,7 +5,7 @@ import { BackHandler, Keyboard } from 'react-native';
 
 import type { AuthenticationResult } from '@/adapters/device-lock';
 import { EmptyState } from '@/components/ui';
-import { useBackHandler } from '@/hooks/use-back-handler';
+import { useBackHandler } from '@/hooks/navigation/use-back-handler';
 import { authenticateOwner, useDiscreetModeStore } from '@/stores/discreet-mode.store';
 
 const unlockApp = () => authenticateOwner('Unlock to continue');

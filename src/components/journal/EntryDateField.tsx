@@ -6,8 +6,8 @@ import { Keyboard, View } from 'react-native';
 
 import { getAdapters } from '@/adapters';
 import { Chip } from '@/components/ui';
-import type { EntryFormControl } from '@/hooks/use-entry-editor';
-import { useToday } from '@/hooks/use-today';
+import type { EntryFormControl } from '@/hooks/journal/use-entry-editor';
+import { useToday } from '@/hooks/journal/use-today';
 import { formatDate, formatEntryDate, getCalendarDate, shiftDate } from '@/utils/journal/period';
 
 /** Chooses today, yesterday, or an earlier day from the calendar. */

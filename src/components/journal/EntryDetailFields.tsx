@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Chip, FormTextField, Icon, ListRow, RowGroup, Text } from '@/components/ui';
 import { AROMAS } from '@/constants/aromas';
 import { METHODS, UNITS } from '@/constants/journal';
-import type { EntryFormControl } from '@/hooks/use-entry-editor';
+import type { EntryFormControl } from '@/hooks/journal/use-entry-editor';
 import { aromaColors } from '@/theme';
 import { capitalise } from '@/utils/capitalise';
 import { toggleItem } from '@/utils/journal/form';

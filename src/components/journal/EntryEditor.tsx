@@ -6,7 +6,7 @@ import { useFormState } from 'react-hook-form';
 import { FormScreen, ScreenHeader } from '@/components/containers';
 import { Button, FormTextField, IconButton, Notice, Tag, Text } from '@/components/ui';
 import { MAX_NOTE_LENGTH } from '@/constants/journal';
-import { useEntryEditor } from '@/hooks/use-entry-editor';
+import { useEntryEditor } from '@/hooks/journal/use-entry-editor';
 import { useJournalState } from '@/queries/journal/use-journal';
 import type { Entry } from '@/utils/journal/entry';
 

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Card, FieldError, Text } from '@/components/ui';
 import { MOOD_LABELS, MOODS } from '@/constants/journal';
-import type { EntryFormControl } from '@/hooks/use-entry-editor';
+import type { EntryFormControl } from '@/hooks/journal/use-entry-editor';
 import { mergeClasses } from '@/theme';
 
 import { MoodFace } from './MoodFace';

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip, IconButton, TextField } from '@/components/ui';
-import type { EntryFormControl } from '@/hooks/use-entry-editor';
+import type { EntryFormControl } from '@/hooks/journal/use-entry-editor';
 import { useJournalState } from '@/queries/journal/use-journal';
 import { toggleItem } from '@/utils/journal/form';
 import { addTags, countTags, suggestTags } from '@/utils/journal/tags';

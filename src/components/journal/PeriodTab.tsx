@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, IconButton, Text } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
+import { useToday } from '@/hooks/journal/use-today';
 import type { Entry } from '@/utils/journal/entry';
 import {
   formatPeriod,

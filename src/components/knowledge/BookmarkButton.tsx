@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui';
 import { useOutbox, useQueuedChange } from '@/outbox/use-outbox';
 import { showErrorToast } from '@/services/error-toast';
 import { showToast } from '@/stores/toast.store';
-import type { WorkListing } from '@/utils/work-listing';
+import type { WorkListing } from '@/utils/knowledge/work-listing';
 
 export interface BookmarkButtonProps {
   work: WorkListing;

@@ -9,7 +9,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, Notice } from '@/components/ui';
 import { SoundToggle } from '@/components/video/SoundToggle';
 import type { Media } from '@/dtos';
-import { useMutedVideoPlayer } from '@/hooks/use-muted-video-player';
+import { useMutedVideoPlayer } from '@/hooks/media/use-muted-video-player';
 import { resolveApiUrl } from '@/services/api-url';
 
 import { CoverImage } from './CoverImage';

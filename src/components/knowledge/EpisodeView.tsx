@@ -5,7 +5,7 @@ import { Card, OfflineBanner, SectionHeading, Text } from '@/components/ui';
 import { Markdown } from '@/components/ui/Markdown';
 import type { Article, Episode } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { createArticleListing } from '@/utils/work-listing';
+import { createArticleListing } from '@/utils/knowledge/work-listing';
 
 import { Byline } from './Byline';
 import { CoverRow } from './CoverRow';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, Tag, Text } from '@/components/ui';
 import type { ArticleSummary } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { getThumbnailUrl } from '@/utils/work-listing';
+import { getThumbnailUrl } from '@/utils/knowledge/work-listing';
 
 import { CoverImage } from './CoverImage';
 import { VERDICT_STYLES } from './verdicts';

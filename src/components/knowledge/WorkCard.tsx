@@ -3,9 +3,9 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui';
-import { openContent } from '@/hooks/open-content';
+import { openContent } from '@/hooks/navigation/open-content';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import type { WorkListing } from '@/utils/work-listing';
+import type { WorkListing } from '@/utils/knowledge/work-listing';
 
 import { CoverRow } from './CoverRow';
 

@@ -6,7 +6,7 @@ import { Scrim, Tag, Text } from '@/components/ui';
 import type { ArticleSummary } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { layout } from '@/theme';
-import { createArticleListing } from '@/utils/work-listing';
+import { createArticleListing } from '@/utils/knowledge/work-listing';
 
 /** How much narrower a card is when there are several, so that the next one shows. */
 const PEEK_WIDTH = 20;

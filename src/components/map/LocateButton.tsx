@@ -7,7 +7,7 @@ import { getAdapters } from '@/adapters';
 import { IconButton, PermissionState, Sheet } from '@/components/ui';
 import { updateMapState, useMapStore } from '@/stores/map.store';
 import { showToast } from '@/stores/toast.store';
-import type { Coordinates } from '@/utils/geo';
+import type { Coordinates } from '@/utils/spot/geo';
 
 interface LocateButtonProps {
   variant?: 'surface' | 'muted';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Card, ListRow } from '@/components/ui';
 import { MAP_ZOOM } from '@/constants/map';
 import type { SpotType } from '@/dtos';
-import { useMapStatus } from '@/hooks/use-map-status';
-import type { Coordinates } from '@/utils/geo';
+import { useMapStatus } from '@/hooks/spot/use-map-status';
+import type { Coordinates } from '@/utils/spot/geo';
 
 import { BaseMap } from './BaseMap';
 import { PinSymbol } from './markers';

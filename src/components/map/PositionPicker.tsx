@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { KeyboardScreen, ScreenHeader } from '@/components/containers';
 import { Button, Notice, TextField } from '@/components/ui';
 import { MAP_ZOOM } from '@/constants/map';
-import { useBackHandler } from '@/hooks/use-back-handler';
-import { useMapStatus } from '@/hooks/use-map-status';
-import { formatCoordinates, parseCoordinates, type Coordinates } from '@/utils/geo';
-import type { MapCamera } from '@/utils/map-camera';
+import { useBackHandler } from '@/hooks/navigation/use-back-handler';
+import { useMapStatus } from '@/hooks/spot/use-map-status';
+import { formatCoordinates, parseCoordinates, type Coordinates } from '@/utils/spot/geo';
+import type { MapCamera } from '@/utils/spot/map-camera';
 
 import { BaseMap } from './BaseMap';
 import { LocateButton } from './LocateButton';

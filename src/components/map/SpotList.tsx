@@ -7,8 +7,8 @@ import { PagedList } from '@/components/containers';
 import { SpotCard, SpotCardsSkeleton } from '@/components/spot/SpotCard';
 import { EmptyState, Text } from '@/components/ui';
 import type { Spot } from '@/dtos';
+import { useSpotSearch } from '@/hooks/spot/use-spot-search';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useSpotSearch } from '@/hooks/use-spot-search';
 import { centerOnMember, updateMapState, useMapStore } from '@/stores/map.store';
 
 import { LocateButton } from './LocateButton';

@@ -9,8 +9,8 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useMapMarkers, useSpot } from '@/queries/spot/use-spots';
 import { centerOnMember, updateMapState, useMapStore } from '@/stores/map.store';
 import { layout } from '@/theme';
-import type { Coordinates } from '@/utils/geo';
-import { getCountryCamera, type MapCamera } from '@/utils/map-camera';
+import type { Coordinates } from '@/utils/spot/geo';
+import { getCountryCamera, type MapCamera } from '@/utils/spot/map-camera';
 
 import { BaseMap } from './BaseMap';
 import { buildMarkers } from './build-markers';

@@ -2,14 +2,14 @@ import type { MapMarker } from '@/adapters/map';
 import { MAP_ZOOM } from '@/constants/map';
 import type { MapCluster, MapMarkers, MapPin } from '@/dtos';
 import { updateMapState } from '@/stores/map.store';
-import type { Coordinates } from '@/utils/geo';
+import type { Coordinates } from '@/utils/spot/geo';
 import {
   buildMarkerRequest,
   getClusterCamera,
   getViewportBounds,
   isInsideBounds,
   type MapViewport,
-} from '@/utils/map-camera';
+} from '@/utils/spot/map-camera';
 
 import { ClusterMarker, PinMarker, PositionMarker } from './markers';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui';
 import { useDraftFileUri } from '@/queries/composer/use-draft-file-uri';
-import { type DraftMedia, getPreviewFile } from '@/utils/draft-media';
+import { type DraftMedia, getPreviewFile } from '@/utils/media/draft-media';
 
 const FADE_IN_MS = 150;
 

@@ -7,7 +7,7 @@ import type { ModerationNotice } from '@/dtos';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { useAppealNotice } from '@/queries/moderation/use-notices';
-import { appealSchema } from '@/utils/moderation-schemas';
+import { appealSchema } from '@/utils/moderation/moderation-schemas';
 
 /** Opens the appeal form of a notice, for as long as it can be appealed. */
 export function AppealButton({ notice }: { notice: ModerationNotice }) {

@@ -5,7 +5,7 @@ import type { ModerationCase } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { capitalise } from '@/utils/capitalise';
 import { formatRelativeTime, pluralise } from '@/utils/format';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 
 import { CaseTags } from './CaseTags';
 

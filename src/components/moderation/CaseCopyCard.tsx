@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card, RemoteImage, Text } from '@/components/ui';
 import { SoundToggle } from '@/components/video/SoundToggle';
 import type { CaseCopy, Media } from '@/dtos';
-import { useMutedVideoPlayer } from '@/hooks/use-muted-video-player';
+import { useMutedVideoPlayer } from '@/hooks/media/use-muted-video-player';
 import { resolveApiUrl } from '@/services/api-url';
 
 const MIN_ASPECT_RATIO = 0.8;

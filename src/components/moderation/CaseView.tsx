@@ -6,7 +6,7 @@ import type { CaseDetail, CaseReport, StaffMemberDetail } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { capitalise } from '@/utils/capitalise';
 import { formatRelativeTime, pluralise } from '@/utils/format';
-import { describeHistory } from '@/utils/moderation-text';
+import { describeHistory } from '@/utils/moderation/moderation-text';
 
 import { CaseCopyCard } from './CaseCopyCard';
 import { CaseTags } from './CaseTags';

@@ -8,7 +8,7 @@ import type { CaseAction, CaseDetail } from '@/dtos';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { useDecideCase } from '@/queries/moderation/use-cases';
 import { showToast } from '@/stores/toast.store';
-import { decisionSchema } from '@/utils/moderation-schemas';
+import { decisionSchema } from '@/utils/moderation/moderation-schemas';
 
 import { actionLabels } from './case-actions';
 

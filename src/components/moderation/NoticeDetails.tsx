@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 
 import { Card, Notice } from '@/components/ui';
 import type { Appeal, ModerationNotice } from '@/dtos';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 
 import { AppealButton } from './AppealButton';
 import { NoticeHeading } from './NoticeSummary';

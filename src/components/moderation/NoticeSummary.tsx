@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { IconBadge, Tag, Text } from '@/components/ui';
 import type { Tone } from '@/components/ui/tones';
 import type { ModerationNotice, ModerationNoticeKind } from '@/dtos';
-import { getNoticeTitle } from '@/utils/moderation-text';
+import { getNoticeTitle } from '@/utils/moderation/moderation-text';
 
 const badges: Record<ModerationNoticeKind, { icon: LucideIcon; tone: Tone }> = {
   removal: { icon: EyeOff, tone: 'accent' },

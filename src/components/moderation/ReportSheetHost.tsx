@@ -14,8 +14,8 @@ import { removeCachedTarget } from '@/queries/moderation/remove-cached-target';
 import { removeCachedMember } from '@/queries/people/remove-cached-member';
 import { closeReportSheet, useReportSheetStore, type ReportSubject } from '@/stores/report-sheet.store';
 import { showToast } from '@/stores/toast.store';
-import { reportNoteSchema } from '@/utils/moderation-schemas';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { reportNoteSchema } from '@/utils/moderation/moderation-schemas';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 
 import { reasonLabels, reportReasons } from './report-reasons';
 

@@ -3,10 +3,10 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { FollowThenHelloButton } from '@/components/chat/HelloButton';
 import { Card, RemoteImage, Text } from '@/components/ui';
 import type { Notification } from '@/dtos';
-import { openNotificationLink } from '@/hooks/open-notification-link';
+import { openNotificationLink } from '@/hooks/notification/open-notification-link';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { formatRelativeTime } from '@/utils/format';
-import { describeNotification } from '@/utils/notification-text';
+import { describeNotification } from '@/utils/notification/notification-text';
 
 import { BuddyRequestActions } from './BuddyRequestActions';
 import { NotificationAvatar } from './NotificationAvatar';

@@ -5,7 +5,7 @@ import Moon from 'lucide-react-native/icons/moon';
 
 import { Notice, RowGroup, SwitchRow, Text } from '@/components/ui';
 import type { NotificationSettings } from '@/dtos';
-import { usePushConsent } from '@/hooks/use-push-consent';
+import { usePushConsent } from '@/hooks/notification/use-push-consent';
 import { useUpdateNotificationSettings } from '@/queries/notification/use-notification-settings';
 
 import { PushDeviceNotice } from './PushDeviceNotice';

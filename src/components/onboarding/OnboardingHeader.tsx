@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { BackButton } from '@/components/containers';
 import { Button, StepBar, Text } from '@/components/ui';
-import { useSignOut } from '@/hooks/use-sign-out';
+import { useSignOut } from '@/hooks/auth/use-sign-out';
 
 interface OnboardingHeaderProps {
   stepIndex: number;

@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { updateProfile } from '@/services/profile.service';
 import { useMe } from '@/stores/session.store';
-import { displayNameSchema, handleSchema } from '@/utils/account-schemas';
+import { displayNameSchema, handleSchema } from '@/utils/auth/account-schemas';
 
 import type { OnboardingStepProps } from './step-props';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Card, ProgressBar, Text } from '@/components/ui';
-import { useDiscardOutboxItem } from '@/hooks/use-discard-outbox-item';
+import { useDiscardOutboxItem } from '@/hooks/outbox/use-discard-outbox-item';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeItem } from '@/outbox/describe-items';
 import type { OutboxItem } from '@/outbox/registry';

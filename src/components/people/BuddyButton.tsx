@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui';
 import type { Person } from '@/dtos';
-import { confirmBuddyRemoval } from '@/hooks/confirm-buddy-removal';
+import { confirmBuddyRemoval } from '@/hooks/people/confirm-buddy-removal';
 import { useRelationship } from '@/queries/people/use-relationship';
 
 /** Sends, cancels or accepts a buddy request, or ends the relation after a confirmation. */

@@ -2,7 +2,7 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 
 import { Button, IconButton } from '@/components/ui';
 import type { Person } from '@/dtos';
-import { confirmBuddyRemoval } from '@/hooks/confirm-buddy-removal';
+import { confirmBuddyRemoval } from '@/hooks/people/confirm-buddy-removal';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRelationship } from '@/queries/people/use-relationship';
 

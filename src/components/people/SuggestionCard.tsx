@@ -1,6 +1,6 @@
 import type { SuggestedPerson } from '@/queries/people/use-suggestions';
 import { useInterests } from '@/queries/profile/use-interests';
-import { formatSuggestionReason } from '@/utils/suggestion-reason';
+import { formatSuggestionReason } from '@/utils/people/suggestion-reason';
 
 import { PersonCard, type PersonCardProps } from './PersonCard';
 

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui';
-import { useDoublePress } from '@/hooks/use-double-press';
+import { useDoublePress } from '@/hooks/post/use-double-press';
 
 interface DoubleTapLikeProps {
   label: string;

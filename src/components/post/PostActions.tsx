@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Icon, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
+import { usePostLike } from '@/hooks/post/use-post-like';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { usePostLike } from '@/hooks/use-post-like';
 import { formatCount, pluralise } from '@/utils/format';
 
 import { LikeButton } from './LikeButton';

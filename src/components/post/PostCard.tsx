@@ -8,7 +8,7 @@ import { Card, IconButton } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { revealPostMedia, useIsMediaCovered } from '@/stores/discreet-mode.store';
-import { getCardAspectRatio } from '@/utils/post-media';
+import { getCardAspectRatio } from '@/utils/post/post-media';
 
 import { PostActions } from './PostActions';
 import { PostCaption } from './PostCaption';

@@ -4,8 +4,8 @@ import { clamp } from 'react-native-reanimated';
 
 import { Tag } from '@/components/ui';
 import type { Post } from '@/dtos';
-import { usePostLike } from '@/hooks/use-post-like';
-import { getCardAspectRatio, getMediaLabel } from '@/utils/post-media';
+import { usePostLike } from '@/hooks/post/use-post-like';
+import { getCardAspectRatio, getMediaLabel } from '@/utils/post/post-media';
 
 import { DoubleTapLike } from './DoubleTapLike';
 import { PostCarouselItem } from './PostCarouselItem';

@@ -8,7 +8,7 @@ import { PostGridSkeleton } from '@/components/skeleton/PostGridSkeleton';
 import { Icon, RemoteImage } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { getMediaLabel } from '@/utils/post-media';
+import { getMediaLabel } from '@/utils/post/post-media';
 
 import { ContentStatusTag } from './ContentStatusTag';
 import type { PostListProps } from './PostList';

@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { PostSpotLink } from '@/components/spot/PostSpotLink';
 import { Avatar, Icon, IconButton, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
+import { usePostOptions } from '@/hooks/post/use-post-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { usePostOptions } from '@/hooks/use-post-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import { formatRelativeTime } from '@/utils/format';
 

@@ -6,8 +6,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 import { SwitchRow } from '@/components/ui';
 import type { Consent, ConsentKind } from '@/dtos';
+import { usePushConsent } from '@/hooks/notification/use-push-consent';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { usePushConsent } from '@/hooks/use-push-consent';
 import { useSetConsent } from '@/queries/consent/use-consents';
 import { showErrorToast } from '@/services/error-toast';
 import { confirm } from '@/stores/dialog.store';

@@ -9,13 +9,13 @@ import { Chip, FieldError, FormTextField } from '@/components/ui';
 import { PRODUCT_CATEGORIES, PRODUCT_CATEGORY_LABELS } from '@/constants/product';
 import { PROFILE_LIMITS } from '@/constants/profile';
 import type { Product } from '@/dtos';
+import { useImageUpload } from '@/hooks/media/use-image-upload';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useImageUpload } from '@/hooks/use-image-upload';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { useSaveProduct } from '@/queries/product/use-products';
 import { showToast } from '@/stores/toast.store';
-import { newProductSchema, productSchema } from '@/utils/profile-schemas';
+import { newProductSchema, productSchema } from '@/utils/people/profile-schemas';
 
 /** Edits `product`, or adds a new one without it. */
 export function ProductForm({ title, product }: { title: string; product?: Product }) {

@@ -4,7 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { Pressable, View } from 'react-native';
 
 import { Avatar, Icon, IconBadge, Spinner, Text } from '@/components/ui';
-import { useImageUpload } from '@/hooks/use-image-upload';
+import { useImageUpload } from '@/hooks/media/use-image-upload';
 import { useUpdateProfile } from '@/queries/profile/use-update-profile';
 import { useMe } from '@/stores/session.store';
 

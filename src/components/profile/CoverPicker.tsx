@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 
-import { useImageUpload } from '@/hooks/use-image-upload';
+import { useImageUpload } from '@/hooks/media/use-image-upload';
 import { useUpdateProfile } from '@/queries/profile/use-update-profile';
 import { useMe } from '@/stores/session.store';
 

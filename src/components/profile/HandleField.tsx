@@ -6,7 +6,7 @@ import { ACCOUNT_LIMITS } from '@/constants/account';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useHandleAvailability } from '@/queries/profile/use-handle-availability';
 import { useMe } from '@/stores/session.store';
-import { handleSchema } from '@/utils/account-schemas';
+import { handleSchema } from '@/utils/auth/account-schemas';
 
 const FORMAT_HINT = `${ACCOUNT_LIMITS.minHandleLength} to ${ACCOUNT_LIMITS.maxHandleLength} characters: a–z, 0–9 and _.`;
 

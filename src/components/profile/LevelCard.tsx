@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card, IconBadge, ProgressBar, Text } from '@/components/ui';
 import { useMe } from '@/stores/session.store';
 import { formatCount } from '@/utils/format';
-import { calculateLevelProgress } from '@/utils/level';
+import { calculateLevelProgress } from '@/utils/people/level';
 
 /** The signed-in member's level and progress to the next one. */
 export function LevelCard() {

@@ -5,7 +5,7 @@ import { BuddyButton } from '@/components/people/BuddyButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { IconButton } from '@/components/ui';
 import type { Profile } from '@/dtos';
-import { useProfileOptions } from '@/hooks/use-profile-options';
+import { useProfileOptions } from '@/hooks/people/use-profile-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
 
 import { ProfileView } from './ProfileView';

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui';
 import type { Recipe } from '@/dtos';
-import { useStepTimer } from '@/hooks/use-step-timer';
+import { useStepTimer } from '@/hooks/knowledge/use-step-timer';
 import { getTimerId, useCookingStore } from '@/stores/cooking.store';
-import { formatCountdown } from '@/utils/step-timer';
+import { formatCountdown } from '@/utils/knowledge/step-timer';
 
 const STATUS_ICONS = { idle: Timer, running: Timer, paused: Pause, done: BellRing };
 

@@ -12,8 +12,8 @@ import { RowGroup, SectionHeading, Tag, Text } from '@/components/ui';
 import { Markdown } from '@/components/ui/Markdown';
 import type { Recipe } from '@/dtos';
 import { pluralise } from '@/utils/format';
-import { formatCountdown } from '@/utils/step-timer';
-import { formatMinutes } from '@/utils/work-listing';
+import { formatCountdown } from '@/utils/knowledge/step-timer';
+import { formatMinutes } from '@/utils/knowledge/work-listing';
 
 import { IngredientChecklist } from './IngredientChecklist';
 

@@ -4,9 +4,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import { View } from 'react-native';
 
 import { Button, Card, IconBadge, IconButton, Text } from '@/components/ui';
-import { useStepTimer } from '@/hooks/use-step-timer';
+import { useStepTimer } from '@/hooks/knowledge/use-step-timer';
 import { pauseStepTimer, resetStepTimer, startStepTimer } from '@/services/step-timer.service';
-import { formatCountdown } from '@/utils/step-timer';
+import { formatCountdown } from '@/utils/knowledge/step-timer';
 
 /** A step's countdown with its start, pause and reset buttons. */
 export function StepTimerCard({ timerId, durationSeconds }: { timerId: string; durationSeconds: number }) {

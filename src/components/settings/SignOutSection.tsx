@@ -2,7 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
 import { ListRow, RowGroup } from '@/components/ui';
-import { useSignOut } from '@/hooks/use-sign-out';
+import { useSignOut } from '@/hooks/auth/use-sign-out';
 
 /** The rows that sign out on this phone or on every device. */
 export function SignOutSection() {

@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import Sunset from 'lucide-react-native/icons/sunset';
 
 import { ListRow, RowGroup } from '@/components/ui';
+import { useBreakProgress } from '@/hooks/break/use-break';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBreakProgress } from '@/hooks/use-break';
 import { useConsent } from '@/queries/consent/use-consents';
 
 /** Leads to the push settings and to taking a break. */

@@ -13,7 +13,7 @@ import { useOutbox } from '@/outbox/use-outbox';
 import { showQueuedToast } from '@/services/queued-toast';
 import { getLastAudience, setLastAudience } from '@/stores/audience.store';
 import { closeShareSheet, useShareSheetStore } from '@/stores/share-sheet.store';
-import { formatShareDestination, type ShareTarget } from '@/utils/share-targets';
+import { formatShareDestination, type ShareTarget } from '@/utils/chat/share-targets';
 
 import { ShareTargetGrid } from './ShareTargetGrid';
 

@@ -10,8 +10,8 @@ import { useAllBuddies } from '@/queries/chat/use-all-buddies';
 import { useChatList } from '@/queries/chat/use-chats';
 import { flattenPages } from '@/queries/paged';
 import { mergeClasses } from '@/theme';
-import { filterUsers } from '@/utils/filter-users';
-import { buildShareTargets, type ShareTarget } from '@/utils/share-targets';
+import { buildShareTargets, type ShareTarget } from '@/utils/chat/share-targets';
+import { filterUsers } from '@/utils/people/filter-users';
 
 /** In px: two rows and the top of a third, which shows that the grid scrolls. */
 const GRID_HEIGHT = 252;

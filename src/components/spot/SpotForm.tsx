@@ -10,10 +10,10 @@ import { PositionPicker } from '@/components/map/PositionPicker';
 import { ChipRow, FormTextField, RadioRow, RowGroup } from '@/components/ui';
 import { MAP_ZOOM, SPOT_LIMITS } from '@/constants/map';
 import type { Spot, SpotVisibility } from '@/dtos';
-import { useSpotForm } from '@/hooks/use-spot-form';
+import { useSpotForm } from '@/hooks/spot/use-spot-form';
 import { useMe } from '@/stores/session.store';
-import { formatCoordinates, type Coordinates } from '@/utils/geo';
-import { spotSchema } from '@/utils/spot';
+import { formatCoordinates, type Coordinates } from '@/utils/spot/geo';
+import { spotSchema } from '@/utils/spot/spot';
 
 import { SPOT_TYPES } from './spot-types';
 

@@ -9,12 +9,12 @@ import { PositionCard } from '@/components/map/PositionCard';
 import { ShareButton } from '@/components/share/ShareButton';
 import { Avatar, Button, IconButton, Notice, OfflineBanner, SectionHeading, Text } from '@/components/ui';
 import type { Spot, SpotType } from '@/dtos';
+import { useSpotOptions } from '@/hooks/spot/use-spot-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useSpotOptions } from '@/hooks/use-spot-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import { showSpotOnMap } from '@/stores/map.store';
 import { updatePostDraft } from '@/stores/post-draft.store';
-import { formatCoordinates } from '@/utils/geo';
+import { formatCoordinates } from '@/utils/spot/geo';
 
 import { SPOT_TYPES } from './spot-types';
 import { SpotAccessTag, SpotFacts } from './SpotSummary';

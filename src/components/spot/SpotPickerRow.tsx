@@ -7,8 +7,8 @@ import { QueryView } from '@/components/containers';
 import { RowSkeleton } from '@/components/skeleton';
 import { Button, EmptyState, ListRow, SearchField, Sheet, Text } from '@/components/ui';
 import type { Spot } from '@/dtos';
-import { useSpotSearch } from '@/hooks/use-spot-search';
-import type { SpotLabel } from '@/utils/spot';
+import { useSpotSearch } from '@/hooks/spot/use-spot-search';
+import type { SpotLabel } from '@/utils/spot/spot';
 
 import { SpotAccessTag, SpotFacts, SpotThumbnail } from './SpotSummary';
 

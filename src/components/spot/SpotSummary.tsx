@@ -8,7 +8,7 @@ import type { MapPin, Spot } from '@/dtos';
 import { useMapStore } from '@/stores/map.store';
 import { mergeClasses } from '@/theme';
 import { pluralise } from '@/utils/format';
-import { formatDistance, measureDistance } from '@/utils/geo';
+import { formatDistance, measureDistance } from '@/utils/spot/geo';
 
 import { SPOT_TYPES } from './spot-types';
 

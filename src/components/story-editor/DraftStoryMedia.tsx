@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { StoryBackdrop } from '@/components/story/StoryBackdrop';
 import { StoryVideoView } from '@/components/story/StoryVideoView';
 import { RemoteImage } from '@/components/ui';
-import { useIsScreenActive } from '@/hooks/use-is-screen-active';
-import { useMutedVideoPlayer } from '@/hooks/use-muted-video-player';
+import { useMutedVideoPlayer } from '@/hooks/media/use-muted-video-player';
+import { useIsScreenActive } from '@/hooks/navigation/use-is-screen-active';
 import { useDraftFileUri } from '@/queries/composer/use-draft-file-uri';
-import { getPreviewFile, type DraftMedia } from '@/utils/draft-media';
-import type { StoryLayout } from '@/utils/story-layout';
+import { getPreviewFile, type DraftMedia } from '@/utils/media/draft-media';
+import type { StoryLayout } from '@/utils/story/story-layout';
 
 function DraftVideo({ uri, layout }: { uri: string; layout: StoryLayout }) {
   const player = useMutedVideoPlayer(uri);

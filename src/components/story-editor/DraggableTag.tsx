@@ -8,8 +8,13 @@ import { StoryTagLabel } from '@/components/story/StoryTagLabel';
 import type { StoryTag } from '@/dtos';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { durations } from '@/theme';
-import { computeTagCentre, computeTagPosition, type Point, type StoryLayout } from '@/utils/story-layout';
-import { NEXT_TAG_STYLE } from '@/utils/story-tags';
+import {
+  computeTagCentre,
+  computeTagPosition,
+  type Point,
+  type StoryLayout,
+} from '@/utils/story/story-layout';
+import { NEXT_TAG_STYLE } from '@/utils/story/story-tags';
 
 const DRAG_ACTIVATION_DISTANCE = 6;
 const REMOVAL_RADIUS = 52;

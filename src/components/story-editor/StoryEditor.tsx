@@ -12,9 +12,9 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import { setLastAudience } from '@/stores/audience.store';
 import type { StoryDraft, StoryEdits } from '@/stores/story-draft.store';
-import { findAltTextError } from '@/utils/post-validation';
-import { computeStoryLayout } from '@/utils/story-layout';
-import { createStoryTag } from '@/utils/story-tags';
+import { findAltTextError } from '@/utils/post/post-validation';
+import { computeStoryLayout } from '@/utils/story/story-layout';
+import { createStoryTag } from '@/utils/story/story-tags';
 
 import { DraftStoryMedia } from './DraftStoryMedia';
 import { DraggableTag } from './DraggableTag';

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MediaSource } from '@/adapters/media-picker';
 import { StoryGradient } from '@/components/story/StoryGradient';
 import { Button, Icon, IconButton, Notice, Scrim, Spinner, Text } from '@/components/ui';
+import { createMediaSourceActions } from '@/hooks/media/use-media-picker';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { createMediaSourceActions } from '@/hooks/use-media-picker';
 import { layout } from '@/theme';
 
 interface StorySourcePickerProps {

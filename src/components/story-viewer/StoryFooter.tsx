@@ -4,8 +4,8 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { StoryReplyField } from '@/components/chat/StoryReplyField';
 import { LikeButton } from '@/components/post/LikeButton';
 import type { Story } from '@/dtos';
+import { useStoryHeart } from '@/hooks/story/use-story-heart';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useStoryHeart } from '@/hooks/use-story-heart';
 import { useMe } from '@/stores/session.store';
 import { layout } from '@/theme';
 

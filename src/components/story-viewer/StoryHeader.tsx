@@ -10,12 +10,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentStatusTag } from '@/components/post/ContentStatusTag';
 import { Avatar, IconButton, Tag, Text } from '@/components/ui';
 import type { Story } from '@/dtos';
+import { useStoryOptions } from '@/hooks/story/use-story-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useStoryOptions } from '@/hooks/use-story-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import { mergeClasses } from '@/theme';
 import { formatRelativeTime } from '@/utils/format';
-import { getShortName } from '@/utils/story-rail';
+import { getShortName } from '@/utils/story/story-rail';
 
 import type { StorySequenceState } from './viewer-state';
 

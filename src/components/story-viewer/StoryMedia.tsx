@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { StoryVideoView } from '@/components/story/StoryVideoView';
 import { RemoteImage } from '@/components/ui';
 import type { Media, UserSummary } from '@/dtos';
-import { useMutedVideoPlayer } from '@/hooks/use-muted-video-player';
+import { useMutedVideoPlayer } from '@/hooks/media/use-muted-video-player';
 import { resolveApiUrl } from '@/services/api-url';
-import type { StoryLayout } from '@/utils/story-layout';
+import type { StoryLayout } from '@/utils/story/story-layout';
 
 import type { MediaStatus } from './viewer-state';
 

@@ -7,12 +7,12 @@ import { StoryBackdrop } from '@/components/story/StoryBackdrop';
 import { Scrim, Spinner } from '@/components/ui';
 import { STORY_DURATION_MS } from '@/constants/story';
 import type { Story } from '@/dtos';
-import { useIsScreenActive } from '@/hooks/use-is-screen-active';
-import { useStoryProgress } from '@/hooks/use-story-progress';
+import { useIsScreenActive } from '@/hooks/navigation/use-is-screen-active';
+import { useStoryProgress } from '@/hooks/story/use-story-progress';
 import { useViewStory } from '@/queries/story/use-story-mutations';
 import { useDialogStore } from '@/stores/dialog.store';
 import { useSheetStore } from '@/stores/sheet.store';
-import { computeStoryLayout } from '@/utils/story-layout';
+import { computeStoryLayout } from '@/utils/story/story-layout';
 
 import { StoryFooter } from './StoryFooter';
 import { StoryHeader } from './StoryHeader';

@@ -4,7 +4,7 @@ import { StoryTagLabel } from '@/components/story/StoryTagLabel';
 import type { StoryTag } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
-import { computeTagCentre, type StoryLayout } from '@/utils/story-layout';
+import { computeTagCentre, type StoryLayout } from '@/utils/story/story-layout';
 
 /** A tag at its point of the picture, which opens the tagged profile. */
 export function StoryTagLink({ tag, layout }: { tag: StoryTag; layout: StoryLayout }) {

@@ -1,4 +1,4 @@
-import type { Size } from '@/utils/zoom';
+import type { Size } from '@/utils/media/zoom';
 
 /** What the pager tells the page of one author. */
 export interface StoryPageState {

@@ -13,7 +13,7 @@ import { flattenPages } from '@/queries/paged';
 import { storyKeys } from '@/queries/story/story-keys';
 import { useStoryRail } from '@/queries/story/use-stories';
 import { useMe } from '@/stores/session.store';
-import { getShortName, splitStoryRail } from '@/utils/story-rail';
+import { getShortName, splitStoryRail } from '@/utils/story/story-rail';
 
 import { OwnStoryTiles } from './OwnStoryTiles';
 import { RAIL_AVATAR_SIZE, StoryRailTile } from './StoryRailTile';

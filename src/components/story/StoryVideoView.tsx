@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { SoundToggle } from '@/components/video/SoundToggle';
-import type { StoryLayout } from '@/utils/story-layout';
+import type { StoryLayout } from '@/utils/story/story-layout';
 
 interface StoryVideoViewProps {
   player: VideoPlayer;

@@ -9,7 +9,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackHandler } from '@/hooks/use-back-handler';
+import { useBackHandler } from '@/hooks/navigation/use-back-handler';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { registerOpenSheet } from '@/stores/sheet.store';
 import { layout } from '@/theme';

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { RemoteImage, Tag } from '@/components/ui';
 import type { Media } from '@/dtos';
-import { useIsScreenActive } from '@/hooks/use-is-screen-active';
-import { useMutedVideoPlayer } from '@/hooks/use-muted-video-player';
+import { useMutedVideoPlayer } from '@/hooks/media/use-muted-video-player';
+import { useIsScreenActive } from '@/hooks/navigation/use-is-screen-active';
 import { resolveApiUrl } from '@/services/api-url';
 
 interface PlaybackProps {

@@ -13,9 +13,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AutoplayVideo } from '@/components/video/AutoplayVideo';
 import { VideoControls } from '@/components/video/VideoControls';
 import type { Post } from '@/dtos';
-import { getMediaLabel } from '@/utils/post-media';
+import type { Size } from '@/utils/media/zoom';
+import { getMediaLabel } from '@/utils/post/post-media';
 import { findSwipeTargetIndex, isDismissSwipe, SWIPE_ACTIVATION_DISTANCE } from '@/utils/swipe';
-import type { Size } from '@/utils/zoom';
 
 import { ZoomableImage } from './ZoomableImage';
 

@@ -11,7 +11,7 @@ import { Avatar, IconButton, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { formatRelativeTime } from '@/utils/format';
-import type { Size } from '@/utils/zoom';
+import type { Size } from '@/utils/media/zoom';
 
 import { MediaPager } from './MediaPager';
 

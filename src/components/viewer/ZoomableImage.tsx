@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { RemoteImage } from '@/components/ui';
 import type { Media } from '@/dtos';
-import { constrainZoom, NO_ZOOM, zoomAroundPoint, type Size, type Zoom } from '@/utils/zoom';
+import { constrainZoom, NO_ZOOM, zoomAroundPoint, type Size, type Zoom } from '@/utils/media/zoom';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;

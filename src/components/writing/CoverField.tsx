@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Pressable, View } from 'react-native';
 
 import { FieldError, IconBadge, RemoteImage, Spinner, Tag, Text } from '@/components/ui';
-import { useImageUpload } from '@/hooks/use-image-upload';
+import { useImageUpload } from '@/hooks/media/use-image-upload';
 
 import type { WorkFieldProps } from './field-props';
 

@@ -8,7 +8,7 @@ import { showErrorToast } from '@/services/error-toast';
 import { reloadWorkDraft, withdrawWorkDraft } from '@/services/work-draft.service';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import { updateWorkDraft, type WorkDraft } from '@/stores/work-draft.store';
-import { getFormKey } from '@/utils/work-form';
+import { getFormKey } from '@/utils/writing/work-form';
 
 const FIELD_LABELS: Partial<Record<string, string>> = { body: 'text', totalMinutes: 'total minutes' };
 const MYTH_FIELD_LABELS: Partial<Record<string, string>> = {

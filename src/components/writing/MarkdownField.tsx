@@ -9,7 +9,11 @@ import { useRef, useState } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { IconButton, Text, TextField } from '@/components/ui';
-import { toggleMarkdownFormat, type MarkdownFormat, type TextSelection } from '@/utils/markdown-format';
+import {
+  toggleMarkdownFormat,
+  type MarkdownFormat,
+  type TextSelection,
+} from '@/utils/writing/markdown-format';
 
 const FORMAT_BUTTONS: { label: string; icon: LucideIcon; format: MarkdownFormat }[] = [
   { label: 'Heading', icon: Heading, format: { linePrefix: '## ' } },

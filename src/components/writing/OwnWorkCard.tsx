@@ -13,13 +13,13 @@ import { WORK_ICONS } from '@/components/knowledge/WorkCard';
 import { ContentStatusTag } from '@/components/post/ContentStatusTag';
 import { Card, IconButton, Tag, type Tone } from '@/components/ui';
 import type { Work, WorkStatus } from '@/dtos';
-import { openContent } from '@/hooks/open-content';
+import { openContent } from '@/hooks/navigation/open-content';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useWorkOptions } from '@/hooks/use-work-options';
+import { useWorkOptions } from '@/hooks/writing/use-work-options';
 import { startWorkDraft, type WorkDraft } from '@/stores/work-draft.store';
 import { capitalise } from '@/utils/capitalise';
 import { formatRelativeTime } from '@/utils/format';
-import { getThumbnailUrl } from '@/utils/work-listing';
+import { getThumbnailUrl } from '@/utils/knowledge/work-listing';
 
 import { EditorNote } from './EditorNote';
 

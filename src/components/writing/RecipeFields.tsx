@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text, TextField } from '@/components/ui';
 import { WORK_LIMITS } from '@/constants/writing';
-import { EMPTY_INGREDIENT, EMPTY_STEP } from '@/utils/work-form';
+import { EMPTY_INGREDIENT, EMPTY_STEP } from '@/utils/writing/work-form';
 
 import type { WorkFieldProps } from './field-props';
 import { HeadlineFields } from './HeadlineFields';

@@ -1,6 +1,6 @@
 import { TextField } from '@/components/ui';
 import { WORK_LIMITS } from '@/constants/writing';
-import { EMPTY_SOURCE } from '@/utils/work-form';
+import { EMPTY_SOURCE } from '@/utils/writing/work-form';
 
 import type { WorkFieldProps } from './field-props';
 import { ListField } from './ListField';

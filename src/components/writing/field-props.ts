@@ -1,4 +1,4 @@
-import type { WorkFieldErrors, WorkForm } from '@/utils/work-form';
+import type { WorkFieldErrors, WorkForm } from '@/utils/writing/work-form';
 
 /** What each group of the editor's fields receives. */
 export interface WorkFieldProps {

@@ -2,7 +2,7 @@ import type { Article, Recipe } from '@/dtos';
 import { knowledgeKeys } from '@/queries/knowledge/knowledge-keys';
 import { waitForRunningFetches } from '@/queries/running-fetches';
 import { addBookmark, removeBookmark } from '@/services/knowledge.service';
-import { applyBookmarkChange, type WorkListing } from '@/utils/work-listing';
+import { applyBookmarkChange, type WorkListing } from '@/utils/knowledge/work-listing';
 
 import type { OutboxHandler } from '../types';
 

@@ -4,7 +4,7 @@ import { waitForRunningFetches } from '@/queries/running-fetches';
 import { isNotFoundError } from '@/services/api-error';
 import { createReport } from '@/services/moderation.service';
 import { showToast } from '@/stores/toast.store';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 
 import type { OutboxHandler } from '../types';
 

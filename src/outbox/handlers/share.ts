@@ -1,7 +1,7 @@
 import type { ContentRef } from '@/dtos';
 import { storeMessage } from '@/queries/chat/thread-sync';
 import { openDirectChat, shareCard } from '@/services/chat.service';
-import { describeShare } from '@/utils/chat-text';
+import { describeShare } from '@/utils/chat/chat-text';
 
 import type { OutboxHandler } from '../types';
 import { CHAT_PARTITION } from './message';

@@ -4,7 +4,7 @@ import type { Chat, ChatDetail, Message, MessagePage, SeenMark } from '@/dtos';
 import { removeCachedItems, updateCachedItems } from '@/queries/paged';
 import { waitForRunningFetches } from '@/queries/running-fetches';
 import { ApiError } from '@/services/api-error';
-import { mergeSeenMark } from '@/utils/thread';
+import { mergeSeenMark } from '@/utils/chat/thread';
 
 import { chatKeys } from './chat-keys';
 

@@ -5,7 +5,7 @@ import { transformCachedItems } from '@/queries/paged';
 import { waitForRunningFetches } from '@/queries/running-fetches';
 import { isApiError, isNotFoundError } from '@/services/api-error';
 import { listChatChanges } from '@/services/chat.service';
-import { mergeChanges, mergeMessage, replaceMessages, type MessageChanges } from '@/utils/thread';
+import { mergeChanges, mergeMessage, replaceMessages, type MessageChanges } from '@/utils/chat/thread';
 
 import { refreshQueries, removeCachedChat, updateCachedPreview } from './chat-cache';
 import { chatKeys } from './chat-keys';

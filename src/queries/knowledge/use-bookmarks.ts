@@ -3,7 +3,7 @@ import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query'
 import type { Article, Bookmark } from '@/dtos';
 import { persistedQueryOptions } from '@/queries/persistence';
 import { listAllBookmarks } from '@/services/knowledge.service';
-import { createArticleListing, createRecipeListing, type WorkListing } from '@/utils/work-listing';
+import { createArticleListing, createRecipeListing, type WorkListing } from '@/utils/knowledge/work-listing';
 
 import { knowledgeKeys } from './knowledge-keys';
 

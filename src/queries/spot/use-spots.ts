@@ -4,8 +4,8 @@ import type { SpotType } from '@/dtos';
 import { pagedQueryOptions } from '@/queries/paged';
 import { convertNotFoundToNull } from '@/services/api-error';
 import { getMapMarkers, getSpot, listSpotPosts, listSpots } from '@/services/spot.service';
-import { roundCoordinates, type Coordinates } from '@/utils/geo';
-import { buildMarkerRequest, type MapViewport } from '@/utils/map-camera';
+import { roundCoordinates, type Coordinates } from '@/utils/spot/geo';
+import { buildMarkerRequest, type MapViewport } from '@/utils/spot/map-camera';
 
 import { spotKeys } from './spot-keys';
 

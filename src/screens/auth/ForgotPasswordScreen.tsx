@@ -10,7 +10,7 @@ import { FormTextField, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { requestPasswordReset } from '@/services/auth.service';
-import { emailSchema } from '@/utils/account-schemas';
+import { emailSchema } from '@/utils/auth/account-schemas';
 
 const schema = z.object({ email: emailSchema });
 

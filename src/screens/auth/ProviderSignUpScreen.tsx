@@ -5,11 +5,11 @@ import { EligibilityFields } from '@/components/auth/EligibilityFields';
 import { FormIntro } from '@/components/auth/FormIntro';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormScreen, ScreenHeader } from '@/components/containers';
-import { useCompleteSignUp } from '@/hooks/use-complete-sign-up';
+import { useCompleteSignUp } from '@/hooks/auth/use-complete-sign-up';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { logInWithProvider, type ProviderLogin } from '@/services/auth.service';
-import { eligibilitySchema } from '@/utils/account-schemas';
-import { EMPTY_DATE_PARTS } from '@/utils/birth-date';
+import { eligibilitySchema } from '@/utils/auth/account-schemas';
+import { EMPTY_DATE_PARTS } from '@/utils/auth/birth-date';
 
 /** Asks a new Google or Apple identity for a birth date and acceptance of the rules. */
 export function ProviderSignUpScreen({ route }: StaticScreenProps<{ login: ProviderLogin }>) {

@@ -10,7 +10,7 @@ import { FormTextField } from '@/components/ui';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { confirmPasswordReset, requestPasswordReset } from '@/services/auth.service';
 import { signIn } from '@/stores/session.store';
-import { mailedCodeSchema, newPasswordSchema } from '@/utils/account-schemas';
+import { mailedCodeSchema, newPasswordSchema } from '@/utils/auth/account-schemas';
 
 const schema = z.object({ code: mailedCodeSchema, password: newPasswordSchema });
 

@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { logIn } from '@/services/auth.service';
 import { signIn } from '@/stores/session.store';
-import { currentPasswordSchema, emailSchema } from '@/utils/account-schemas';
+import { currentPasswordSchema, emailSchema } from '@/utils/auth/account-schemas';
 
 const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
 

@@ -6,12 +6,12 @@ import { FormIntro } from '@/components/auth/FormIntro';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormScreen, ScreenHeader } from '@/components/containers';
 import { FormTextField } from '@/components/ui';
-import { useCompleteSignUp } from '@/hooks/use-complete-sign-up';
+import { useCompleteSignUp } from '@/hooks/auth/use-complete-sign-up';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { signUp } from '@/services/auth.service';
-import { eligibilitySchema, emailSchema, newPasswordSchema } from '@/utils/account-schemas';
-import { EMPTY_DATE_PARTS } from '@/utils/birth-date';
+import { eligibilitySchema, emailSchema, newPasswordSchema } from '@/utils/auth/account-schemas';
+import { EMPTY_DATE_PARTS } from '@/utils/auth/birth-date';
 
 const schema = eligibilitySchema.extend({ email: emailSchema, password: newPasswordSchema });
 

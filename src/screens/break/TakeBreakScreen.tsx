@@ -8,8 +8,8 @@ import { BreakLandscape } from '@/components/break/BreakLandscape';
 import { DayCountPicker } from '@/components/break/DayCountPicker';
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { Button, Card, ListRow, RowGroup } from '@/components/ui';
+import { useBreakActions, useBreakProgress } from '@/hooks/break/use-break';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBreakActions, useBreakProgress } from '@/hooks/use-break';
 
 const DEFAULT_DAY_COUNT = 7;
 

@@ -12,7 +12,7 @@ import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { RowSkeleton } from '@/components/skeleton';
 import { ListRow, OfflineBanner, RowGroup, SwitchRow, Text } from '@/components/ui';
 import type { ChatDetail } from '@/dtos';
-import { useChatActions } from '@/hooks/use-chat-actions';
+import { useChatActions } from '@/hooks/chat/use-chat-actions';
 import { useMe } from '@/stores/session.store';
 import { pluralise } from '@/utils/format';
 

@@ -13,7 +13,7 @@ import { useRequestForm } from '@/hooks/use-request-form';
 import { useSelection } from '@/hooks/use-selection';
 import { UserFacingError } from '@/services/api-error';
 import { createGroup } from '@/services/chat.service';
-import { groupNameSchema } from '@/utils/group-schema';
+import { groupNameSchema } from '@/utils/chat/group-schema';
 
 const MAX_BUDDY_COUNT = MAX_GROUP_MEMBER_COUNT - 1;
 

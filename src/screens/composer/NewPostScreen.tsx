@@ -6,10 +6,10 @@ import { PostForm } from '@/components/composer/PostForm';
 import { SpotPickerRow } from '@/components/spot/SpotPickerRow';
 import { Button, Notice, RowGroup } from '@/components/ui';
 import type { Audience } from '@/dtos';
-import { usePostComposer } from '@/hooks/use-post-composer';
+import { usePostComposer } from '@/hooks/composer/use-post-composer';
 import { setLastAudience } from '@/stores/audience.store';
 import { updatePostDraft } from '@/stores/post-draft.store';
-import { isPostTextValid } from '@/utils/post-validation';
+import { isPostTextValid } from '@/utils/post/post-validation';
 
 function selectAudience(audience: Audience) {
   updatePostDraft({ audience });

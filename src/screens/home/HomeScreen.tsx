@@ -3,7 +3,7 @@ import { PendingPosts } from '@/components/composer/PendingPosts';
 import { Screen, ScrollScreen } from '@/components/containers';
 import { HomeFeeds } from '@/components/home/HomeFeeds';
 import { HomeHeader } from '@/components/home/HomeHeader';
-import { useBreakProgress } from '@/hooks/use-break';
+import { useBreakProgress } from '@/hooks/break/use-break';
 
 /** The feeds and stories, or the day counter during a break. */
 export function HomeScreen() {

@@ -8,7 +8,7 @@ import { Button, FormTextField, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { showErrorToast } from '@/services/error-toast';
-import { parseInviteCode } from '@/utils/invite-code';
+import { parseInviteCode } from '@/utils/people/invite-code';
 
 const schema = z.object({
   code: z

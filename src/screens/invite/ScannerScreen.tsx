@@ -9,10 +9,10 @@ import { getAdapters } from '@/adapters';
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { Viewfinder } from '@/components/invite/Viewfinder';
 import { Button, EmptyState, IconButton, PermissionState } from '@/components/ui';
+import { useCameraPermission } from '@/hooks/media/use-camera-permission';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useCameraPermission } from '@/hooks/use-camera-permission';
 import { useShareInviteLink } from '@/queries/invite/use-invite';
-import { parseInviteCode } from '@/utils/invite-code';
+import { parseInviteCode } from '@/utils/people/invite-code';
 
 function CodeReader() {
   const navigation = useAppNavigation();

@@ -12,8 +12,8 @@ import { EXPORT_OPTIONS } from '@/components/journal/export-options';
 import { JournalGate } from '@/components/journal/JournalGate';
 import { PeriodTab } from '@/components/journal/PeriodTab';
 import { Button, ChipRow, IconButton, OfflineBanner, Spinner, Tag } from '@/components/ui';
+import { useExportJournal } from '@/hooks/journal/use-journal-actions';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useExportJournal } from '@/hooks/use-journal-actions';
 import { useJournalState } from '@/queries/journal/use-journal';
 import { showActionSheet } from '@/stores/action-sheet.store';
 

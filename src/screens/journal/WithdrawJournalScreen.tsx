@@ -4,9 +4,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
 import { EXPORT_OPTIONS } from '@/components/journal/export-options';
 import { Button, EmptyState, ListRow, Notice, RowGroup, Spinner } from '@/components/ui';
+import { useExportJournal, useWithdrawJournalConsent } from '@/hooks/journal/use-journal-actions';
 import { runConfirmedAction } from '@/hooks/run-confirmed-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useExportJournal, useWithdrawJournalConsent } from '@/hooks/use-journal-actions';
 import { useJournalPull, useJournalState } from '@/queries/journal/use-journal';
 import { pluralise } from '@/utils/format';
 

@@ -8,7 +8,7 @@ import { WorkActions } from '@/components/knowledge/WorkActions';
 import { WorkLoader } from '@/components/knowledge/WorkLoader';
 import type { Article } from '@/dtos';
 import { useArticle } from '@/queries/knowledge/use-work';
-import { createArticleListing } from '@/utils/work-listing';
+import { createArticleListing } from '@/utils/knowledge/work-listing';
 
 function ArticleView({ article }: { article: Article }) {
   if (article.episode) return <EpisodeView article={article} episode={article.episode} />;

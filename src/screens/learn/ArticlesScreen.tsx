@@ -13,7 +13,7 @@ import { Card, EmptyState, IconButton, Text } from '@/components/ui';
 import { SECTION_LABELS, TOPIC_SECTIONS, type TopicSection } from '@/constants/knowledge';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useArticles } from '@/queries/knowledge/use-knowledge-lists';
-import { createArticleListing } from '@/utils/work-listing';
+import { createArticleListing } from '@/utils/knowledge/work-listing';
 
 const INTRO_TEXTS: Record<TopicSection | 'all', string> = {
   all: 'Everything from the editors and our authors, newest first.',

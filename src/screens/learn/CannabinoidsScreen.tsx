@@ -7,7 +7,7 @@ import { CompoundScreen, type DiagramProps } from '@/components/compounds/Compou
 import { ChipRow } from '@/components/ui';
 import type { Cannabinoid } from '@/dtos';
 import { useCannabinoids } from '@/queries/knowledge/use-compounds';
-import { findRoots, getPathFromRoot } from '@/utils/tree-layout';
+import { findRoots, getPathFromRoot } from '@/utils/knowledge/tree-layout';
 
 function TreeDiagram({ compounds, selected, onSelect }: DiagramProps<Cannabinoid>) {
   const path = getPathFromRoot(compounds, selected);

@@ -16,7 +16,7 @@ import { EmptyState, ListRow, OfflineBanner, RowGroup, SectionHeading } from '@/
 import type { ArticleSummary } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useKnowledgeHub } from '@/queries/knowledge/use-knowledge-lists';
-import { createArticleListing } from '@/utils/work-listing';
+import { createArticleListing } from '@/utils/knowledge/work-listing';
 
 function LatestArticles({ articles }: { articles: ArticleSummary[] }) {
   const navigation = useAppNavigation();

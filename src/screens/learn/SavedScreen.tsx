@@ -9,7 +9,7 @@ import { EmptyState, OfflineBanner, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOutboxItems } from '@/outbox/use-outbox';
 import { useBookmarks } from '@/queries/knowledge/use-bookmarks';
-import { applyBookmarkChange, type WorkListing } from '@/utils/work-listing';
+import { applyBookmarkChange, type WorkListing } from '@/utils/knowledge/work-listing';
 
 function SavedWorks({ storedWorks }: { storedWorks: WorkListing[] }) {
   const navigation = useAppNavigation();

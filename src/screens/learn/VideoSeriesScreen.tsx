@@ -9,7 +9,7 @@ import { Card, EmptyState, Text } from '@/components/ui';
 import type { ArticleSummary } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useArticles } from '@/queries/knowledge/use-knowledge-lists';
-import { createArticleListing } from '@/utils/work-listing';
+import { createArticleListing } from '@/utils/knowledge/work-listing';
 
 function EpisodeCard({ article }: { article: ArticleSummary }) {
   const navigation = useAppNavigation();

@@ -7,7 +7,7 @@ import { DecisionSheet } from '@/components/moderation/DecisionSheet';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 import { Button } from '@/components/ui';
 import { useCase } from '@/queries/moderation/use-cases';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 
 const skeleton = (
   <SkeletonGroup className="gap-3">

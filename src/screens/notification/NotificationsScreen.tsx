@@ -7,9 +7,9 @@ import { NotificationsEmptyState } from '@/components/notification/Notifications
 import { NotificationTile } from '@/components/notification/NotificationTile';
 import { NotificationListSkeleton } from '@/components/skeleton/NotificationListSkeleton';
 import { ChipRow, IconButton, Text } from '@/components/ui';
+import { useNotificationRows } from '@/hooks/notification/use-notification-rows';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useNotificationRows } from '@/hooks/use-notification-rows';
-import type { NotificationRow } from '@/utils/notification-rows';
+import type { NotificationRow } from '@/utils/notification/notification-rows';
 
 const ROW_GAP = 10;
 

@@ -6,7 +6,7 @@ import { InterestsStep } from '@/components/onboarding/InterestsStep';
 import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { ProfileStep } from '@/components/onboarding/ProfileStep';
 import { TourStep } from '@/components/onboarding/TourStep';
-import { useBackHandler } from '@/hooks/use-back-handler';
+import { useBackHandler } from '@/hooks/navigation/use-back-handler';
 import { useMe } from '@/stores/session.store';
 
 const STEPS = [

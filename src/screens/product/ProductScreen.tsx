@@ -10,8 +10,8 @@ import { ShareButton } from '@/components/share/ShareButton';
 import { Card, Icon, IconButton, Notice, OfflineBanner, Text, UserRow } from '@/components/ui';
 import { PRODUCT_CATEGORY_LABELS } from '@/constants/product';
 import type { Product } from '@/dtos';
+import { useProductOptions } from '@/hooks/product/use-product-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useProductOptions } from '@/hooks/use-product-options';
 import { showActionSheet } from '@/stores/action-sheet.store';
 
 const TITLE = 'Product';

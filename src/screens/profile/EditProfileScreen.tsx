@@ -16,7 +16,7 @@ import { useRequestForm } from '@/hooks/use-request-form';
 import { updateProfile } from '@/services/profile.service';
 import { useMe } from '@/stores/session.store';
 import { showToast } from '@/stores/toast.store';
-import { profileSchema } from '@/utils/profile-schemas';
+import { profileSchema } from '@/utils/people/profile-schemas';
 
 /** Edits the own profile. Pictures are saved as soon as they are chosen, and the other fields together. */
 export function EditProfileScreen() {

@@ -8,7 +8,7 @@ import { QuizSkeleton } from '@/components/skeleton/QuizSkeleton';
 import { Button, StepBar, Tag } from '@/components/ui';
 import { QUIZ_CATEGORIES } from '@/constants/quiz';
 import type { QuizCategory } from '@/dtos';
-import { useQuizRoundState } from '@/hooks/use-quiz-round-state';
+import { useQuizRoundState } from '@/hooks/quiz/use-quiz-round-state';
 
 /** A round of questions from one category, then its score. */
 export function QuizRoundScreen({ route }: StaticScreenProps<{ category: QuizCategory }>) {

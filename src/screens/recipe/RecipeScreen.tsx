@@ -8,7 +8,7 @@ import { RecipeContent } from '@/components/recipe/RecipeContent';
 import { Button } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRecipe } from '@/queries/knowledge/use-work';
-import { createRecipeListing } from '@/utils/work-listing';
+import { createRecipeListing } from '@/utils/knowledge/work-listing';
 
 /** One recipe with its ingredient checklist and the way into cooking mode. */
 export function RecipeScreen({ route }: StaticScreenProps<{ recipeId: string }>) {

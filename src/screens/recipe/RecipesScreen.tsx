@@ -12,7 +12,7 @@ import type { Recipe } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRecipes } from '@/queries/knowledge/use-knowledge-lists';
 import { pluralise } from '@/utils/format';
-import { formatMinutes } from '@/utils/work-listing';
+import { formatMinutes } from '@/utils/knowledge/work-listing';
 
 function RecipeCard({ recipe }: { recipe: Recipe }) {
   const navigation = useAppNavigation();

@@ -9,7 +9,7 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { changeEmail } from '@/services/auth.service';
 import { updateMe, useMe } from '@/stores/session.store';
-import { currentPasswordSchema, emailSchema } from '@/utils/account-schemas';
+import { currentPasswordSchema, emailSchema } from '@/utils/auth/account-schemas';
 
 /** Starts a change of address. An account that signs in only through a provider needs no password. */
 export function ChangeEmailScreen() {

@@ -10,7 +10,7 @@ import { useRequestForm } from '@/hooks/use-request-form';
 import { changePassword } from '@/services/account.service';
 import { useMe } from '@/stores/session.store';
 import { showToast } from '@/stores/toast.store';
-import { currentPasswordSchema, newPasswordSchema } from '@/utils/account-schemas';
+import { currentPasswordSchema, newPasswordSchema } from '@/utils/auth/account-schemas';
 
 /** Changes the password, or sets the first one of an account that signs in through a provider. */
 export function ChangePasswordScreen() {

@@ -10,7 +10,7 @@ import { useRequestForm } from '@/hooks/use-request-form';
 import { confirmEmailVerification, requestEmailVerification } from '@/services/auth.service';
 import { updateMe, useMe } from '@/stores/session.store';
 import { showToast } from '@/stores/toast.store';
-import { mailedCodeSchema } from '@/utils/account-schemas';
+import { mailedCodeSchema } from '@/utils/auth/account-schemas';
 
 const schema = z.object({ code: mailedCodeSchema });
 

@@ -8,10 +8,10 @@ import { SpotList } from '@/components/map/SpotList';
 import { SpotMap } from '@/components/map/SpotMap';
 import { Notice } from '@/components/ui';
 import type { Spot } from '@/dtos';
+import { useBackHandler } from '@/hooks/navigation/use-back-handler';
+import { useMapStatus } from '@/hooks/spot/use-map-status';
+import { useSpotRefresh } from '@/hooks/spot/use-spot-refresh';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBackHandler } from '@/hooks/use-back-handler';
-import { useMapStatus } from '@/hooks/use-map-status';
-import { useSpotRefresh } from '@/hooks/use-spot-refresh';
 import { closeList, showSpotOnMap, useMapStore } from '@/stores/map.store';
 
 /** The Map tab: the map, or a list while the member searches or browses, or when there is no map. */

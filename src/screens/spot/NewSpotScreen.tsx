@@ -6,8 +6,8 @@ import { PositionPicker } from '@/components/map/PositionPicker';
 import { SpotForm } from '@/components/spot/SpotForm';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useMapStore } from '@/stores/map.store';
-import { parseCoordinates, type Coordinates } from '@/utils/geo';
-import { getCountryCamera } from '@/utils/map-camera';
+import { parseCoordinates, type Coordinates } from '@/utils/spot/geo';
+import { getCountryCamera } from '@/utils/spot/map-camera';
 
 /** Adds a spot at the given coordinates, or asks for its position first. */
 export function NewSpotScreen({ route: { params } }: StaticScreenProps<Coordinates | undefined>) {

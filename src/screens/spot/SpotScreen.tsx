@@ -6,7 +6,7 @@ import { PostGrid } from '@/components/post/PostGrid';
 import { SpotHeader } from '@/components/spot/SpotHeader';
 import { SpotLoader } from '@/components/spot/SpotLoader';
 import { EmptyState } from '@/components/ui';
-import { useSpotRefresh } from '@/hooks/use-spot-refresh';
+import { useSpotRefresh } from '@/hooks/spot/use-spot-refresh';
 import { useSpot, useSpotPosts } from '@/queries/spot/use-spots';
 
 /** A spot's page: its details and its posts. */

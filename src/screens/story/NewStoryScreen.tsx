@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { LightStatusBar } from '@/components/containers';
 import { StoryEditor } from '@/components/story-editor/StoryEditor';
 import { StorySourcePicker } from '@/components/story-editor/StorySourcePicker';
+import { useStoryEditor } from '@/hooks/story/use-story-editor';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useStoryEditor } from '@/hooks/use-story-editor';
 
 /** Picks a photo or video, then edits and shares it as a story. */
 export function NewStoryScreen() {

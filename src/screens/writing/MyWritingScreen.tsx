@@ -12,8 +12,8 @@ import { ChipRow, EmptyState, IconButton, type ChipOption } from '@/components/u
 import { LocalDraftCard, OwnWorkCard } from '@/components/writing/OwnWorkCard';
 import { WRITER_ROLES } from '@/constants/writing';
 import type { WorkStatus } from '@/dtos';
-import { openWorkEditor } from '@/hooks/open-work-editor';
 import { useAppNavigation, type AppNavigation } from '@/hooks/use-app-navigation';
+import { openWorkEditor } from '@/hooks/writing/open-work-editor';
 import { flattenPages } from '@/queries/paged';
 import { useOwnWorks } from '@/queries/writing/use-own-works';
 import { showActionSheet } from '@/stores/action-sheet.store';

@@ -10,7 +10,7 @@ import { ClosedDraft } from '@/components/writing/ClosedDraft';
 import type { Article, Recipe } from '@/dtos';
 import { useMe } from '@/stores/session.store';
 import { useWorkDraft, type WorkDraft } from '@/stores/work-draft.store';
-import { createWorkContent } from '@/utils/work-form';
+import { createWorkContent } from '@/utils/writing/work-form';
 
 const WORDS_PER_MINUTE = 200;
 

@@ -4,7 +4,7 @@ import { useVideoPlayer } from 'expo-video';
 import { AutoplayVideo } from '@/components/video/AutoplayVideo';
 import { buildMedia } from '@tests/support/fixtures';
 
-jest.mock('@/hooks/use-is-screen-active', () => ({ useIsScreenActive: () => true }));
+jest.mock('@/hooks/navigation/use-is-screen-active', () => ({ useIsScreenActive: () => true }));
 jest.mock('expo-video', () => {
   const videoMock = jest.requireActual('@tests/support/expo-video-mock');
   return { ...videoMock, useVideoPlayer: jest.fn(videoMock.useVideoPlayer) };

@@ -5,7 +5,7 @@ import { Outbox } from '@/outbox/outbox';
 import { createQueryClient } from '@/queries/query-client';
 import { deleteDraftMedia } from '@/services/draft-media.service';
 import { getMe } from '@/stores/session.store';
-import type { DraftMedia } from '@/utils/draft-media';
+import type { DraftMedia } from '@/utils/media/draft-media';
 import { buildMedia } from '@tests/support/fixtures';
 import { countStoredFiles, storeDraftMedia } from '@tests/support/media';
 import { createNetworkFailure, createRefusal, mockApi } from '@tests/support/mock-api';

@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { getAdapters } from '@/adapters';
 import { NewPostScreen } from '@/screens/composer/NewPostScreen';
 import { getPostDraft, updatePostDraft } from '@/stores/post-draft.store';
-import type { DraftMedia } from '@/utils/draft-media';
+import type { DraftMedia } from '@/utils/media/draft-media';
 import { buildAsset, countStoredFiles, storeDraftMedia } from '@tests/support/media';
 import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 import { pressButton, pressControl } from '@tests/support/user-actions';

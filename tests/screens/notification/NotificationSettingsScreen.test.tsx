@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters';
 import type { PushPermission } from '@/adapters/push';
-import { usePushSync } from '@/hooks/use-push-sync';
+import { usePushSync } from '@/hooks/notification/use-push-sync';
 import { NotificationSettingsScreen } from '@/screens/notification/NotificationSettingsScreen';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { renderScreen } from '@tests/support/render';

@@ -15,7 +15,7 @@ import { CASE_OUTCOME_LABELS, REPORT_REASON_LABELS } from '@/constants/moderatio
 import type { ModerationCase, ReportReason, ReportTargetKind } from '@/dtos';
 import { capitalise } from '@/utils/capitalise';
 import { pluralise } from '@/utils/format';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 import { TitleCell } from '@console/components/table/Cells';
 import { Thumbnail } from '@console/components/ui/Pictures';
 import { Tag, TagRow } from '@console/components/ui/Tag';

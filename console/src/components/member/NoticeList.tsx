@@ -1,5 +1,5 @@
 import type { ModerationNotice, ModerationNoticeKind } from '@/dtos';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 import { Tag, TagRow, type Tone } from '@console/components/ui/Tag';
 import { Quote, RelativeTime } from '@console/components/ui/Text';
 import { formatIdentifier } from '@console/utils/format';

@@ -1,5 +1,5 @@
 import type { Work, WorkStatus } from '@/dtos';
-import { getThumbnailUrl } from '@/utils/work-listing';
+import { getThumbnailUrl } from '@/utils/knowledge/work-listing';
 import { TitleCell } from '@console/components/table/Cells';
 import type { Column } from '@console/components/table/Table';
 import { Thumbnail } from '@console/components/ui/Pictures';

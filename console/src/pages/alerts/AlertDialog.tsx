@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 
 import { WORK_LIMITS } from '@/constants/writing';
 import type { SafetyAlert } from '@/dtos';
-import { EMPTY_SOURCE } from '@/utils/work-form';
+import { EMPTY_SOURCE } from '@/utils/writing/work-form';
 import { FieldRow } from '@console/components/form/Form';
 import { FormDialog } from '@console/components/form/FormDialog';
 import { TextField } from '@console/components/form/TextField';

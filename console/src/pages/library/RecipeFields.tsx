@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 
 import { WORK_LIMITS } from '@/constants/writing';
-import { EMPTY_INGREDIENT, EMPTY_STEP, findNumberErrors } from '@/utils/work-form';
+import { EMPTY_INGREDIENT, EMPTY_STEP, findNumberErrors } from '@/utils/writing/work-form';
 import { FieldRow } from '@console/components/form/Form';
 import { ListField } from '@console/components/form/ListField';
 import { TextField } from '@console/components/form/TextField';

@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { SECTION_LABELS, TOPIC_SECTIONS, VERDICT_LABELS } from '@/constants/knowledge';
 import { WORK_LIMITS } from '@/constants/writing';
-import { EMPTY_SOURCE } from '@/utils/work-form';
+import { EMPTY_SOURCE } from '@/utils/writing/work-form';
 import { SelectField } from '@console/components/form/ChoiceFields';
 import { FieldRow } from '@console/components/form/Form';
 import { ListField } from '@console/components/form/ListField';

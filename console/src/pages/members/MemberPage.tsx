@@ -3,7 +3,7 @@ import { BadgeCheck, Cake, CirclePause, TriangleAlert, Undo2 } from 'lucide-reac
 import { useParams } from 'react-router';
 
 import type { MemberAction, StaffMemberDetail, UserSummary } from '@/dtos';
-import { describeHistory } from '@/utils/moderation-text';
+import { describeHistory } from '@/utils/moderation/moderation-text';
 import { CaseList } from '@console/components/case/CaseSummary';
 import { openReasonDialog } from '@console/components/form/FormDialog';
 import { PageFrame } from '@console/components/layout/PageFrame';

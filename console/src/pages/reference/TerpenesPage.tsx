@@ -2,7 +2,7 @@ import { Citrus, Plus } from 'lucide-react';
 
 import type { Terpene } from '@/dtos';
 import { aromaColors } from '@/theme/tokens';
-import { getThumbnailUrl } from '@/utils/work-listing';
+import { getThumbnailUrl } from '@/utils/knowledge/work-listing';
 import { openDeleteDialog } from '@console/components/form/FormDialog';
 import { PageFrame } from '@console/components/layout/PageFrame';
 import { createActionsColumn, TitleCell } from '@console/components/table/Cells';

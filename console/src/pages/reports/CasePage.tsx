@@ -5,7 +5,7 @@ import { twJoin } from 'tailwind-merge';
 
 import type { CaseDetail, ContentStatus, StaffMemberDetail } from '@/dtos';
 import { pluralise } from '@/utils/format';
-import { describeHistory, getTargetNoun } from '@/utils/moderation-text';
+import { describeHistory, getTargetNoun } from '@/utils/moderation/moderation-text';
 import { CaseTags, ReasonTag } from '@console/components/case/CaseSummary';
 import { PageFrame } from '@console/components/layout/PageFrame';
 import { MemberLink } from '@console/components/member/MemberLink';

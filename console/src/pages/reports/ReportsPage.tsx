@@ -3,7 +3,7 @@ import { Flag, ShieldCheck } from 'lucide-react';
 import { REPORT_REASON_LABELS } from '@/constants/moderation';
 import type { CaseStatus, ModerationCase } from '@/dtos';
 import { capitalise } from '@/utils/capitalise';
-import { getTargetNoun } from '@/utils/moderation-text';
+import { getTargetNoun } from '@/utils/moderation/moderation-text';
 import { CaseTags, CaseTitle, TARGET_ICONS } from '@console/components/case/CaseSummary';
 import { PageFrame } from '@console/components/layout/PageFrame';
 import { MemberLink } from '@console/components/member/MemberLink';

@@ -1,8 +1,0 @@
-import { getCalendarDate } from '@/utils/journal/period';
-
-import { useCurrentMinute } from './use-current-minute';
-
-/** Returns the phone's calendar date, which is read again when the app returns to the foreground. */
-export function useToday(): string {
-  return getCalendarDate(new Date(useCurrentMinute()));
-}
