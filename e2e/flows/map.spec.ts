@@ -70,7 +70,7 @@ test('a denied location is explained, with a way to the settings', async ({ open
   await page.getByRole('button', { name: 'Use my location' }).click();
 
   await expect(page.getByText('Location is off')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
 });
 
 test('spots open from the list when the tiles fail', async ({ openApp }) => {

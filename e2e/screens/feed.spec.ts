@@ -50,7 +50,7 @@ test('home without posts', async ({ openApp }) => {
 
   await stallRequests(page, '/feeds');
   await reloadWithoutCache(page);
-  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByLabel('Loading').last()).toBeVisible();
   await captureScreen(page, 'home-loading');
 });
 

@@ -59,6 +59,15 @@ test('find people and buddies', async ({ openApp }) => {
   await captureWhenShown(page, 'Works until', 'invite-my-code');
 });
 
+test('hello after a follow', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/find-people');
+  await page
+    .getByRole('button', { name: /^Follow/ })
+    .first()
+    .click();
+  await captureWhenShown(page, 'Say hello', 'people-hello');
+});
+
 test('blocked members', async ({ openApp }) => {
   const [member, blocked] = await Promise.all([
     createMember(),

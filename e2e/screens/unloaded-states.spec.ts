@@ -8,6 +8,7 @@ import {
   goOffline,
   goOnline,
   stallRequests,
+  STATIC_FILE_PATH,
   test,
 } from '../support';
 
@@ -42,7 +43,7 @@ const EMPTY_SCREENS = [
 
 for (const { name, path, apiPath } of FETCHING_SCREENS) {
   test(`${name} failed, offline and loading`, async ({ openApp }) => {
-    const page = await openApp(await createMember(), '/metadata.json');
+    const page = await openApp(await createMember(), STATIC_FILE_PATH);
     await failRequests(page, apiPath);
     await page.goto(path);
     await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();

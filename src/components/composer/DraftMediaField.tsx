@@ -40,7 +40,7 @@ export function DraftMediaField({ items, isPreparing, error, onChange, onAdd }: 
           {isEmpty ? <MediaRowSkeleton /> : <DraftMediaRow items={items} onChange={onChange} />}
           <View className="-mt-1.5 min-h-11 flex-row items-center gap-2 px-4">
             {isPreparing && <Spinner />}
-            <Text variant="small" color="foreground-muted" aria-live="polite" className="flex-1">
+            <Text variant="small" color="foreground-muted" aria-live="polite" className="flex-1 py-2">
               {isPreparing ? 'Getting your files ready…' : `${items.length} of ${MAX_POST_MEDIA_COUNT}`}
               {!isPreparing && items.length > 1 && ' · Hold to reorder'}
             </Text>

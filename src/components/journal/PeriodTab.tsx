@@ -92,7 +92,7 @@ export function PeriodTab({ kind, entries }: { kind: PeriodKind; entries: Entry[
       empty={
         <EmptyState
           icon={CalendarDays}
-          title={`No entries in this ${kind}`}
+          title={`No entries this ${kind}`}
           message="You can add an entry for any earlier day, too."
           className="py-6"
         />

@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 
 import { ScreenHeader, ScrollScreen } from '@/components/containers';
-import { Card, OfflineBanner, SectionHeading, Text } from '@/components/ui';
+import { Card, OfflineBanner, SectionHeading, Tag, Text } from '@/components/ui';
 import { Markdown } from '@/components/ui/Markdown';
 import type { Article, Episode } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -28,9 +28,10 @@ export function EpisodeView({ article, episode }: { article: Article; episode: E
   );
 
   return (
-    <ScrollScreen header={<ScreenHeader title={`Episode ${episode.number}`} actions={actions} />}>
+    <ScrollScreen header={<ScreenHeader title="Video" actions={actions} />}>
       <OfflineBanner />
       <EpisodePlayer video={episode.video} posterUrl={article.cover?.url ?? episode.video.thumbnailUrl} />
+      <Tag tone="accent" label={`Episode ${episode.number}`} />
       <Text role="heading" variant="title">
         {article.title}
       </Text>

@@ -37,7 +37,7 @@ export function PinMarker({ pin, isSelected, onPress }: PinMarkerProps) {
     <Pressable
       role="button"
       aria-label={`${SPOT_TYPES[pin.type].label}: ${pin.name}`}
-      aria-selected={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       className="p-1 active:opacity-80"
     >

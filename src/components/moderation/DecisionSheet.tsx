@@ -56,7 +56,11 @@ export function DecisionSheet({ detail, visible, onClose }: DecisionSheetProps) 
             }
             characterLimit={MAX_STATEMENT_CHARACTERS}
           />
-          <SubmitButton label={actionLabels[action].title} request={request} />
+          <SubmitButton
+            label={actionLabels[action].title}
+            variant={actionLabels[action].destructive ? 'danger' : 'primary'}
+            request={request}
+          />
         </>
       ) : (
         <View>

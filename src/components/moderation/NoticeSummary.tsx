@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { IconBadge, Tag, Text } from '@/components/ui';
 import type { Tone } from '@/components/ui/tones';
 import type { ModerationNotice, ModerationNoticeKind } from '@/dtos';
+import { mergeClasses } from '@/theme';
 import { getNoticeTitle } from '@/utils/moderation/moderation-text';
 
 const badges: Record<ModerationNoticeKind, { icon: LucideIcon; tone: Tone }> = {
@@ -50,14 +51,14 @@ export function NoticeHeading({ notice }: { notice: ModerationNotice }) {
       <Text role="heading" variant="heading" className="mt-1 text-center">
         {getNoticeTitle(notice)}
       </Text>
-      <NoticeState notice={notice} />
+      <NoticeState notice={notice} className="justify-center" />
     </View>
   );
 }
 
-function NoticeState({ notice }: { notice: ModerationNotice }) {
+function NoticeState({ notice, className }: { notice: ModerationNotice; className?: string }) {
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View className={mergeClasses('flex-row flex-wrap items-center gap-x-2 gap-y-1', className)}>
       <Text variant="small" color="foreground-muted">
         {format(notice.createdAt, 'd MMMM yyyy')}
       </Text>

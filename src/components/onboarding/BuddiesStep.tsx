@@ -50,8 +50,8 @@ function SuggestionCards({ people }: { people: SuggestedPerson[] }) {
       <SuggestionCard key={person.user.id} person={person} trailing={<FollowButton person={person} />} />
     ) : (
       <SuggestionCard key={person.user.id} person={person}>
-        <FollowButton person={person} className="flex-1" />
-        <BuddyButton person={person} className="flex-1" />
+        <FollowButton person={person} className="grow" />
+        <BuddyButton person={person} className="grow" />
       </SuggestionCard>
     ),
   );

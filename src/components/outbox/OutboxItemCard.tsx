@@ -44,7 +44,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
       )}
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button label="Discard" variant="outline" compact onPress={() => discardItem(item)} />
-        {canRetry && <Button label="Try again" compact onPress={() => outbox.retry(item.id)} />}
+        {canRetry && <Button label="Retry" compact onPress={() => outbox.retry(item.id)} />}
       </View>
     </Card>
   );

@@ -42,7 +42,7 @@ export function PersonCard({ user, detail, trailing, children, onPress }: Person
           )}
           {trailing}
         </View>
-        {children && <View className="flex-row gap-2">{children}</View>}
+        {children && <View className="flex-row flex-wrap gap-2">{children}</View>}
       </View>
     </Card>
   );

@@ -7,6 +7,7 @@ import { Icon, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { usePostLike } from '@/hooks/post/use-post-like';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { mergeClasses } from '@/theme';
 import { formatCount, pluralise } from '@/utils/format';
 
 import { LikeButton } from './LikeButton';
@@ -44,7 +45,10 @@ export function PostActions({ post, onCommentPress, onPicture = false, children 
         role="button"
         aria-label={post.commentCount > 0 ? pluralise(post.commentCount, 'comment') : 'Comment'}
         onPress={onCommentPress}
-        className="h-11 min-w-11 flex-row items-center gap-1.5 pr-2.5 active:opacity-60"
+        className={mergeClasses(
+          'h-11 min-w-11 flex-row items-center gap-1.5 active:opacity-60',
+          likeCount > 0 ? 'pr-5' : 'px-2.5',
+        )}
       >
         <Icon icon={MessageCircle} size={24} color={color} />
         {post.commentCount > 0 && (

@@ -1,9 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { Pressable, View } from 'react-native';
 
 import { PostSpotLink } from '@/components/spot/PostSpotLink';
-import { Avatar, Icon, IconButton, Text } from '@/components/ui';
+import { Avatar, IconButton, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { usePostOptions } from '@/hooks/post/use-post-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -20,11 +19,10 @@ export function PostHeader({ post }: { post: Post }) {
   const actions = usePostOptions(post);
   const { author } = post;
   const openProfile = () => navigation.push('Profile', { handle: author.handle });
-  const isForBuddies = post.audience === 'buddies';
   const details = [
     formatRelativeTime(post.createdAt),
     post.editedAt && 'Edited',
-    isForBuddies && 'Buddies only',
+    post.audience === 'buddies' && 'Buddies only',
   ];
 
   return (
@@ -48,7 +46,6 @@ export function PostHeader({ post }: { post: Post }) {
             <Text variant="small" color="foreground-muted" className="shrink">
               {details.filter(Boolean).join(' · ')}
             </Text>
-            {isForBuddies && <Icon icon={UsersRound} size={13} color="foreground-muted" />}
             <PostSpotLink post={post} />
           </View>
         </View>

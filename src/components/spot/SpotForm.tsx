@@ -105,7 +105,7 @@ function VisibilityField({
   onChange: (value: SpotVisibility) => void;
 }) {
   return (
-    <RowGroup title="Who can see it">
+    <RowGroup title="Who can see this">
       <View role="radiogroup">
         <RadioRow
           {...AUDIENCE_OPTIONS.buddies}

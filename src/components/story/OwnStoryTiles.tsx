@@ -12,9 +12,6 @@ import { useOutboxItems } from '@/outbox/use-outbox';
 
 import { RAIL_AVATAR_SIZE, StoryRailTile } from './StoryRailTile';
 
-// Grows the 28 px badge to 44 px, mostly away from the avatar.
-const BADGE_HIT_SLOP = { top: 4, left: 4, right: 12, bottom: 12 };
-
 const queuedStates = {
   waiting: { caption: 'Waiting', color: 'accent', indicator: <Icon icon={Clock} color="on-picture" /> },
   sending: { caption: 'Sending', color: 'primary', indicator: <Spinner aria-hidden color="on-picture" /> },
@@ -56,14 +53,16 @@ function PublishedStoryTile({ entry: { author, hasUnseen } }: { entry: StoryRail
           ring={hasUnseen ? 'unseen' : 'seen'}
         />
       </StoryRailTile>
+      {/* The badge's touch target extends away from the avatar. */}
       <Pressable
         role="button"
         aria-label="Add a story"
-        hitSlop={BADGE_HIT_SLOP}
         onPress={() => navigation.navigate('NewStory')}
-        className="absolute right-0.5 top-10 h-7 w-7 items-center justify-center rounded-full border-[3px] border-background bg-primary active:opacity-70"
+        className="absolute -right-2.5 top-9 h-11 w-11 p-1 active:opacity-70"
       >
-        <Icon icon={Plus} size={14} color="on-primary" strokeWidth={2.5} />
+        <View className="h-7 w-7 items-center justify-center rounded-full border-[3px] border-background bg-primary">
+          <Icon icon={Plus} size={14} color="on-primary" strokeWidth={2.5} />
+        </View>
       </Pressable>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { mergeClasses } from '@/theme';
 
@@ -8,6 +8,9 @@ import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
+
+/** Below this window height, the full padding would push the action under the tab bar. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 export interface EmptyStateProps {
   icon: LucideIcon;
@@ -30,8 +33,10 @@ export function EmptyState({
   secondaryAction,
   className,
 }: EmptyStateProps) {
+  const paddingClass = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 'px-4 py-5' : 'px-6 py-14';
+
   return (
-    <View className={mergeClasses('grow items-center justify-center px-6 py-14', className)}>
+    <View className={mergeClasses('grow items-center justify-center', paddingClass, className)}>
       <View className="mb-5 h-[132px] w-[132px] items-center justify-center rounded-full bg-primary-soft">
         <Icon icon={icon} size={54} color="primary" />
         <IconBadge
@@ -47,7 +52,7 @@ export function EmptyState({
       <Text color="foreground-muted" className="mb-4 mt-2.5 max-w-[310px] text-center">
         {message}
       </Text>
-      {action && <Button {...action} />}
+      {action && <Button className="min-w-36" {...action} />}
       {secondaryAction && <Button variant="text" {...secondaryAction} />}
     </View>
   );

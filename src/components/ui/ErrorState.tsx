@@ -9,12 +9,12 @@ import { EmptyState } from './EmptyState';
 const OFFLINE_CONTENT = {
   icon: CloudOff,
   title: 'You’re offline',
-  message: 'This will load as soon as you’re connected again.',
+  message: 'This will load as soon as you’re back online.',
 };
 const FAILURE_CONTENT = {
   icon: CloudAlert,
   title: 'That didn’t load',
-  message: 'Something went wrong on the way. Give it another try.',
+  message: 'Something went wrong on the way.\nGive it another try.',
 };
 
 /** Explains that content failed to load, or that the phone is offline, and offers a retry. */

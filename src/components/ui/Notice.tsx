@@ -36,27 +36,30 @@ export function Notice({ message, title, icon = Info, tone = 'muted', action, cl
       )}
     >
       <Icon icon={icon} size={17} color={contentColor} />
-      <Text
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        variant="small"
-        color={contentColor}
-        className="flex-1"
-      >
-        {!!title && <Text variant="smallStrong" color={contentColor}>{`${title} `}</Text>}
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => action.onPress()}
-          className="-my-3.5 min-h-11 min-w-11 items-end justify-center active:opacity-60"
+      {/* The action moves below a message that would be narrower than its basis. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-2">
+        <Text
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="small"
+          color={contentColor}
+          className="shrink grow basis-28"
         >
-          <Text variant="smallStrong" color={contentColor}>
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+          {!!title && <Text variant="smallStrong" color={contentColor}>{`${title} `}</Text>}
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={() => action.onPress()}
+            className="-my-3.5 min-h-11 min-w-11 items-end justify-center active:opacity-60"
+          >
+            <Text variant="smallStrong" color={contentColor}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function PermissionState({ onOpenSettings, ...props }: PermissionStatePro
   return (
     <EmptyState
       badgeIcon={Lock}
-      action={{ label: 'Open settings', icon: Settings, onPress: onOpenSettings }}
+      action={{ label: 'Open Settings', icon: Settings, onPress: onOpenSettings }}
       {...props}
     />
   );

@@ -18,9 +18,12 @@ interface TagProps {
 export function Tag({ label, icon, tone = 'primary', className }: TagProps) {
   const { containerClass, contentColor } = toneStyles[tone];
   return (
-    <View className={mergeClasses('items-start', className)}>
+    <View className={mergeClasses('max-w-full items-start', className)}>
       <View
-        className={mergeClasses('flex-row items-center gap-1 rounded-full px-2.5 py-[3px]', containerClass)}
+        className={mergeClasses(
+          'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-[3px]',
+          containerClass,
+        )}
       >
         {icon && <Icon icon={icon} size={13} color={contentColor} />}
         <Text variant="caption" color={contentColor} numberOfLines={1} className="shrink font-semibold">

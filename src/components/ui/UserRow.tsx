@@ -26,7 +26,7 @@ export function UserRow({ user, subtitle, trailing, className, onPress }: UserRo
         <Text variant="bodyStrong" numberOfLines={1}>
           {user.displayName}
         </Text>
-        <Text variant="small" color="foreground-muted" numberOfLines={3}>
+        <Text variant="small" color="foreground-muted" numberOfLines={subtitle ? 3 : 1}>
           {subtitle ?? `@${user.handle}`}
         </Text>
       </View>

@@ -10,6 +10,14 @@ import { useMutedVideoPlayer } from '@/hooks/media/use-muted-video-player';
 import { useIsScreenActive } from '@/hooks/navigation/use-is-screen-active';
 import { resolveApiUrl } from '@/services/api-url';
 
+// The fill hides a poster whose aspect ratio differs from the video's.
+const VIDEO_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  backgroundColor: 'black',
+} as const;
+
 interface PlaybackProps {
   media: Media;
   contentFit: 'cover' | 'contain';
@@ -62,7 +70,7 @@ function Playback({ media, contentFit, renderControls }: PlaybackProps) {
           // Android's default SurfaceView ignores opacity and rounded corners.
           surfaceType="textureView"
           onFirstFrameRender={() => setHasFirstFrame(true)}
-          style={{ position: 'absolute', width: '100%', height: '100%', opacity: hasFirstFrame ? 1 : 0 }}
+          style={[VIDEO_STYLE, { opacity: hasFirstFrame ? 1 : 0 }]}
         />
         {status === 'error' && <Tag tone="overlay" icon={VideoOff} label="This video can’t play right now" />}
       </View>

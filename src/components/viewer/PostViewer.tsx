@@ -47,7 +47,7 @@ export function PostViewer({ post, initialMediaIndex }: { post: Post; initialMed
             <Text variant="bodyStrong" color="on-picture" numberOfLines={1} className="shrink">
               {post.author.displayName}
             </Text>
-            <Text variant="small" color="on-picture">
+            <Text variant="small" color="on-picture" className="shrink-0">
               {formatRelativeTime(post.createdAt)}
             </Text>
           </View>

@@ -42,7 +42,7 @@ export function NewGroupScreen() {
       header={
         <ScreenHeader
           title="New group"
-          actions={<Tag label={`${memberIds.length} of ${MAX_BUDDY_COUNT} buddies`} />}
+          actions={<Tag label={`${memberIds.length + 1} of ${MAX_GROUP_MEMBER_COUNT}`} />}
         />
       }
       footer={<SubmitButton label="Create group" request={request} />}
@@ -52,6 +52,7 @@ export function NewGroupScreen() {
           control={request.form.control}
           name="name"
           label="Group name"
+          placeholder="Sunday walkers"
           characterLimit={MAX_GROUP_NAME_CHARACTERS}
           enterKeyHint="done"
         />

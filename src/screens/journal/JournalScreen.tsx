@@ -47,7 +47,15 @@ function JournalOptionsButton() {
     });
 
   if (exportJournal.isPending) return <Spinner aria-label="Exporting" className="w-11" />;
-  return <IconButton icon={Ellipsis} label="Journal options" onPress={showOptions} />;
+  return (
+    <IconButton
+      icon={Ellipsis}
+      variant="plain"
+      className="-ml-2 -mr-2.5"
+      label="Journal options"
+      onPress={showOptions}
+    />
+  );
 }
 
 function JournalTabs() {

@@ -42,7 +42,7 @@ it('explains a camera that fails to start', async () => {
 it('opens the system settings when the camera is denied', async () => {
   await renderDeniedScanner();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
 
   expect(getAdapters().system.openSettings).toHaveBeenCalled();
 });

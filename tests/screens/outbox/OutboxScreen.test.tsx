@@ -86,7 +86,7 @@ describe('OutboxScreen', () => {
     await renderScreen(<OutboxScreen />);
     await enqueueComment();
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(createComment).toHaveBeenCalledTimes(2);
   });
