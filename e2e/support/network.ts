@@ -2,6 +2,9 @@ import type { Page, Route } from '@playwright/test';
 
 import { API_URL, APP_URL } from './environment';
 
+/** A page that has the app's storage but does not start the app. */
+export const STATIC_FILE_PATH = '/metadata.json';
+
 type RestoreRequests = () => Promise<void>;
 
 async function interceptRequests(
@@ -46,7 +49,7 @@ export async function goOnline(page: Page): Promise<void> {
 export async function reloadWithoutCache(page: Page): Promise<void> {
   const url = page.url();
   // Leaving the app first keeps it from storing a late response.
-  await page.goto('/metadata.json');
+  await page.goto(STATIC_FILE_PATH);
   await page.evaluate(() => {
     const queryKeys = Object.keys(localStorage).filter((key) => key.includes('/queries/'));
     queryKeys.forEach((key) => localStorage.removeItem(key));

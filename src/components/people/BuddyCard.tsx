@@ -15,7 +15,6 @@ export function BuddyCard({ person }: { person: Person }) {
   const { addBuddy, removeBuddy } = useRelationship(person);
   const cardProps = {
     user,
-    detail: `@${user.handle}`,
     onPress: () => navigation.push('Profile', { handle: user.handle }),
   };
 

@@ -7,7 +7,8 @@ import type { UserSummary } from '@/dtos';
 /** `trailing` is a control beside the name; `children` are controls in a row below it. */
 export interface PersonCardProps {
   user: UserSummary;
-  detail: string;
+  /** Defaults to the handle. */
+  detail?: string;
   trailing?: ReactNode;
   children?: ReactNode;
   onPress?: () => void;
@@ -22,8 +23,8 @@ export function PersonCard({ user, detail, trailing, children, onPress }: Person
         <Text variant="bodyStrong" numberOfLines={1}>
           {user.displayName}
         </Text>
-        <Text variant="small" color="foreground-muted">
-          {detail}
+        <Text variant="small" color="foreground-muted" numberOfLines={detail ? undefined : 1}>
+          {detail ?? `@${user.handle}`}
         </Text>
       </View>
     </View>

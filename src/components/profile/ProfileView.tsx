@@ -9,6 +9,7 @@ import { BrandProducts } from '@/components/product/BrandProducts';
 import { ChipRow, OfflineBanner } from '@/components/ui';
 import { useThemeScheme } from '@/theme';
 
+import defaultCover from '../../../assets/profile-cover.jpg';
 import { MemberPosts } from './MemberPosts';
 import type { ProfileContent } from './profile-props';
 import { ProfileHeader } from './ProfileHeader';
@@ -73,7 +74,13 @@ export function ProfileView({
   const header = (
     <View className="pb-3">
       <View className="-mx-4 -mt-1">
-        <CoverHeader url={coverUrl} height={COVER_HEIGHT} hideBackButton={isTab} actions={coverActions} />
+        <CoverHeader
+          url={coverUrl}
+          fallbackImage={defaultCover}
+          height={COVER_HEIGHT}
+          hideBackButton={isTab}
+          actions={coverActions}
+        />
       </View>
       <View className="gap-3.5">
         <ProfileHeader profile={profile} brandButton={primaryButton} />

@@ -9,17 +9,16 @@ import { useUserStories } from '@/queries/story/use-stories';
 interface ProfileStoryAvatarProps {
   user: Pick<UserSummary, 'id' | 'displayName' | 'avatarUrl'>;
   size: number;
-  /** Applies only without a story, because the ring is always round. */
-  className?: string;
+  radius?: number;
 }
 
 /** A profile's avatar, which has a ring and opens the viewer while the member has an active story. */
-export function ProfileStoryAvatar({ user, size, className }: ProfileStoryAvatarProps) {
+export function ProfileStoryAvatar({ user, size, radius }: ProfileStoryAvatarProps) {
   const navigation = useAppNavigation();
   const stories = flattenPages(useUserStories(user.id).data);
-  const avatarProps = { name: user.displayName, url: user.avatarUrl, size };
+  const avatarProps = { name: user.displayName, url: user.avatarUrl, size, radius };
 
-  if (stories.length === 0) return <Avatar {...avatarProps} className={className} />;
+  if (stories.length === 0) return <Avatar {...avatarProps} />;
   return (
     <Pressable
       role="button"

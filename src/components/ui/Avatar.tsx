@@ -17,13 +17,15 @@ interface AvatarProps {
   size?: number;
   /** The story ring: a gradient while a story is unseen, neutral afterwards. */
   ring?: 'unseen' | 'seen';
+  /** In px; the default draws a circle. */
+  radius?: number;
   className?: string;
 }
 
 /** A decorative round picture that falls back to the initials of `name`. */
-export function Avatar({ name, url, size = 44, ring, className }: AvatarProps) {
+export function Avatar({ name, url, size = 44, radius = size / 2, ring, className }: AvatarProps) {
   const colors = useThemeColors();
-  const dimensions = { width: size, height: size };
+  const dimensions = { width: size, height: size, borderRadius: radius };
 
   if (ring) {
     return (
@@ -31,11 +33,11 @@ export function Avatar({ name, url, size = 44, ring, className }: AvatarProps) {
         colors={ring === 'unseen' ? [colors.accent, colors.amber] : [colors.border, colors.border]}
         start={{ x: 1, y: 0 }}
         end={{ x: 0, y: 1 }}
-        className={mergeClasses('items-center justify-center overflow-hidden rounded-full', className)}
+        className={mergeClasses('items-center justify-center overflow-hidden', className)}
         style={dimensions}
       >
-        <View className="rounded-full bg-background" style={{ padding: RING_WIDTH }}>
-          <Avatar name={name} url={url} size={size - RING_WIDTH * 4} />
+        <View className="bg-background" style={{ padding: RING_WIDTH, borderRadius: radius - RING_WIDTH }}>
+          <Avatar name={name} url={url} size={size - RING_WIDTH * 4} radius={radius - RING_WIDTH * 2} />
         </View>
       </LinearGradient>
     );
@@ -44,10 +46,7 @@ export function Avatar({ name, url, size = 44, ring, className }: AvatarProps) {
   return (
     <View
       aria-hidden
-      className={mergeClasses(
-        'items-center justify-center overflow-hidden rounded-full bg-primary-soft',
-        className,
-      )}
+      className={mergeClasses('items-center justify-center overflow-hidden bg-primary-soft', className)}
       style={dimensions}
     >
       {url ? (

@@ -26,7 +26,6 @@ function BlockedMemberCard({ user }: { user: UserSummary }) {
   return (
     <PersonCard
       user={user}
-      detail={`@${user.handle}`}
       trailing={
         <Button
           compact

@@ -45,7 +45,7 @@ export function FindPeopleScreen() {
         }
       />
       <SearchField
-        placeholder="Search by handle or name"
+        placeholder="Search by name or handle"
         value={searchText}
         onChangeText={setSearchText}
         className="mx-4 mb-2"

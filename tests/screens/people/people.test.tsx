@@ -47,7 +47,7 @@ it('searches without a leading @ or surrounding spaces', async () => {
   mockApi.get('/users', ({ query }) => buildPage(query?.query === 'jonas' ? [buildPerson()] : []));
   await renderScreen(<FindPeopleScreen />);
 
-  fireEvent.changeText(screen.getByLabelText('Search by handle or name'), ' @jonas ');
+  fireEvent.changeText(screen.getByLabelText('Search by name or handle'), ' @jonas ');
 
   expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
 });
