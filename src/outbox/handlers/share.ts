@@ -3,8 +3,8 @@ import { storeMessage } from '@/queries/chat/thread-sync';
 import { openDirectChat, shareCard } from '@/services/chat.service';
 import { describeShare } from '@/utils/chat/chat-text';
 
-import type { OutboxHandler } from '../types';
 import { CHAT_PARTITION } from './message';
+import type { OutboxHandler } from '../types';
 
 /** Sends a card to `chatIds`, and to the direct chats with `userIds`, which it opens first. */
 export const shareHandler: OutboxHandler<{ card: ContentRef; chatIds: string[]; userIds: string[] }> = {

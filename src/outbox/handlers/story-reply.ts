@@ -1,8 +1,8 @@
 import { storeMessage } from '@/queries/chat/thread-sync';
 import { openDirectChat, sendMessage } from '@/services/chat.service';
 
-import type { OutboxHandler } from '../types';
 import { CHAT_PARTITION } from './message';
+import type { OutboxHandler } from '../types';
 
 /** Sends a reply, with the story's card, to the direct chat with the story's author. */
 export const storyReplyHandler: OutboxHandler<{ storyId: string; authorId: string; text: string }> = {
