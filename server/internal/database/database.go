@@ -4,14 +4,12 @@ package database
 import (
 	"fmt"
 	"maps"
-	"strconv"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 )
 
@@ -51,6 +49,7 @@ func Open(url string, poolSize int) (*gorm.DB, error) {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
 	db.ClauseBuilders["LIMIT"] = writeLiteralLimit
+	db.ClauseBuilders["WHERE"] = writeParenthesizedWhere
 	return db, nil
 }
 
@@ -61,14 +60,4 @@ func Close(db *gorm.DB) error {
 		return fmt.Errorf("get connection pool: %w", err)
 	}
 	return pool.Close()
-}
-
-// writeLiteralLimit replaces GORM's bound LIMIT, with which PostgreSQL would plan every execution anew.
-func writeLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
-	limit := limitClause.Expression.(clause.Limit)
-	if limit.Limit == nil || limit.Offset > 0 {
-		limitClause.Build(builder)
-		return
-	}
-	_, _ = builder.WriteString("LIMIT " + strconv.Itoa(*limit.Limit))
 }
