@@ -1,6 +1,6 @@
 import type { Post } from '@/dtos';
 
-import { createMember, createPost, expect, test } from '../support';
+import { createMember, createPost, expect, STATIC_FILE_PATH, test } from '../support';
 import { createComment } from '../support/posts';
 
 async function addLike(post: Post, displayName: string) {
@@ -60,8 +60,7 @@ test('accepting a buddy request notifies the requester', async ({ openApp }) => 
 test('a tapped push opens its post from a cold start', async ({ openApp }) => {
   const author = await createMember();
   const post = await createPost(author);
-  // A static file gives access to the app's storage without starting the app.
-  const page = await openApp(author, '/metadata.json');
+  const page = await openApp(author, STATIC_FILE_PATH);
   await page.evaluate(
     (id) => localStorage.setItem('dev/push-tap', JSON.stringify({ kind: 'post', id })),
     post.id,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
 import { API_URL } from '../support/environment';
-import { createBuddies, createMember, type Member } from '../support/members';
+import { createBuddies, type Member } from '../support/members';
 import { test } from '../support/sockets';
 
 async function createChat(url: string) {

@@ -71,7 +71,8 @@ export async function createMember(
   if (role) await sendRequest({ baseURL, method: 'post', url: `/dev/users/${id}/role`, data: { role } });
 
   const { items } = await api.get('/interests');
-  const interests = items.slice(0, INTEREST_COUNT).map((interest) => interest.id);
+  // `selectInterests` takes the first ones, so this member's posts rank low for members who sign up in the UI.
+  const interests = items.slice(-INTEREST_COUNT).map((interest) => interest.id);
   const user = await api.patch('/me', {
     body: {
       handle,

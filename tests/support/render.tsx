@@ -1,7 +1,7 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, onlineManager, useQueryClient } from '@tanstack/react-query';
-import { act, configure, renderAsync } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import { useEffect, type ReactNode } from 'react';
 import { Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -22,9 +22,6 @@ interface AccountServices {
 
 const Stack = createNativeStackNavigator();
 let accountServices: AccountServices | undefined;
-
-// React Native loads a component on its first render, which exceeds the default of 1 s on a busy machine.
-configure({ asyncUtilTimeout: 20_000 });
 
 // Responses and animation frames re-render components from timers, outside any act() of the test.
 const requestFrame = requestAnimationFrame;

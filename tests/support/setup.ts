@@ -2,6 +2,7 @@ import { format } from 'node:util';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 import { setAdapters } from '@/adapters';
 import { setApiUrl } from '@/services/api-url';
@@ -18,6 +19,9 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// React Native loads a component on its first render, which exceeds the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
+
 const consoleMessages: string[] = [];
 
 beforeEach(async () => {
@@ -32,8 +36,10 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => {
+afterEach(async () => {
   jest.useRealTimers();
+  // The library's own cleanup first yields to timers, which would finish a pending render outside act().
+  await cleanupAsync();
   const messages = consoleMessages.splice(0);
   if (messages.length > 0)
     throw new Error(`The test logged a warning or an error:\n\n${messages.join('\n\n')}`);

@@ -44,7 +44,8 @@ describe('MemberStoriesScreen', () => {
   ])('moves by one story after a tap on "%s"', async (buttonName, expectedLabel) => {
     await renderViewer([buildStory({ seen: true }), buildStory(), buildStory()]);
 
-    await pressButton(buttonName);
+    // userEvent holds the button in real time, which on a busy machine becomes a long press.
+    await fireEventAsync.press(screen.getByRole('button', { name: buttonName }));
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
