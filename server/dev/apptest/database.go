@@ -33,10 +33,14 @@ var prepareTemplate = sync.OnceValues(func() (template, error) {
 	if err != nil {
 		return template{}, err
 	}
-	name, err := localenv.BuildTemplateName("sepal_template", "")
+	digest, err := localenv.HashSchema("")
 	if err != nil {
 		return template{}, err
 	}
+	if err := dropStaleDatabases(ctx, cluster); err != nil {
+		return template{}, err
+	}
+	name := buildDatabaseName("template", digest)
 	err = cluster.EnsureDatabase(ctx, name, func(db *gorm.DB) error { return migrations.Apply(ctx, db) })
 	return template{cluster: cluster, name: name}, err
 })
@@ -45,7 +49,7 @@ func createDatabase(t *testing.T) *gorm.DB {
 	t.Helper()
 	source, err := prepareTemplate()
 	require.NoError(t, err)
-	name := "sepal_test_" + strings.ToLower(rand.Text())
+	name := buildDatabaseName("test", strings.ToLower(rand.Text()))
 	require.NoError(t, source.cluster.CreateDatabase(t.Context(), name, source.name))
 	db, err := database.Open(source.cluster.BuildURL(name), poolSize)
 	require.NoError(t, err)

@@ -8,8 +8,8 @@ import (
 	"sepal/server/migrations"
 )
 
-// BuildTemplateName returns a database name that changes with the migrations and with seedScript.
-func BuildTemplateName(prefix, seedScript string) (string, error) {
+// HashSchema returns a short digest, for a template's name, that changes with the migrations and with seedScript.
+func HashSchema(seedScript string) (string, error) {
 	names, err := fs.Glob(migrations.Files, "*.sql")
 	if err != nil {
 		return "", err
@@ -23,5 +23,5 @@ func BuildTemplateName(prefix, seedScript string) (string, error) {
 		digest.Write(append([]byte(name), content...))
 	}
 	digest.Write([]byte(seedScript))
-	return fmt.Sprintf("%s_%.6x", prefix, digest.Sum(nil)), nil
+	return fmt.Sprintf("%.6x", digest.Sum(nil)), nil
 }
