@@ -28,6 +28,8 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
   ],
   clearMocks: true,
+  // On two cores, one process would otherwise keep the modules of every test file.
+  workerIdleMemoryLimit: '1GB',
   // With a cold cache, a file's first test also compiles the React Native components that it renders.
   testTimeout: 60_000,
 };

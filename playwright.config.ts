@@ -31,6 +31,8 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
+    // Skeleton pulses and transitions would keep a software renderer busy.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
