@@ -1,8 +1,5 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.dirname(__dirname)];
+const { createMetroConfig } = require('../metro.shared');
 
-module.exports = withNativeWind(config, { input: 'src/theme/global.css', inlineRem: 16 });
+module.exports = { ...createMetroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
