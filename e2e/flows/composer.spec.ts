@@ -3,6 +3,7 @@ import {
   createPost,
   createUniqueName,
   expect,
+  expectToast,
   goOffline,
   goOnline,
   PHOTO_PATH,
@@ -117,7 +118,7 @@ test('an author edits the caption, alt text and audience of a post', async ({ op
   await page.getByRole('radio', { name: /^Buddies/ }).click();
   await page.getByRole('button', { name: 'Save changes' }).click();
 
-  await expect(page.getByText('Your post is updated.')).toBeVisible();
+  await expectToast(page, 'Your post is updated.');
   expect(await author.api.get('/posts/{id}', { path: { id } })).toMatchObject({
     caption: 'Week six',
     audience: 'buddies',

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { createMember, createPost, expect, listMail, test } from '../support';
+import { createMember, createPost, expect, expectToast, listMail, test } from '../support';
 import { expectHome, signInThroughUi } from '../support/account-steps';
 import { createBuddyPost, selectFeed } from '../support/posts';
 import { enableDiscreetMode, requestDeletion, unlockApp } from '../support/privacy-steps';
@@ -56,7 +56,7 @@ test('stays signed in after a password change, then signs out everywhere', async
   await page.getByRole('textbox', { name: 'Current password' }).fill(member.password);
   await page.getByRole('textbox', { name: 'New password' }).fill('a new passphrase');
   await page.getByRole('button', { name: 'Save password' }).click();
-  await expect(page.getByText('Your password is saved.')).toBeVisible();
+  await expectToast(page, 'Your password is saved.');
   const secondPage = await openApp(null);
   await signInThroughUi(secondPage, { email: member.email, password: 'a new passphrase' });
   await expectHome(secondPage);

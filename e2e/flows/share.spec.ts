@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import { createBuddy, createMember, createPost, expect, pressButton, test, uploadMedia } from '../support';
+import { createBuddy, createMember, createPost, expect, expectToast, pressButton, test } from '../support';
 import { createBuddyChat, createDirectChat, getMessageList, postMessage } from '../support/chat-steps';
+import { createStory, getRailTile, openPausedStory } from '../support/stories';
 
 test('a post shared to ten chats reaches all ten, and an eleventh cannot be selected', async ({
   openApp,
@@ -46,7 +45,7 @@ test('a post shared to the own story shows a buddy its card', async ({ openApp }
   await adaPage.getByRole('switch', { name: 'My story' }).click();
   await expect(adaPage.getByRole('button', { name: /Who can see this.*All members/ })).toBeVisible();
   await pressButton(adaPage, 'Send to your story');
-  await expect(adaPage.getByText('Added to your story.')).toBeVisible();
+  await expectToast(adaPage, 'Added to your story.');
 
   const benPage = await openApp(ben);
   await pressButton(benPage, `Story by @${ada.handle}, new`);
@@ -55,12 +54,10 @@ test('a post shared to the own story shows a buddy its card', async ({ openApp }
 
 test('a reply to a story lands in the chat with its author', async ({ openApp }) => {
   const { ada, ben } = await createBuddyChat();
-  await ada.api.post('/stories', {
-    body: { clientId: randomUUID(), mediaKey: (await uploadMedia(ada)).key },
-  });
+  await createStory(ada);
   const [adaPage, benPage] = await Promise.all([openApp(ada, '/chats'), openApp(ben)]);
 
-  await pressButton(benPage, `Story by @${ada.handle}, new`);
+  await openPausedStory(benPage, () => getRailTile(benPage, ada.handle).click());
   await benPage.getByRole('textbox', { name: 'Reply to Ada' }).fill('Is that lavender?');
   await pressButton(benPage, 'Send reply');
 

@@ -4,12 +4,20 @@ import {
   createBuddies,
   createMember,
   expect,
+  expectToast,
   PORTRAIT_PHOTO_PATH,
   test,
   uploadMedia,
   VIDEO_PATH,
 } from '../support';
-import { addStoryTag, ageStory, createStory, getRailTile, startDrag } from '../support/stories';
+import {
+  addStoryTag,
+  ageStory,
+  createStory,
+  getRailTile,
+  openPausedStory,
+  startDrag,
+} from '../support/stories';
 
 test('the author sees who hearted a story, and finds it in the archive after 24 hours', async ({
   openApp,
@@ -19,15 +27,15 @@ test('the author sees who hearted a story, and finds it in the archive after 24 
   await authorPage.getByRole('button', { name: 'Add a story' }).click();
   await chooseFromLibrary(authorPage, PORTRAIT_PHOTO_PATH);
   await authorPage.getByRole('button', { name: 'Share story' }).click();
-  await expect(authorPage.getByText('Added to your story.')).toBeVisible();
+  await expectToast(authorPage, 'Added to your story.');
 
   const viewerPage = await openApp(viewer);
-  await getRailTile(viewerPage, author.handle).click();
+  await openPausedStory(viewerPage, () => getRailTile(viewerPage, author.handle).click());
   const heartResponse = viewerPage.waitForResponse(/\/heart$/);
   await viewerPage.getByRole('button', { name: 'Like', exact: true }).click();
   await heartResponse;
 
-  await authorPage.getByRole('button', { name: 'Your story' }).click();
+  await openPausedStory(authorPage, () => authorPage.getByRole('button', { name: 'Your story' }).click());
   await authorPage.getByRole('button', { name: 'Viewers: 1 view, 1 heart' }).click();
   await expect(authorPage.getByRole('img', { name: `${viewer.displayName} sent a heart` })).toBeVisible();
 
@@ -43,7 +51,7 @@ test('blocking a member closes their story and takes them off the rail', async (
   const [author, viewer] = await createBuddies();
   await createStory(author);
   const page = await openApp(viewer);
-  await getRailTile(page, author.handle).click();
+  await openPausedStory(page, () => getRailTile(page, author.handle).click());
 
   await page.getByRole('button', { name: 'Story options' }).click();
   await page.getByRole('button', { name: `Block @${author.handle}` }).click();
@@ -64,7 +72,7 @@ test('a dragged and restyled tag is published where it was dropped', async ({ op
   await tag.click();
   await page.getByRole('button', { name: 'Share story' }).click();
 
-  await expect(page.getByText('Added to your story.')).toBeVisible();
+  await expectToast(page, 'Added to your story.');
   const { items } = await viewer.api.get('/users/{id}/stories', { path: { id: author.id } });
   // The 844 px high frame is 475 px wide and starts 42 px left of the screen.
   expect(items[0].tags).toMatchObject([{ x: expect.closeTo(0.342), y: expect.closeTo(0.25), style: 'dark' }]);
@@ -90,14 +98,14 @@ test('a sideways swipe shows the next member, and a downward swipe closes the vi
   await createStory(nextAuthor, { altText: 'Second member' });
   await createStory(author, { altText: 'First member' });
   const page = await openApp(viewer);
-  await getRailTile(page, author.handle).click();
-  await page.getByRole('button', { name: 'Pause' }).click();
+  await openPausedStory(page, () => getRailTile(page, author.handle).click());
 
-  await startDrag(page.getByRole('button', { name: 'Next story' }), 5, 422);
-  await page.mouse.up();
-  await expect(page.getByRole('img', { name: 'Second member' }).first()).toBeVisible();
+  await openPausedStory(page, async () => {
+    await startDrag(page.getByRole('button', { name: 'Next story' }), 5, 422);
+    await page.mouse.up();
+    await expect(page.getByRole('img', { name: 'Second member' }).first()).toBeVisible();
+  });
 
-  await page.getByRole('button', { name: 'Pause' }).click();
   await startDrag(page.getByRole('button', { name: 'Next story' }), 260, 740);
   await page.mouse.up();
   await expect(getRailTile(page, nextAuthor.handle)).toHaveAccessibleName(/seen$/);

@@ -4,6 +4,7 @@ import type { Post } from '@/dtos';
 
 import { chooseFromLibrary, type ChosenFiles } from './controls';
 import type { Member } from './members';
+import { expectToast } from './toasts';
 
 /** Picks the first files of a post in the open composer, and waits until they are prepared. */
 export async function chooseFiles(page: Page, files: ChosenFiles): Promise<void> {
@@ -29,7 +30,7 @@ export async function sharePost(
 
 /** Waits until the app has published a post, and returns all of the author's posts from the server. */
 export async function waitForPublishedPosts(page: Page, author: Member): Promise<Post[]> {
-  await expect(page.getByText('Your post is shared.')).toBeVisible();
+  await expectToast(page, 'Your post is shared.');
   const { items } = await author.api.get('/users/{id}/posts', { path: { id: author.id } });
   return items;
 }

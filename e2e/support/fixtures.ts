@@ -2,6 +2,7 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 
 import { API_URL, APP_URL } from './environment';
 import type { Member } from './members';
+import { recordToasts } from './toasts';
 
 interface Fixtures {
   /** Opens the app at `path` on a phone of its own, signed in as `member`, or signed out for null. */
@@ -34,6 +35,7 @@ export const test = baseTest.extend<Fixtures>({
       page.on('console', (message) => {
         if (message.text().startsWith('[crash report]')) pageErrors.push(message.text());
       });
+      await recordToasts(page);
       await page.goto(path);
       return page;
     });

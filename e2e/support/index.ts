@@ -6,3 +6,4 @@ export * from './media-files';
 export * from './members';
 export * from './network';
 export * from './screenshots';
+export { expectToast } from './toasts';

@@ -4,6 +4,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Story, StoryInput } from '@/dtos';
 
+import { pressButton } from './controls';
 import { API_URL } from './environment';
 import { PORTRAIT_PHOTO_PATH } from './media-files';
 import { uploadMedia, type Member } from './members';
@@ -23,6 +24,16 @@ export async function ageStory(storyId: string): Promise<void> {
 /** Locates the rail tile of the member with `handle`. */
 export function getRailTile(page: Page, handle: string): Locator {
   return page.getByRole('button', { name: `Story by @${handle}` });
+}
+
+/** Runs `openStory` and pauses the story before its photo loads, so that it cannot end during the test. */
+export async function openPausedStory(page: Page, openStory: () => Promise<void>): Promise<void> {
+  let releasePhotos = () => {};
+  const photoRelease = new Promise<void>((resolve) => (releasePhotos = resolve));
+  await page.route(`${API_URL}/media/**`, (route) => photoRelease.then(() => route.continue()));
+  await openStory();
+  await pressButton(page, 'Pause');
+  releasePhotos();
 }
 
 /** Tags `handle` in the open editor, and locates the tag. */
