@@ -34,3 +34,21 @@ export function WorkSkeleton() {
     </SkeletonGroup>
   );
 }
+
+/** The placeholder for a list of cards with a wide cover. */
+export function CoverCardsSkeleton() {
+  return (
+    <SkeletonGroup className="gap-3">
+      {Array.from({ length: 2 }, (_, index) => (
+        <View key={index} className="overflow-hidden rounded-card bg-surface">
+          <Skeleton className="h-44 rounded-none" />
+          <View className="gap-2.5 p-4">
+            <Skeleton className="h-5 w-3/5" />
+            <Skeleton className="h-3.5" />
+            <Skeleton className="h-3.5 w-2/3" />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  );
+}

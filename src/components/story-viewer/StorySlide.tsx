@@ -109,7 +109,7 @@ export function StorySlide({ story, page, sequence, isCurrent }: StorySlideProps
           className="absolute inset-0 justify-between"
           style={{ opacity: touchState === 'held' ? 0 : 1 }}
         >
-          <Scrim edge="top" className="h-52" />
+          <Scrim edge="header" className="h-52" />
           <Scrim className="h-36" />
           <StoryHeader story={story} sequence={sequence} progress={progress} onClose={page.closeViewer} />
           <StoryFooter story={story} onReplyingChange={setIsReplying} />

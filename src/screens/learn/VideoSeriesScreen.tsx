@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { PagedList, Screen, ScreenHeader } from '@/components/containers';
 import { EpisodePoster } from '@/components/knowledge/EpisodePlayer';
 import { ListIntro } from '@/components/knowledge/ListIntro';
-import { WorkSkeleton } from '@/components/skeleton/WorkSkeleton';
+import { CoverCardsSkeleton } from '@/components/skeleton/WorkSkeleton';
 import { Card, EmptyState, Text } from '@/components/ui';
 import type { ArticleSummary } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -40,7 +40,7 @@ export function VideoSeriesScreen() {
       <ScreenHeader title="Video series" />
       <PagedList
         query={query}
-        skeleton={<WorkSkeleton />}
+        skeleton={<CoverCardsSkeleton />}
         header={<ListIntro text="One topic per episode. Each starts without sound and has a transcript." />}
         renderItem={({ item }) => <EpisodeCard article={item} />}
         empty={

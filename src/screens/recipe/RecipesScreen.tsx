@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { PagedList, Screen, ScreenHeader } from '@/components/containers';
 import { CoverImage } from '@/components/knowledge/CoverImage';
 import { ListIntro } from '@/components/knowledge/ListIntro';
-import { WorkSkeleton } from '@/components/skeleton/WorkSkeleton';
+import { CoverCardsSkeleton } from '@/components/skeleton/WorkSkeleton';
 import { Card, EmptyState, Tag, Text } from '@/components/ui';
 import type { Recipe } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -44,7 +44,7 @@ export function RecipesScreen() {
       <ScreenHeader title="Recipes" />
       <PagedList
         query={query}
-        skeleton={<WorkSkeleton />}
+        skeleton={<CoverCardsSkeleton />}
         header={<ListIntro text="Cook with hemp and the aromas it shares with your kitchen." />}
         renderItem={({ item }) => <RecipeCard recipe={item} />}
         empty={
