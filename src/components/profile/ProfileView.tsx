@@ -9,11 +9,11 @@ import { BrandProducts } from '@/components/product/BrandProducts';
 import { ChipRow, OfflineBanner } from '@/components/ui';
 import { useThemeScheme } from '@/theme';
 
-import defaultCover from '../../../assets/profile-cover.jpg';
 import { MemberPosts } from './MemberPosts';
 import type { ProfileContent } from './profile-props';
 import { ProfileHeader } from './ProfileHeader';
 import { ShopLinks } from './ShopLinks';
+import defaultCover from '../../../assets/profile-cover.jpg';
 
 const COVER_HEIGHT = 124;
 /** The scroll offset in px at which half of the cover's back button is out of reach. */
