@@ -1,3 +1,5 @@
+import '@tests/support/list-layout-mock';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
@@ -7,7 +9,6 @@ import { HomeScreen } from '@/screens/home/HomeScreen';
 import { JournalScreen } from '@/screens/journal/JournalScreen';
 import { buildMe, buildPage } from '@tests/support/fixtures';
 import { buildJournalEntry, FakeJournalServer } from '@tests/support/journal';
-import '@tests/support/list-layout-mock';
 import { mockApi, resetMockApi } from '@tests/support/mock-api';
 import { buildPost } from '@tests/support/post-fixtures';
 import { getAccountServices, renderScreen } from '@tests/support/render';
