@@ -12,6 +12,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"sepal/server/internal/httpapi"
+	"sepal/server/internal/jobs"
 )
 
 const (
@@ -43,7 +44,7 @@ func (a *App) Serve(ctx context.Context) error {
 	metricsServer := newHTTPServer(a.metrics)
 
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.Jobs.Run(ctx, a.dependencies.Redis, a.settings.RedisPrefix) })
+	group.Go(func() error { return jobs.RunQueue(ctx, a.Jobs, a.dependencies.Redis, a.settings.RedisPrefix) })
 	group.Go(func() error { return serveUntilClosed(apiServer, apiListener) })
 	group.Go(func() error { return serveUntilClosed(metricsServer, metricsListener) })
 	// The relay outlives ctx, so that the last requests' events still reach the other instances.

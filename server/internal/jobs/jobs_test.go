@@ -27,7 +27,7 @@ func registerRecorder(server *apptest.Server, payloads *[]string) jobs.Job[strin
 func startWorkers(t *testing.T, server *apptest.Server) {
 	result := make(chan error)
 	go func() {
-		result <- server.App.Jobs.Run(t.Context(), server.Dependencies.Redis, server.Settings.RedisPrefix)
+		result <- jobs.RunQueue(t.Context(), server.App.Jobs, server.Dependencies.Redis, server.Settings.RedisPrefix)
 	}()
 	t.Cleanup(func() { assert.NoError(t, <-result) })
 }

@@ -31,8 +31,9 @@ const claimDueJobs = `
 		SELECT id FROM pending_jobs WHERE run_at <= @now ORDER BY run_at LIMIT 500 FOR UPDATE SKIP LOCKED))
 	RETURNING id`
 
-// Run dispatches, schedules and works on jobs through the asynq queue queueName until ctx ends.
-func (q *Queue) Run(ctx context.Context, redisClient *redis.Client, queueName string) error {
+// RunQueue dispatches, schedules and works on the jobs of q through the asynq queue queueName until ctx ends.
+// It is not a method, because a Redis type in the methods of Queue adds seconds to compiling every importer.
+func RunQueue(ctx context.Context, q *Queue, redisClient *redis.Client, queueName string) error {
 	scheduler, err := q.startScheduler(ctx)
 	if err != nil {
 		return err
@@ -45,23 +46,23 @@ func (q *Queue) Run(ctx context.Context, redisClient *redis.Client, queueName st
 		TaskCheckInterval: dispatchInterval,
 		LogLevel:          asynq.FatalLevel,
 	})
-	if err := workers.Start(asynq.HandlerFunc(q.handleTask)); err != nil {
+	if err := workers.Start(newTaskHandler(q)); err != nil {
 		return fmt.Errorf("start job workers: %w", err)
 	}
 	defer workers.Shutdown()
 
-	q.dispatchUntilDone(ctx, asynq.NewClientFromRedisClient(redisClient), queueName)
+	dispatchUntilDone(ctx, q, asynq.NewClientFromRedisClient(redisClient), queueName)
 	return nil
 }
 
-func (q *Queue) dispatchUntilDone(ctx context.Context, client *asynq.Client, queueName string) {
+func dispatchUntilDone(ctx context.Context, q *Queue, client *asynq.Client, queueName string) {
 	wasFailing := false
 	for ticks := time.Tick(dispatchInterval); ; {
 		select {
 		case <-ctx.Done():
 			return
 		case <-ticks:
-			err := q.dispatchDueJobs(ctx, client, queueName)
+			err := dispatchDueJobs(ctx, q, client, queueName)
 			if err != nil && !wasFailing && ctx.Err() == nil {
 				q.logger.Error("job dispatch failed", "error", err)
 			}
@@ -71,7 +72,7 @@ func (q *Queue) dispatchUntilDone(ctx context.Context, client *asynq.Client, que
 }
 
 // dispatchDueJobs rolls back when Redis fails, so that an outage uses up no attempts.
-func (q *Queue) dispatchDueJobs(ctx context.Context, client *asynq.Client, queueName string) error {
+func dispatchDueJobs(ctx context.Context, q *Queue, client *asynq.Client, queueName string) error {
 	return q.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		jobIDs, err := database.FindRows[string](tx.Raw(claimDueJobs, map[string]any{"now": q.clock.Now()}))
 		if err != nil {
@@ -87,12 +88,14 @@ func (q *Queue) dispatchDueJobs(ctx context.Context, client *asynq.Client, queue
 	})
 }
 
-// handleTask reports success to asynq even for a failed job, because the job's row schedules the retry.
-func (q *Queue) handleTask(ctx context.Context, task *asynq.Task) error {
-	if err := q.attemptJob(ctx, string(task.Payload())); err != nil {
-		q.logger.Error("job failed", "error", err)
+// newTaskHandler reports success to asynq even for a failed job, because the job's row schedules the retry.
+func newTaskHandler(q *Queue) asynq.HandlerFunc {
+	return func(ctx context.Context, task *asynq.Task) error {
+		if err := q.attemptJob(ctx, string(task.Payload())); err != nil {
+			q.logger.Error("job failed", "error", err)
+		}
+		return nil
 	}
-	return nil
 }
 
 func (q *Queue) attemptJob(ctx context.Context, jobID string) error {
