@@ -94,10 +94,11 @@ it('shows a wrong current password beside its field', async () => {
 });
 
 it('opens a mail to the operator while signed out', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   mockApi.get('/operator', { name: 'Sepal GmbH', address: 'Berlin', email: 'hello@sepal.example' });
   await renderScreen(<ContactScreen />, { user: null });
 
   await pressButton('Write to us');
 
-  expect(Linking.openURL).toHaveBeenCalledWith('mailto:hello@sepal.example');
+  expect(openUrl).toHaveBeenCalledWith('mailto:hello@sepal.example');
 });
