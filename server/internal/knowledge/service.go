@@ -36,28 +36,13 @@ func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer) *Service {
 // GetHub returns the featured articles, the latest of the others and the alerts that have not expired.
 func (s *Service) GetHub(ctx context.Context, viewerID uuid.UUID) (openapi.KnowledgeHub, error) {
 	db := s.db.WithContext(ctx)
-	featured, err := listAll(
-		queryArticleRows(
-			db,
-			viewerID,
-		).Where("works.featured").
-			Order(newestFirst).
-			Limit(maxFeaturedCount),
-		s.presentArticleSummary,
-	)
+	featuredRows := omitBodies(queryArticleRows(db, viewerID)).Where("works.featured")
+	featured, err := listAll(featuredRows.Order(newestFirst).Limit(maxFeaturedCount), s.presentArticleSummary)
 	if err != nil {
 		return openapi.KnowledgeHub{}, err
 	}
-	latest, err := listAll(
-		queryArticleRows(
-			db,
-			viewerID,
-		).Where(isTextSection).
-			Where("NOT works.featured").
-			Order(newestFirst).
-			Limit(maxLatestCount),
-		s.presentArticleSummary,
-	)
+	latestRows := omitBodies(queryArticleRows(db, viewerID)).Where(isTextSection).Where("NOT works.featured")
+	latest, err := listAll(latestRows.Order(newestFirst).Limit(maxLatestCount), s.presentArticleSummary)
 	if err != nil {
 		return openapi.KnowledgeHub{}, err
 	}

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -20,6 +21,7 @@ import (
 const (
 	countryCenterLat = 51.16
 	countryCenterLon = 10.45
+	trigramLength    = 3
 	maxSearchWords   = 10
 )
 
@@ -75,14 +77,18 @@ func filterByType(spots *gorm.DB, spotType *openapi.SpotType) *gorm.DB {
 // filterByText keeps the spots whose name, city and address hold every word of query, in any order.
 func filterByText(spots *gorm.DB, query *string) *gorm.DB {
 	phrase := text.CleanQuery(query)
-	words := strings.FieldsFunc(
-		phrase,
-		func(character rune) bool { return unicode.In(character, unicode.Space, unicode.Punct) },
-	)
+	words := strings.FieldsFunc(phrase, func(character rune) bool {
+		return unicode.In(character, unicode.Space, unicode.Punct)
+	})
 	if len(words) == 0 && phrase != "" {
 		words = []string{phrase}
 	}
 	for _, word := range words[:min(len(words), maxSearchWords)] {
+		if utf8.RuneCountInString(word) < trigramLength {
+			// LIKE would read the whole trigram index. This filters the nearest spots until the page is full.
+			spots = spots.Where("strpos(spots.search_text, (SELECT fold_spot_text(?))) > 0", word)
+			continue
+		}
 		spots = spots.Where("spots.search_text LIKE (SELECT fold_spot_text(?))", database.BuildContainsPattern(word))
 	}
 	return spots
