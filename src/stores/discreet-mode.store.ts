@@ -74,9 +74,9 @@ export function revealPostMedia(postId: string): void {
   useDiscreetModeStore.setState((state) => ({ revealedPostIds: [...state.revealedPostIds, postId] }));
 }
 
-/** Returns whether a post's media must stay covered. */
-export function useIsMediaCovered(postId: string): boolean {
-  return useDiscreetModeStore((state) => state.isEnabled && !state.revealedPostIds.includes(postId));
+/** Returns whether the pictures of some content must stay covered. Only a post's can be revealed. */
+export function useIsMediaCovered(contentId: string | undefined): boolean {
+  return useDiscreetModeStore((state) => state.isEnabled && !state.revealedPostIds.some((postId) => postId === contentId));
 }
 
 registerSignOutCleanup(() => saveDiscreetMode(false));

@@ -6,6 +6,7 @@ import { Icon, RemoteImage, Tag, Text } from '@/components/ui';
 import type { ContentCard as Card } from '@/dtos';
 import { openContent } from '@/hooks/navigation/open-content';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsMediaCovered } from '@/stores/discreet-mode.store';
 import { mergeClasses } from '@/theme';
 
 import { CONTENT_KINDS } from './content-kinds';
@@ -49,7 +50,8 @@ export function ContentCard({
   const { preview } = card;
   const { label, icon } = CONTENT_KINDS[card.kind];
   const { containerClass, captionColor, titleColor } = toneStyles[tone];
-  const coverUrl = compact ? undefined : preview?.imageUrl;
+  const imageUrl = useIsMediaCovered(card.id) ? undefined : preview?.imageUrl;
+  const coverUrl = compact ? undefined : imageUrl;
   const caption = preview?.detail ? `${label} · ${preview.detail}` : label;
   const title = preview ? preview.title || `View ${card.kind}` : 'Not available';
 
@@ -71,7 +73,7 @@ export function ContentCard({
           <RemoteImage url={coverUrl} className="h-full w-full" />
         </View>
       ) : (
-        <Thumbnail url={preview?.imageUrl} icon={preview ? icon : EyeOff} />
+        <Thumbnail url={imageUrl} icon={preview ? icon : EyeOff} />
       )}
       <View className={coverUrl ? 'gap-0.5 p-2' : 'shrink px-2.5'}>
         <View className="flex-row items-center gap-1.5">

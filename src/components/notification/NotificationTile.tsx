@@ -5,6 +5,7 @@ import { Card, RemoteImage, Text } from '@/components/ui';
 import type { Notification } from '@/dtos';
 import { openNotificationLink } from '@/hooks/notification/open-notification-link';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsMediaCovered } from '@/stores/discreet-mode.store';
 import { formatRelativeTime } from '@/utils/format';
 import { describeNotification } from '@/utils/notification/notification-text';
 
@@ -20,7 +21,7 @@ export function NotificationTile({ notification, isNew }: { notification: Notifi
   const navigation = useAppNavigation();
   const { kind, link, target } = notification;
   const actor = notification.actors.at(0);
-  const thumbnailUrl = target?.preview?.imageUrl;
+  const thumbnailUrl = useIsMediaCovered(target?.id) ? undefined : target?.preview?.imageUrl;
   const sentenceParts = describeNotification(notification);
   const sentence = sentenceParts.map((part) => part.text).join('');
   const age = formatRelativeTime(notification.createdAt);

@@ -12,6 +12,7 @@ import type { Spot, SpotType } from '@/dtos';
 import { useSpotOptions } from '@/hooks/spot/use-spot-options';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { showActionSheet } from '@/stores/action-sheet.store';
+import { useIsMediaCovered } from '@/stores/discreet-mode.store';
 import { showSpotOnMap } from '@/stores/map.store';
 import { updatePostDraft } from '@/stores/post-draft.store';
 import { formatCoordinates } from '@/utils/spot/geo';
@@ -30,6 +31,7 @@ export function SpotHeader({ spot }: { spot: Spot }) {
   const navigation = useAppNavigation();
   const actions = useSpotOptions(spot);
   const { id, name, type, creator } = spot;
+  const coverUrl = useIsMediaCovered(id) ? undefined : spot.coverUrl;
 
   function postHere() {
     updatePostDraft({ spot: { id, name } });
@@ -45,7 +47,7 @@ export function SpotHeader({ spot }: { spot: Spot }) {
     <View className="gap-3 pb-2">
       <View className="-mx-4 -mt-1">
         <CoverHeader
-          url={spot.coverUrl}
+          url={coverUrl}
           fallbackImage={SPOT_TYPES[type].cover}
           height={190}
           actions={

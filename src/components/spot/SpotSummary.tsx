@@ -5,6 +5,7 @@ import { PinSymbol } from '@/components/map/markers';
 import { ContentStatusTag } from '@/components/post/ContentStatusTag';
 import { RemoteImage, Tag, Text } from '@/components/ui';
 import type { MapPin, Spot } from '@/dtos';
+import { useIsMediaCovered } from '@/stores/discreet-mode.store';
 import { useMapStore } from '@/stores/map.store';
 import { mergeClasses } from '@/theme';
 import { pluralise } from '@/utils/format';
@@ -17,6 +18,7 @@ export type PartialSpot = MapPin & Partial<Spot>;
 
 /** The spot's newest picture, or the symbol of its type; sized by `className`. */
 export function SpotThumbnail({ spot, className }: { spot: PartialSpot; className: string }) {
+  const isCovered = useIsMediaCovered(spot.id);
   return (
     <View
       className={mergeClasses(
@@ -25,7 +27,7 @@ export function SpotThumbnail({ spot, className }: { spot: PartialSpot; classNam
         className,
       )}
     >
-      {spot.thumbnailUrl ? (
+      {spot.thumbnailUrl && !isCovered ? (
         <RemoteImage url={spot.thumbnailUrl} className="h-full w-full" />
       ) : (
         <PinSymbol type={spot.type} />

@@ -4,9 +4,11 @@ import { useState } from 'react';
 import { AppState, TextInput, type AppStateStatus } from 'react-native';
 
 import { getAdapters } from '@/adapters';
+import { ContentCard } from '@/components/content/ContentCard';
 import { AppLock } from '@/components/discreet-mode/AppLock';
 import { DiscreetModeRow } from '@/components/discreet-mode/DiscreetModeRow';
 import { PostCard } from '@/components/post/PostCard';
+import { RemoteImage } from '@/components/ui';
 import { applyAppState, restoreDiscreetMode, saveDiscreetMode } from '@/stores/discreet-mode.store';
 import { buildPost } from '@tests/support/post-fixtures';
 import { renderScreen } from '@tests/support/render';
@@ -136,5 +138,14 @@ describe('while on', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Tap to show' }));
 
     expect(screen.getByLabelText('A lake')).toBeOnTheScreen();
+  });
+
+  it('shows no picture on a shared card', async () => {
+    const preview = { title: 'Week five', detail: 'Mira', promoted: false, imageUrl: '/media/key' };
+
+    await renderScreen(<ContentCard card={{ kind: 'post', id: 'shared', preview }} />);
+
+    expect(screen.getByText('Week five')).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryByType(RemoteImage)).toBeNull();
   });
 });
