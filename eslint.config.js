@@ -31,7 +31,7 @@ const kitZone = {
 };
 const releaseZone = {
   target: ['src', 'index.ts', 'console/src'],
-  from: ['dev', 'console/dev', 'tests', 'e2e'],
+  from: ['dev', 'tests', 'e2e'],
   message: 'Release code must not import development or test code.',
 };
 

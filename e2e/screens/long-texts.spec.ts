@@ -14,7 +14,7 @@ import { createStory } from '../support/stories';
 
 const LONG_NAME = 'Maximiliane von Hohenberg-Schwarzenfels zu Lindau';
 const LONG_WORD = 'Balkonkastenbewässerungsanlagenwartungsprotokoll';
-const LONG_TEXT = `My ${LONG_WORD} for this summer, with everything I learned about soil, light and patience.`;
+const LONG_TEXT = `My ${LONG_WORD} for this summer, with everything I learned about soil, light and water.`;
 
 function createLongNamedMember() {
   return createMember({ displayName: LONG_NAME, handle: createUniqueName('maximiliane'), bio: LONG_TEXT });
