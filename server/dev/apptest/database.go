@@ -1,61 +1,57 @@
 package apptest
 
 import (
-	"cmp"
 	"context"
-	"crypto/rand"
-	"os"
+	"slices"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
-	"sepal/server/dev/localenv"
 	"sepal/server/internal/database"
-	"sepal/server/migrations"
 )
 
 // With `go test -p 4 -parallel 4`, this stays below PostgreSQL's default of 100 connections.
 const poolSize = 4
 
-type template struct {
-	cluster *localenv.Cluster
-	name    string
-}
-
-// prepareTemplate returns a migrated database to clone. Its name depends on the migrations' content.
-var prepareTemplate = sync.OnceValues(func() (template, error) {
-	ctx := context.Background()
-	cluster, err := localenv.ConnectCluster(cmp.Or(os.Getenv("DATABASE_URL"), localenv.DefaultDatabaseURL))
-	if err != nil {
-		return template{}, err
-	}
-	digest, err := localenv.HashSchema("")
-	if err != nil {
-		return template{}, err
-	}
-	if err := dropStaleDatabases(ctx, cluster); err != nil {
-		return template{}, err
-	}
-	name := buildDatabaseName("template", digest)
-	err = cluster.EnsureDatabase(ctx, name, func(db *gorm.DB) error { return migrations.Apply(ctx, db) })
-	return template{cluster: cluster, name: name}, err
-})
-
-func createDatabase(t *testing.T) *gorm.DB {
+// openDatabase returns an empty, migrated database that only t uses.
+// Tests take turns on a few copies of the template, because dropping a database waits for a checkpoint.
+func openDatabase(t *testing.T) *gorm.DB {
 	t.Helper()
 	source, err := prepareTemplate()
 	require.NoError(t, err)
-	name := buildDatabaseName("test", strings.ToLower(rand.Text()))
-	require.NoError(t, source.cluster.CreateDatabase(t.Context(), name, source.name))
+	name, err := source.acquireCopy(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { source.releaseCopy(name) })
+
 	db, err := database.Open(source.cluster.BuildURL(name), poolSize)
 	require.NoError(t, err)
+	deleteAllRows(t, db)
+	initialSchema := listSchemaObjects(t, db)
 	t.Cleanup(func() {
+		isReusable := slices.Equal(initialSchema, listSchemaObjects(t, db))
 		assert.NoError(t, database.Close(db))
-		assert.NoError(t, source.cluster.DropDatabase(context.Background(), name))
+		if !isReusable {
+			assert.NoError(t, source.cluster.DropDatabase(context.Background(), name))
+		}
 	})
 	return db
+}
+
+// deleteAllRows empties the tables in one statement, so that foreign keys are checked only at its end.
+func deleteAllRows(t *testing.T, db *gorm.DB) {
+	deletions, err := database.FindRows[string](db.Raw(`
+		SELECT format('%I AS (DELETE FROM %I)', 'deleted_' || tablename, tablename)
+		FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`))
+	require.NoError(t, err)
+	require.NoError(t, db.Exec("WITH "+strings.Join(deletions, ", ")+" SELECT").Error)
+}
+
+func listSchemaObjects(t *testing.T, db *gorm.DB) []int64 {
+	objectIDs, err := database.FindRows[int64](
+		db.Raw("SELECT oid::bigint FROM pg_class UNION SELECT oid::bigint FROM pg_constraint ORDER BY 1"))
+	require.NoError(t, err)
+	return objectIDs
 }

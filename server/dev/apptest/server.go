@@ -66,7 +66,7 @@ func NewServer(t *testing.T, options ...Option) *Server {
 		statements:     newStatementCounter(),
 	}
 	s.Client = Client{server: s}
-	s.DB = createDatabase(t).Session(&gorm.Session{Logger: s.statements})
+	s.DB = openDatabase(t).Session(&gorm.Session{Logger: s.statements})
 
 	redis, err := database.OpenRedis(s.Settings.RedisURL)
 	require.NoError(t, err)
