@@ -13,7 +13,7 @@ const LARGE_TEXT_SCALE = 1.3;
 async function waitForLayout(page: Page): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+    Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
   );
 }
 
@@ -27,7 +27,7 @@ async function scaleText(page: Page, scale: number): Promise<() => Promise<void>
   const animations = await page.evaluateHandle((factor) => {
     const scaleLength = (length: string) =>
       length === 'normal' ? length : `${parseFloat(length) * factor}px`;
-    const texts = [...document.querySelectorAll('[dir=auto], [dir=auto] *, input, textarea')];
+    const texts = Array.from(document.querySelectorAll('[dir=auto], [dir=auto] *, input, textarea'));
     // All sizes are read first, or a nested text would inherit a scaled size and be scaled twice.
     const keyframes = texts.map((text) => {
       const { fontSize, lineHeight } = getComputedStyle(text);

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { File, Paths } from 'expo-file-system';
 import type { ImagePickerAsset } from 'expo-image-picker';
-import { randomUUID } from 'node:crypto';
 
 import { getAdapters } from '@/adapters';
 import type { MediaType } from '@/dtos';

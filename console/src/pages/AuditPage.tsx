@@ -1,7 +1,6 @@
 import { ScrollText } from 'lucide-react';
 import { Link } from 'react-router';
 
-
 import type { AuditEntry } from '@/dtos';
 import { PageFrame } from '@console/components/layout/PageFrame';
 import { MemberLink } from '@console/components/member/MemberLink';

@@ -33,7 +33,7 @@ export function PostCarousel({ post, isVisible, mediaIndex, onMediaIndexChange, 
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={{ aspectRatio: getCardAspectRatio(post.media) }}
-      className="rounded-media bg-surface-muted w-full overflow-hidden"
+      className="w-full overflow-hidden rounded-media bg-surface-muted"
     >
       <ScrollView
         key={post.id}

@@ -7,7 +7,7 @@ export function PostListSkeleton() {
   return (
     <SkeletonGroup className="gap-3">
       {[0, 1].map((index) => (
-        <View key={index} className="rounded-card gap-3 bg-surface p-3.5">
+        <View key={index} className="gap-3 rounded-card bg-surface p-3.5">
           <View className="flex-row items-center gap-2.5">
             <Skeleton className="h-10 w-10 rounded-full" />
             <View className="gap-2">
@@ -15,7 +15,7 @@ export function PostListSkeleton() {
               <Skeleton className="h-3 w-16" />
             </View>
           </View>
-          <Skeleton className="rounded-media aspect-square w-full" />
+          <Skeleton className="aspect-square w-full rounded-media" />
           <Skeleton className="h-5 w-28" />
           <Skeleton className="h-3.5 w-4/5" />
         </View>

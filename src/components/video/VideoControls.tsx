@@ -32,7 +32,7 @@ export function VideoControls({ player }: { player: VideoPlayer }) {
     .onUpdate(({ x }) => seekToFraction(player, x / trackWidth));
 
   return (
-    <View className="bg-scrim/60 flex-row items-center gap-3 rounded-full px-1">
+    <View className="flex-row items-center gap-3 rounded-full bg-scrim/60 px-1">
       <IconButton
         compact
         filled
@@ -56,8 +56,8 @@ export function VideoControls({ player }: { player: VideoPlayer }) {
           onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
           className="h-11 flex-1 justify-center"
         >
-          <View className="bg-on-picture/30 h-1 overflow-hidden rounded-full">
-            <View className="bg-on-picture h-1 rounded-full" style={{ width: `${percent}%` }} />
+          <View className="h-1 overflow-hidden rounded-full bg-on-picture/30">
+            <View className="h-1 rounded-full bg-on-picture" style={{ width: `${percent}%` }} />
           </View>
         </View>
       </GestureDetector>

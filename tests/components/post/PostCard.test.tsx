@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { buildMedia } from '@tests/support/fixtures';
-import { buildPost } from '@tests/support/post-fixtures';
-import { renderScreen } from '@tests/support/render';
 import { VideoView } from 'expo-video';
 import { AppState, type AppStateStatus } from 'react-native';
 import { create } from 'zustand';
 
 import { PostCard } from '@/components/post/PostCard';
 import type { Post } from '@/dtos';
+import { buildMedia } from '@tests/support/fixtures';
+import { buildPost } from '@tests/support/post-fixtures';
+import { renderScreen } from '@tests/support/render';
 
 const LONG_CAPTION = `${'word '.repeat(40)}end`;
 
