@@ -23,8 +23,8 @@ CREATE TABLE users (
     role                    text NOT NULL CHECK (role IN ('member', 'author', 'brand', 'moderator')),
     onboarding_step         text NOT NULL CHECK (onboarding_step IN ('profile', 'interests', 'buddies', 'tour', 'done')),
     xp                      integer NOT NULL DEFAULT 0,
+    -- Ranks suggestions. A profile counts only the followers that its viewer may see.
     follower_count          integer NOT NULL DEFAULT 0,
-    following_count         integer NOT NULL DEFAULT 0,
     hidden_from_suggestions boolean NOT NULL DEFAULT false,
     hidden_from_leaderboard boolean NOT NULL DEFAULT false,
     rules_accepted_at       timestamptz NOT NULL,

@@ -30,15 +30,12 @@ var unlinkSteps = []struct{ name, statement string }{
 		SELECT FROM users
 		WHERE id IN (
 			SELECT CAST(@user AS uuid)
-			UNION SELECT followee_id FROM follows WHERE follower_id = @user
-			UNION SELECT follower_id FROM follows WHERE followee_id = @user)
+			UNION SELECT followee_id FROM follows WHERE follower_id = @user)
 		ORDER BY id FOR NO KEY UPDATE`},
 	{"delete follows", `
 		WITH removed AS (DELETE FROM follows WHERE follower_id = @user RETURNING followee_id)
 		UPDATE users SET follower_count = follower_count - 1 FROM removed WHERE users.id = removed.followee_id`},
-	{"delete followers", `
-		WITH removed AS (DELETE FROM follows WHERE followee_id = @user RETURNING follower_id)
-		UPDATE users SET following_count = following_count - 1 FROM removed WHERE users.id = removed.follower_id`},
+	{"delete followers", "DELETE FROM follows WHERE followee_id = @user"},
 	{"clear group images", `
 		UPDATE chats SET image_key = NULL WHERE image_key IN (SELECT key FROM media WHERE owner_id = @user)`},
 }

@@ -26,7 +26,6 @@ type User struct {
 	OnboardingStep        openapi.OnboardingStep
 	XP                    int
 	FollowerCount         int
-	FollowingCount        int
 	HiddenFromSuggestions bool
 	HiddenFromLeaderboard bool
 	RulesAcceptedAt       time.Time

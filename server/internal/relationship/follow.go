@@ -23,7 +23,7 @@ func (s *Service) FollowUser(ctx context.Context, followerID, followeeID uuid.UU
 		if err := s.notifications.RecordEvent(tx, buildFollowEvent(followerID, followeeID)); err != nil {
 			return err
 		}
-		return addToFollowCounts(tx, followerID, followeeID, 1)
+		return addToFollowerCount(tx, followeeID, 1)
 	})
 }
 
@@ -45,22 +45,17 @@ func deleteFollow(tx *gorm.DB, followerID, followeeID uuid.UUID) error {
 	if err := notification.RetractEvent(tx, buildFollowEvent(followerID, followeeID)); err != nil {
 		return err
 	}
-	return addToFollowCounts(tx, followerID, followeeID, -1)
+	return addToFollowerCount(tx, followeeID, -1)
 }
 
 func buildFollowEvent(followerID, followeeID uuid.UUID) notification.Event {
 	return notification.Event{Kind: openapi.NotificationKindFollow, ActorID: followerID, RecipientID: followeeID}
 }
 
-func addToFollowCounts(tx *gorm.DB, followerID, followeeID uuid.UUID, delta int) error {
-	err := tx.Exec(`
-		UPDATE users
-		SET following_count = following_count + CASE id WHEN @followerID THEN @delta ELSE 0 END,
-		    follower_count = follower_count + CASE id WHEN @followeeID THEN @delta ELSE 0 END
-		WHERE id IN (@followerID, @followeeID)`,
-		map[string]any{"followerID": followerID, "followeeID": followeeID, "delta": delta}).Error
+func addToFollowerCount(tx *gorm.DB, userID uuid.UUID, delta int) error {
+	err := tx.Exec("UPDATE users SET follower_count = follower_count + ? WHERE id = ?", delta, userID).Error
 	if err != nil {
-		return fmt.Errorf("add %d to follow counts: %w", delta, err)
+		return fmt.Errorf("add %d to follower count: %w", delta, err)
 	}
 	return nil
 }

@@ -26,7 +26,7 @@ func TestConcurrentMutualFollowsCountOnce(t *testing.T) {
 	apptest.RunConcurrently(8, func(index int) { pair[index%2].FollowUser(t, pair[1-index%2].ID) })
 
 	assert.Equal(t, 1, first.LoadUser(t).FollowerCount)
-	assert.Equal(t, 1, first.LoadUser(t).FollowingCount)
+	assert.Equal(t, 1, second.LoadUser(t).FollowerCount)
 }
 
 func TestRepeatedUnfollowCountsOnce(t *testing.T) {
