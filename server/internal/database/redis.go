@@ -4,7 +4,13 @@ import (
 	"errors"
 
 	"github.com/redis/go-redis/v9"
+	"github.com/redis/go-redis/v9/logging"
 )
+
+func init() {
+	// The client would print an unstructured line for every failed dial. Its callers log an outage themselves.
+	logging.Disable()
+}
 
 // OpenRedis returns a client for url that fails at once, without retries, while Redis is down.
 func OpenRedis(url string) (*redis.Client, error) {
