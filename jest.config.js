@@ -31,5 +31,5 @@ module.exports = {
   // On two cores, one process would otherwise keep the modules of every test file.
   workerIdleMemoryLimit: '1GB',
   // With a cold cache, a file's first test also compiles the React Native components that it renders.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

@@ -146,7 +146,8 @@ func TestCardOfPostNamesItsAuthor(t *testing.T) {
 func TestCardOfPublicSpotNamesNoAuthor(t *testing.T) {
 	f := createDirectChat(t)
 	input := f.buildShare(t, 1)
-	input.Card = openapi.ContentRef{Kind: openapi.ContentKindSpot, ID: f.sender.CreateSpot(t, apptest.WithPublicVisibility).ID}
+	publicSpot := f.sender.CreateSpot(t, apptest.WithPublicVisibility)
+	input.Card = openapi.ContentRef{Kind: openapi.ContentKindSpot, ID: publicSpot.ID}
 
 	f.sender.Post(t, "/shares", input).RequireSuccess(t)
 

@@ -114,7 +114,8 @@ func (r *Resolver) buildQueries(db *gorm.DB, readerID uuid.UUID, refs []openapi.
 		if ids := idsByKind[kind]; len(ids) > 0 {
 			visible := previewQueries[kind](db, r.buildReader(readerID))
 			queries = append(queries, db.Table("(?) AS previews", visible).
-				Select("CAST(? AS text) AS kind, id, title, detail, promoted, image_key, author_id", kind).Where("id = ANY(?)", ids))
+				Select("CAST(? AS text) AS kind, id, title, detail, promoted, image_key, author_id", kind).
+				Where("id = ANY(?)", ids))
 		}
 	}
 	return queries

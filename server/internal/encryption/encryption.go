@@ -10,11 +10,10 @@ import (
 	"fmt"
 )
 
-const (
-	// formatVersion is the first byte of a ciphertext. In version 1, the nonce, data and tag of AES-256-GCM follow.
-	formatVersion byte = 1
-	keyByteCount       = 32
-)
+// formatVersion is the first byte of a ciphertext. In version 1, the nonce, data and tag of AES-256-GCM follow.
+const formatVersion byte = 1
+
+const keyByteCount = 32
 
 // DeriveKey returns a 256-bit key that is independent of the key of any other purpose.
 func DeriveKey(secret, purpose string) ([]byte, error) {
