@@ -76,7 +76,9 @@ export function revealPostMedia(postId: string): void {
 
 /** Returns whether the pictures of some content must stay covered. Only a post's can be revealed. */
 export function useIsMediaCovered(contentId: string | undefined): boolean {
-  return useDiscreetModeStore((state) => state.isEnabled && !state.revealedPostIds.some((postId) => postId === contentId));
+  return useDiscreetModeStore(
+    (state) => state.isEnabled && !state.revealedPostIds.some((postId) => postId === contentId),
+  );
 }
 
 registerSignOutCleanup(() => saveDiscreetMode(false));
