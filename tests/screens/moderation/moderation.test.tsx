@@ -2,7 +2,6 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { Linking } from 'react-native';
 
 import { ReportSheetHost } from '@/components/moderation/ReportSheetHost';
-import type { CaseDetail, ModerationNotice } from '@/dtos';
 import { AccountStatusScreen } from '@/screens/moderation/AccountStatusScreen';
 import { ModerationCaseScreen } from '@/screens/moderation/ModerationCaseScreen';
 import { ModerationNoticeScreen } from '@/screens/moderation/ModerationNoticeScreen';
@@ -11,42 +10,14 @@ import { RoleApplicationScreen } from '@/screens/moderation/RoleApplicationScree
 import { SuspensionScreen } from '@/screens/moderation/SuspensionScreen';
 import { openReportSheet } from '@/stores/report-sheet.store';
 import { createDeferred } from '@tests/support/deferred';
-import { buildMe, buildPage, buildUserSummary } from '@tests/support/fixtures';
+import { buildMe, buildPage } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
+import { buildCaseDetail, buildModerationNotice } from '@tests/support/moderation-fixtures';
 import { buildPost } from '@tests/support/post-fixtures';
 import { renderScreen, setOnline } from '@tests/support/render';
 
-const createdAt = '2026-06-15T10:00:00Z';
-const notice: ModerationNotice = {
-  id: 'notice-1',
-  kind: 'removal',
-  targetKind: 'post',
-  reason: 'Selling is against the rules.',
-  excerpt: 'For sale',
-  reversed: false,
-  canAppeal: true,
-  createdAt,
-};
-const detail: CaseDetail = {
-  case: {
-    id: 'case-1',
-    target: { kind: 'post', id: 'post-1' },
-    author: buildUserSummary(),
-    status: 'open',
-    excerpt: 'For sale',
-    reasons: ['illegal_sale'],
-    matchedTerms: [],
-    reportCount: 1,
-    urgent: true,
-    autoHidden: false,
-    createdAt,
-  },
-  contentStatus: 'visible',
-  copies: [{ id: 'copy-1', text: 'For sale', media: [], createdAt }],
-  reports: [],
-  availableActions: ['dismiss', 'remove'],
-  decisionReason: '',
-};
+const notice = buildModerationNotice();
+const detail = buildCaseDetail();
 
 async function pressButtons(...names: (string | RegExp)[]) {
   for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
