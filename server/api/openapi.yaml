@@ -2238,7 +2238,7 @@ components:
         authorId:
           type: string
           format: uuid
-          description: Lets the app hide a cached preview after a block. Absent for public spots, articles and recipes, which can be anonymous.
+          description: Lets the app hide a cached preview after a block. Absent for content that names no author, such as a public spot.
     ClientID:
       type: string
       description: Chosen once by the app, so that a repeated write is stored once.
@@ -3784,6 +3784,10 @@ components:
         name: {type: string}
         lat: {$ref: '#/components/schemas/Latitude'}
         lon: {$ref: '#/components/schemas/Longitude'}
+        creatorId:
+          type: string
+          format: uuid
+          description: Lets the app hide a cached pin after a block. Absent for public spots, which are anonymous.
     MapCluster:
       type: object
       required: [lat, lon, spotCount, bounds]

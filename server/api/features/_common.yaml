@@ -103,7 +103,7 @@ components:
         authorId:
           type: string
           format: uuid
-          description: Lets the app hide a cached preview after a block. Absent for public spots, articles and recipes, which can be anonymous.
+          description: Lets the app hide a cached preview after a block. Absent for content that names no author, such as a public spot.
     ClientID:
       type: string
       description: Chosen once by the app, so that a repeated write is stored once.

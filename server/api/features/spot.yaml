@@ -170,6 +170,10 @@ components:
         name: { type: string }
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
+        creatorId:
+          type: string
+          format: uuid
+          description: Lets the app hide a cached pin after a block. Absent for public spots, which are anonymous.
     MapCluster:
       type: object
       required: [lat, lon, spotCount, bounds]

@@ -7,7 +7,7 @@ import (
 )
 
 const workPreviewColumns = `works.id, work_revisions.title, false AS promoted, work_revisions.cover->>'key' AS image_key,
-	CAST(NULL AS uuid) AS author_id, `
+	(SELECT id FROM users WHERE id = works.author_id AND deleted_at IS NULL AND suspended_at IS NULL) AS author_id, `
 
 func queryArticlePreviews(db *gorm.DB, reader reader) *gorm.DB {
 	return visibility.QueryArticles(db, reader.id).Select(workPreviewColumns + `CASE work_revisions.section

@@ -25,7 +25,7 @@ const (
 	maxMercatorLat   = 85
 )
 
-// cell summarises the spots in one square of the grid. ID, Type and Name are set if it holds exactly one.
+// cell summarises the spots in one square of the grid. MapPin is complete if it holds exactly one.
 type cell struct {
 	openapi.MapBounds
 	openapi.MapPin
@@ -83,7 +83,8 @@ func queryCells(db *gorm.DB, viewerID uuid.UUID, params openapi.GetMapMarkersPar
 		Select("spots.id, spots.lat, spots.lon, spots.mercator_y").
 		Where("spots.lat BETWEEN ? AND ? AND spots.lon BETWEEN ? AND ?", params.South, params.North, params.West, params.East)
 	return db.Raw(`
-		SELECT cells.*, spots.type, spots.name FROM (
+		SELECT cells.*, spots.type, spots.name, CASE spots.audience WHEN 'buddies' THEN spots.author_id END AS creator_id
+		FROM (
 			SELECT count(*) AS spot_count, (array_agg(id))[1] AS id,
 				avg(lat) AS lat, avg(lon) AS lon, avg(mercator_y) AS mercator_y,
 				min(lat) AS south, min(lon) AS west, max(lat) AS north, max(lon) AS east

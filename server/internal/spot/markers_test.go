@@ -89,3 +89,23 @@ func TestBoundedMarkersCountEachOfFiftyThousandSpots(t *testing.T) {
 		assert.LessOrEqual(t, len(markers.Pins)+len(markers.Clusters), maxMarkerCount, "zoom %d", zoom)
 	}
 }
+
+func TestPinOfBuddiesSpotNamesItsCreator(t *testing.T) {
+	creator := apptest.NewServer(t).CreateMember(t)
+	creator.CreateSpot(t)
+
+	pins := getMarkers(t, creator.CreateBuddy(t), countryBounds, 5).Pins
+
+	require.Len(t, pins, 1)
+	assert.Equal(t, &creator.ID, pins[0].CreatorID)
+}
+
+func TestPinOfPublicSpotNamesNoCreator(t *testing.T) {
+	creator := apptest.NewServer(t).CreateMember(t)
+	creator.CreateSpot(t, apptest.WithPublicVisibility)
+
+	pins := getMarkers(t, creator.CreateBuddy(t), countryBounds, 5).Pins
+
+	require.Len(t, pins, 1)
+	assert.Nil(t, pins[0].CreatorID)
+}

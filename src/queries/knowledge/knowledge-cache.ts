@@ -40,7 +40,7 @@ export function removeCachedWork(queryClient: QueryClient, workId: string): void
   removeCachedPreviews(queryClient, isWork);
 }
 
-/** Removes the works by `authorId`. Bookmarks, search results and cards name no author, so they are matched by id. */
+/** Removes the works by `authorId`. Bookmarks and search results name no author, so they are matched by id. */
 export function removeCachedWorksByAuthor(queryClient: QueryClient, authorId: string): void {
   const works = listCachedWorks(queryClient).filter(({ author }) => author?.id === authorId);
   for (const workId of new Set(works.map(({ id }) => id))) removeCachedWork(queryClient, workId);

@@ -30,11 +30,15 @@ export function removeCachedSpot(queryClient: QueryClient, spotId: string): void
   removeCachedPreviews(queryClient, ({ id }) => id === spotId);
 }
 
-/** Removes the spots that name `creatorId`, which public ones do not. */
+/** Removes the spots and pins that name `creatorId`, which public ones do not. */
 export function removeCachedSpotsByCreator(queryClient: QueryClient, creatorId: string): void {
   const details = queryClient.getQueriesData<Spot | null>({ queryKey: spotKeys.details });
   const spots = [...details.map(([, spot]) => spot), ...getCachedItems<Spot>(queryClient, spotKeys.lists)];
   for (const spot of spots) {
     if (spot?.creator?.id === creatorId) removeCachedSpot(queryClient, spot.id);
+  }
+  const markerSets = queryClient.getQueriesData<MapMarkers>({ queryKey: spotKeys.markerSets });
+  for (const pin of markerSets.flatMap(([, markers]) => markers?.pins ?? [])) {
+    if (pin.creatorId === creatorId) removeCachedSpot(queryClient, pin.id);
   }
 }
