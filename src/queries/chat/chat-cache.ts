@@ -1,9 +1,10 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Chat, ChatDetail, Message, MessagePage, SeenMark } from '@/dtos';
-import { removeCachedItems, updateCachedItems } from '@/queries/paged';
+import { getCachedItems, removeCachedItems, updateCachedItems } from '@/queries/paged';
 import { waitForRunningFetches } from '@/queries/running-fetches';
 import { ApiError } from '@/services/api-error';
+import { updateMessageDraft } from '@/stores/message-draft.store';
 import { mergeSeenMark } from '@/utils/chat/thread';
 
 import { chatKeys } from './chat-keys';
@@ -46,9 +47,10 @@ export async function updateCachedSeenMark(queryClient: QueryClient, mark: SeenM
   );
 }
 
-/** Erases a chat that the member can no longer open. Its screens show their not-found state, without a request. */
+/** Erases a chat that the member can no longer open, and its draft. Its screens show their not-found state. */
 export function removeCachedChat(queryClient: QueryClient, chatId: string): void {
   removeCachedItems<Chat>(queryClient, chatKeys.lists, (chat) => chat.id === chatId);
+  updateMessageDraft(chatId, () => '');
   const error = new ApiError(404, { code: 'not_found', message: 'This chat isn’t available.' });
   for (const queryKey of [chatKeys.detail(chatId), chatKeys.thread(chatId)]) {
     queryClient.getQueryCache().find({ queryKey })?.setState({ data: undefined, status: 'error', error });
@@ -79,10 +81,12 @@ export function removeCachedChatMember(queryClient: QueryClient, userId: string)
     otherMembers: chat.otherMembers.filter(({ id }) => id !== userId),
   });
 
-  for (const [, detail] of queryClient.getQueriesData<ChatDetail>({ queryKey: chatKeys.details })) {
-    if (detail && isDirectChat(detail.chat)) removeCachedChat(queryClient, detail.chat.id);
-  }
-  removeCachedItems(queryClient, chatKeys.lists, isDirectChat);
+  const details = queryClient.getQueriesData<ChatDetail>({ queryKey: chatKeys.details });
+  const chats = [
+    ...details.flatMap(([, detail]) => detail?.chat ?? []),
+    ...getCachedItems<Chat>(queryClient, chatKeys.lists),
+  ];
+  for (const { id } of chats.filter(isDirectChat)) removeCachedChat(queryClient, id);
   updateCachedItems(queryClient, chatKeys.lists, removeMember);
   removeCachedMessages(queryClient, ({ sender }) => sender.id === userId);
   queryClient.setQueriesData<ChatDetail>(
