@@ -4,6 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
@@ -16,7 +17,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { deleteAccount } from '@/services/account.service';
 import { confirm } from '@/stores/dialog.store';
-import { getMe } from '@/stores/session.store';
+import { getMe, useMe } from '@/stores/session.store';
 import { showToast } from '@/stores/toast.store';
 
 const schema = z.object({
@@ -40,6 +41,7 @@ async function confirmDeletion(): Promise<void> {
 /** Says what a deletion erases and what it leaves, and deletes the account after two confirmations. */
 export function DeleteAccountScreen() {
   const navigation = useAppNavigation();
+  const { role } = useMe();
   const { form, ...request } = useRequestForm({
     schema,
     defaultValues: { isAcknowledged: false },
@@ -52,6 +54,13 @@ export function DeleteAccountScreen() {
         Your account disappears at once and you’re signed out everywhere. We erase it within 30 days, usually
         in minutes.
       </Text>
+      {role === 'moderator' && (
+        <Notice
+          tone="accent"
+          icon={ShieldCheck}
+          message="If you’re the only moderator, give someone else the role first. Otherwise nobody reads reports."
+        />
+      )}
       <Notice
         tone="primary"
         icon={Download}

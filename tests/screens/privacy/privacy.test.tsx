@@ -60,6 +60,12 @@ it('asks for the acknowledgement before a deletion', async () => {
   expect(screen.queryByRole('button', { name: 'Delete for good' })).toBeNull();
 });
 
+it('asks a moderator to hand over the role before a deletion', async () => {
+  await renderScreen(<DeleteAccountScreen />, { user: buildMe({ role: 'moderator' }) });
+
+  expect(screen.getByText(/give someone else the role first/)).toBeOnTheScreen();
+});
+
 it('stays signed in when a deletion is attempted offline', async () => {
   await renderScreen(<DeleteAccountScreen />);
   await setOnline(false);
