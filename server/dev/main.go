@@ -9,6 +9,7 @@ import (
 	"fmt"
 	"hash/crc32"
 	"log/slog"
+	"net"
 	"os"
 	"os/signal"
 	"syscall"
@@ -82,8 +83,13 @@ func listLogins() []demo.Login {
 }
 
 func loadSettings() (config.Config, error) {
+	interfaceAddresses, err := net.InterfaceAddrs()
+	if err != nil {
+		return config.Config{}, fmt.Errorf("list interface addresses: %w", err)
+	}
 	defaults := localenv.NewDefaults()
-	defaults["PUBLIC_URL"] = "http://localhost:" + cmp.Or(os.Getenv("PORT"), "8080")
+	// Invite links start with PUBLIC_URL, and a phone cannot open localhost.
+	defaults["PUBLIC_URL"] = "http://" + localenv.SelectLANHost(interfaceAddresses) + ":" + cmp.Or(os.Getenv("PORT"), "8080")
 	// Instances share jobs and events exactly when they share a database.
 	defaults["REDIS_PREFIX"] = fmt.Sprintf("sepal_%x", crc32.ChecksumIEEE([]byte(os.Getenv("DATABASE_URL"))))
 	if os.Getenv("REDIS_URL") == "" {

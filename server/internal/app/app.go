@@ -67,7 +67,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	handlers.CheckReadiness = probe.checkReadiness
 	router, err := httpapi.NewRouter(handlers, httpapi.Options{
 		Logger: dependencies.Logger, Sessions: services.Sessions, Limiter: services.Limiter,
-		Metrics: registry, TrustedProxies: settings.TrustedProxies,
+		Metrics: registry, TrustedProxies: settings.TrustedProxies, StoreLinks: settings.StoreLinks,
 	})
 	if err != nil {
 		return nil, err

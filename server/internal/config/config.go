@@ -40,6 +40,13 @@ type Config struct {
 	// Without PromotedProductsEnabled, promoted products are hidden and staff cannot promote any.
 	PromotedProductsEnabled bool `env:"PROMOTED_PRODUCTS_ENABLED" envDefault:"true"`
 	Operator                Operator
+	StoreLinks              StoreLinks
+}
+
+// StoreLinks holds the app's optional store listings, for the invite page.
+type StoreLinks struct {
+	AppStoreURL   string `env:"APP_STORE_URL"`
+	GooglePlayURL string `env:"GOOGLE_PLAY_URL"`
 }
 
 // Operator names who runs the service, for the legal texts and the contact page.

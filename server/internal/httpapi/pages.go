@@ -8,7 +8,7 @@ import (
 )
 
 // registerPages serves the public web pages, which are not part of the contract.
-func registerPages(router gin.IRoutes, operator config.Operator) {
+func registerPages(router gin.IRoutes, operator config.Operator, storeLinks config.StoreLinks) {
 	for route, fileName := range webpage.LegalFileByRoute {
 		router.GET(route, func(c *gin.Context) {
 			if err := webpage.WriteLegalPage(c.Writer, fileName, operator); err != nil {
@@ -17,7 +17,7 @@ func registerPages(router gin.IRoutes, operator config.Operator) {
 		})
 	}
 	router.GET("/invite/:code", func(c *gin.Context) {
-		if err := webpage.WriteInvitePage(c.Writer, c.Param("code")); err != nil {
+		if err := webpage.WriteInvitePage(c.Writer, c.Param("code"), storeLinks); err != nil {
 			writeError(c, err)
 		}
 	})

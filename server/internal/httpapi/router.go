@@ -8,6 +8,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"sepal/server/internal/apperror"
+	"sepal/server/internal/config"
 	"sepal/server/internal/metrics"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/ratelimit"
@@ -25,6 +26,7 @@ type Options struct {
 	Limiter        *ratelimit.Limiter
 	Metrics        *metrics.Registry
 	TrustedProxies []string
+	StoreLinks     config.StoreLinks
 }
 
 // NewRouter serves every operation of the contract through handlers.
@@ -41,7 +43,7 @@ func NewRouter(handlers Handlers, options Options) (*gin.Engine, error) {
 	router.Use(logRequests(options.Logger), measureRequests(options.Metrics))
 	router.Use(gin.CustomRecoveryWithWriter(nil, writePanic), setSecurityHeaders)
 	router.NoRoute(func(c *gin.Context) { writeError(c, apperror.ErrNotFound) })
-	registerPages(router, handlers.Operator)
+	registerPages(router, handlers.Operator, options.StoreLinks)
 
 	writeMalformed := func(c *gin.Context, _ error) { writeError(c, apperror.ErrMalformed) }
 	strictHandlers := openapi.NewStrictHandlerWithOptions(handlers,

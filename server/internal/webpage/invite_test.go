@@ -12,6 +12,8 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sepal/server/dev/apptest"
+	"sepal/server/internal/app"
+	"sepal/server/internal/config"
 )
 
 const unknownCode = "0123456789abcdef0123456789abcdef"
@@ -20,6 +22,21 @@ func TestInvitePageLinksIntoApp(t *testing.T) {
 	response := apptest.NewServer(t).Get(t, "/invite/"+unknownCode)
 
 	assert.Contains(t, string(response.Body), "sepal://invite/"+unknownCode)
+}
+
+func TestInvitePageLinksOnlyToConfiguredStore(t *testing.T) {
+	server := apptest.NewServer(t, func(settings *config.Config, _ *app.Dependencies) {
+		settings.StoreLinks.GooglePlayURL = "https://play.example/sepal"
+	})
+
+	page := string(server.Get(t, "/invite/"+unknownCode).Body)
+
+	assert.Contains(t, page, `href="https://play.example/sepal"`)
+	assert.NotContains(t, page, "App Store")
+}
+
+func TestInvitePageSendsNoReferrerToStore(t *testing.T) {
+	assert.Equal(t, "no-referrer", apptest.NewServer(t).Get(t, "/invite/"+unknownCode).Header.Get("Referrer-Policy"))
 }
 
 func TestInvitePageIsEqualForIssuedAndUnknownCodes(t *testing.T) {

@@ -149,6 +149,12 @@ nav {
   text-decoration: none;
 }
 
+.button.secondary {
+  margin-top: 0.75rem;
+  background: var(--primary-soft);
+  color: var(--foreground);
+}
+
 .button:active {
   opacity: 0.7;
 }
