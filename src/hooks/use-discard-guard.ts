@@ -3,10 +3,20 @@ import { useRef } from 'react';
 
 import { confirm } from '@/stores/dialog.store';
 
-const DEFAULT_PROMPT = { title: 'Discard changes?', message: 'What you entered here won’t be saved.' };
+interface DiscardOptions {
+  title?: string;
+  message?: string;
+  /** Deletes a stored draft. An unmount must not: Android unmounts the app when it destroys or recreates the activity. */
+  onDiscard?: () => void;
+}
 
 /** Asks before the screen closes while `isDirty`; call `allowLeave` before navigating away after a save. */
-export function useDiscardGuard(isDirty: boolean, prompt = DEFAULT_PROMPT) {
+export function useDiscardGuard(isDirty: boolean, options: DiscardOptions = {}) {
+  const {
+    title = 'Discard changes?',
+    message = 'What you entered here won’t be saved.',
+    onDiscard,
+  } = options;
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
 
@@ -15,11 +25,17 @@ export function useDiscardGuard(isDirty: boolean, prompt = DEFAULT_PROMPT) {
       navigation.dispatch(data.action);
       return;
     }
-    void confirm({ ...prompt, confirmLabel: 'Discard', cancelLabel: 'Keep editing', destructive: true }).then(
-      (isConfirmed) => {
-        if (isConfirmed) navigation.dispatch(data.action);
-      },
-    );
+    void confirm({
+      title,
+      message,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    }).then((isConfirmed) => {
+      if (!isConfirmed) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
   });
 
   const allowLeave = () => {

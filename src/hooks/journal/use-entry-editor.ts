@@ -10,7 +10,6 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { useAccountJournal } from '@/queries/journal/use-journal';
 import type { JournalState } from '@/stores/journal/local-journal';
-import { useSessionStore } from '@/stores/session.store';
 import { watchDraftWrite } from '@/stores/storage-failure.store';
 import { showToast } from '@/stores/toast.store';
 import { getEditBase, type Entry } from '@/utils/journal/entry';
@@ -40,25 +39,18 @@ function openDraft({ drafts, records }: JournalState, draftKey: string, entry?: 
   return { draft, isRestored: drafts[draftKey] !== undefined };
 }
 
-/** Stores the unsaved `values` of an editor, and deletes them when the member leaves it. */
+/** Stores the unsaved `values` of an editor once they have settled. Undefined deletes the draft at once. */
 function useStoredDraft(draftKey: string, draft: EntryDraft, values: EntryFormValues | undefined): void {
   const { journal } = useAccountJournal();
-  const settledValues = useDebouncedValue(values);
+  const debouncedValues = useDebouncedValue(values);
+  const storedValues = values && debouncedValues;
 
   useEffect(() => {
     watchDraftWrite(
       'journal',
-      journal.saveDraft(draftKey, settledValues && { ...draft, values: settledValues }),
+      journal.saveDraft(draftKey, storedValues && { ...draft, values: storedValues }),
     );
-  }, [journal, draftKey, draft, settledValues]);
-
-  useEffect(
-    () => () => {
-      const hasSessionEnded = useSessionStore.getState().user === null;
-      if (!hasSessionEnded) journal.saveDraft(draftKey, undefined).catch(reportError);
-    },
-    [journal, draftKey],
-  );
+  }, [journal, draftKey, draft, storedValues]);
 }
 
 /** Runs the editor of `entry`, or of a new entry. */
@@ -81,10 +73,13 @@ export function useEntryEditor(entry?: Entry) {
   });
   const { control, formState } = request.form;
   const hasChanges = isRestored || formState.isDirty;
+  const isUnsaved = hasChanges && !isFinished;
   const values = useWatch({ control, compute: (current: EntryFormValues) => ({ ...current }) });
 
-  useStoredDraft(draftKey, draft, hasChanges ? values : undefined);
-  useDiscardGuard(hasChanges && !isFinished);
+  useStoredDraft(draftKey, draft, isUnsaved ? values : undefined);
+  useDiscardGuard(isUnsaved, {
+    onDiscard: () => void journal.saveDraft(draftKey, undefined).catch(reportError),
+  });
   useEffect(() => {
     if (isFinished) navigation.goBack();
   }, [isFinished, navigation]);

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { MediaSource } from '@/adapters/media-picker';
 import { useMediaPicker } from '@/hooks/media/use-media-picker';
@@ -23,7 +23,7 @@ function discardStoredDraft(): void {
   void deleteDraftMedia([draft.media]);
 }
 
-/** Keeps the draft of a new story on the phone until it goes to the outbox, and discards it if the member leaves instead. */
+/** Keeps the draft of a new story on the phone until it goes to the outbox or the member discards it. */
 export function useStoryEditor() {
   const navigation = useAppNavigation();
   const outbox = useOutbox();
@@ -31,9 +31,10 @@ export function useStoryEditor() {
   // A copy of the stored draft, so that the editor stays on screen during the closing animation.
   const [draft, setDraft] = useState(getStoryDraft);
   const [mediaError, setMediaError] = useState<string>();
-  const { allowLeave } = useDiscardGuard(draft !== null, DISCARD_PROMPT);
-
-  useEffect(() => discardStoredDraft, []);
+  const { allowLeave } = useDiscardGuard(draft !== null, {
+    ...DISCARD_PROMPT,
+    onDiscard: discardStoredDraft,
+  });
 
   function replaceDraft(nextDraft: StoryDraft) {
     saveStoryDraft(nextDraft);

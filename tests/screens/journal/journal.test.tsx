@@ -88,6 +88,42 @@ describe('with entries', () => {
   });
 });
 
+describe('the stored draft', () => {
+  async function readDraftNote() {
+    const { drafts } = await getAccountJournal().journal.readState();
+    return drafts.new?.values.note;
+  }
+
+  beforeEach(async () => {
+    new FakeJournalServer();
+    await renderWithJournal(<NewJournalEntryScreen />);
+    await pressControl('radio', 'Good');
+    await enterText('Note', 'private note');
+    await waitFor(async () => expect(await readDraftNote()).toBe('private note'));
+  });
+
+  it('stays when Android destroys the activity', async () => {
+    await screen.unmountAsync();
+
+    expect(await readDraftNote()).toBe('private note');
+  });
+
+  it('is deleted when the member discards it', async () => {
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Discard');
+
+    await waitFor(async () => expect(await readDraftNote()).toBeUndefined());
+  });
+
+  it('is deleted once the entry is saved', async () => {
+    await setOnline(false);
+
+    await pressControl('button', 'Save entry');
+
+    await waitFor(async () => expect(await readDraftNote()).toBeUndefined());
+  });
+});
+
 describe('when storage stays full', () => {
   beforeEach(async () => {
     new FakeJournalServer();

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { getAdapters } from '@/adapters';
@@ -41,14 +40,6 @@ async function shareStory() {
   return getAccountServices().outbox.getItems()[0].payload;
 }
 
-/** Renders the screen again from the storage that a termination, which runs no clean-up, leaves. */
-async function relaunchAfterTermination() {
-  const records = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  await screen.unmountAsync();
-  await AsyncStorage.multiSet(records.map(([key, value]) => [key, value ?? '']));
-  await renderScreen(<NewStoryScreen />, { user: getMe() });
-}
-
 describe('NewStoryScreen', () => {
   it('queues the picked photo for the chosen audience', async () => {
     await renderEditor();
@@ -80,11 +71,12 @@ describe('NewStoryScreen', () => {
     expect(await shareStory()).toMatchObject({ tags: [] });
   });
 
-  it('reopens its draft after the app was terminated', async () => {
+  it('reopens its draft after Android has recreated the activity', async () => {
     await renderEditor();
     await addTag();
 
-    await relaunchAfterTermination();
+    await screen.unmountAsync();
+    await renderScreen(<NewStoryScreen />, { user: getMe() });
 
     expect(await screen.findByRole('button', { name: /^Tag @aylin/ })).toBeOnTheScreen();
   });
@@ -99,11 +91,12 @@ describe('NewStoryScreen', () => {
     expect(deleteFile).not.toHaveBeenCalled();
   });
 
-  it('deletes the picked file when the editor closes without sharing', async () => {
+  it('deletes the picked file when the member discards the story', async () => {
     await renderEditor();
     const deleteFile = jest.spyOn(getAdapters().draftFiles, 'deleteFile');
 
-    await screen.unmountAsync();
+    await pressButton('Close');
+    await pressButton('Discard');
 
     expect(deleteFile).toHaveBeenCalledTimes(1);
   });
