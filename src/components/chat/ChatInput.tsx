@@ -7,8 +7,8 @@ import type { ChatDetail } from '@/dtos';
 import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useOutbox } from '@/outbox/use-outbox';
 import { emitTyping } from '@/realtime/client-events';
-import { updateMessageDraft, useMessageDraft } from '@/stores/message-draft.store';
 import { useMe } from '@/stores/session.store';
+import { removeQueuedText, updateTextDraft, useTextDraft } from '@/stores/text-draft.store';
 import { filterUsers } from '@/utils/people/filter-users';
 
 const TYPING_INTERVAL_MS = 3_000;
@@ -17,18 +17,17 @@ const TYPING_INTERVAL_MS = 3_000;
 export function ChatInput({ detail: { chat, members } }: { detail: ChatDetail }) {
   const me = useMe();
   const outbox = useOutbox();
-  const draft = useMessageDraft(chat.id);
+  const draft = useTextDraft(chat.id);
   const lastTypingTimeRef = useRef(0);
   const otherUsers = members.map(({ user }) => user).filter(({ id }) => id !== me.id);
 
   const queueMessage = useSingleFlight(async () => {
     await outbox.enqueue('message', { chatId: chat.id, text: draft.trim() });
-    // Text typed while the message was being stored starts the next draft.
-    updateMessageDraft(chat.id, (text) => (text.startsWith(draft) ? text.slice(draft.length) : ''));
+    removeQueuedText(chat.id, draft);
   });
 
   function handleTextChange(text: string) {
-    updateMessageDraft(chat.id, () => text);
+    updateTextDraft(chat.id, () => text);
     if (text === '' || chat.isRequest || Date.now() - lastTypingTimeRef.current < TYPING_INTERVAL_MS) return;
     lastTypingTimeRef.current = Date.now();
     emitTyping(chat.id);

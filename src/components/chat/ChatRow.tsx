@@ -7,8 +7,8 @@ import { useChatActions } from '@/hooks/chat/use-chat-actions';
 import { useQueuedChatItems } from '@/hooks/chat/use-thread-rows';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { describeItem } from '@/outbox/describe-items';
-import { useMessageDraft } from '@/stores/message-draft.store';
 import { useMe } from '@/stores/session.store';
+import { useTextDraft } from '@/stores/text-draft.store';
 import { useTypingUsers } from '@/stores/typing.store';
 import { formatChatPreview, formatChatTime, formatTyping } from '@/utils/chat/chat-text';
 
@@ -18,7 +18,7 @@ function usePreview(chat: Chat): TextProps & { children: string } {
   const me = useMe();
   const typing = formatTyping(useTypingUsers(chat.id), chat.type);
   const queuedItem = useQueuedChatItems(chat.id).at(-1);
-  const draft = useMessageDraft(chat.id).trim();
+  const draft = useTextDraft(chat.id).trim();
   const preview = formatChatPreview(chat, me.id);
 
   if (typing) return { children: typing, color: 'primary' };

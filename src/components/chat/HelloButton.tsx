@@ -9,7 +9,7 @@ import type { Person } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { openDirectChat } from '@/services/chat.service';
 import { showErrorToast } from '@/services/error-toast';
-import { updateMessageDraft } from '@/stores/message-draft.store';
+import { updateTextDraft } from '@/stores/text-draft.store';
 import { getFirstName } from '@/utils/chat/chat-text';
 
 interface HelloButtonProps {
@@ -24,7 +24,7 @@ export function HelloButton({ person: { user, relationship }, className }: Hello
     mutationFn: () => openDirectChat(user.id),
     onSuccess(chat) {
       const greeting = `Hello ${getFirstName(user.displayName)}! Nice to meet you.`;
-      if (!chat.lastMessage) updateMessageDraft(chat.id, (draft) => draft || greeting);
+      if (!chat.lastMessage) updateTextDraft(chat.id, (draft) => draft || greeting);
       navigation.navigate('Chat', { chatId: chat.id });
     },
     onError: showErrorToast,

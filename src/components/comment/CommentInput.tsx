@@ -8,7 +8,7 @@ import { useSingleFlight } from '@/hooks/use-single-flight';
 import { useOutbox } from '@/outbox/use-outbox';
 import { flattenPages } from '@/queries/paged';
 import { usePeopleSearch } from '@/queries/people/use-people';
-import { setCommentDraft, useCommentDraft } from '@/stores/comment-draft.store';
+import { removeQueuedText, updateTextDraft, useTextDraft } from '@/stores/text-draft.store';
 
 const MAX_COMMENT_CHARACTERS = 1000;
 
@@ -21,11 +21,11 @@ interface CommentInputProps {
 /** The comment field of a post. Its draft is kept until the comment is in the outbox. */
 export function CommentInput({ postId, onQueued, ref }: CommentInputProps) {
   const outbox = useOutbox();
-  const draft = useCommentDraft(postId);
+  const draft = useTextDraft(postId);
 
   const queueComment = useSingleFlight(async () => {
     await outbox.enqueue('comment', { postId, text: draft.trim() });
-    setCommentDraft(postId, '');
+    removeQueuedText(postId, draft);
     onQueued();
   });
 
@@ -33,7 +33,7 @@ export function CommentInput({ postId, onQueued, ref }: CommentInputProps) {
     <MentionInput
       ref={ref}
       value={draft}
-      onChangeText={(text) => setCommentDraft(postId, text)}
+      onChangeText={(text) => updateTextDraft(postId, () => text)}
       onSend={queueComment}
       placeholder="Add a comment…"
       sendLabel="Send comment"

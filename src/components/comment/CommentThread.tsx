@@ -9,7 +9,7 @@ import { RowSkeleton } from '@/components/skeleton';
 import { SectionHeading, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useCommentRows, type CommentRowItem } from '@/hooks/comment/use-comment-rows';
-import { addMentionToCommentDraft } from '@/stores/comment-draft.store';
+import { updateTextDraft } from '@/stores/text-draft.store';
 
 import { CommentInput } from './CommentInput';
 import { CommentRow } from './CommentRow';
@@ -29,7 +29,8 @@ export function CommentThread({ post, startsAtComments }: { post: Post; startsAt
   const getMediaEndOffset = () => (listRef.current?.getFirstItemOffset() ?? 0) - POST_FOOTER_HEIGHT;
 
   function startReply(handle: string) {
-    addMentionToCommentDraft(post.id, handle);
+    const mention = `@${handle} `;
+    updateTextDraft(post.id, (draft) => (draft.includes(mention) ? draft : mention + draft));
     inputRef.current?.focus();
   }
 

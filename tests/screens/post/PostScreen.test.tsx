@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PostScreen } from '@/screens/post/PostScreen';
+import { createDeferred } from '@tests/support/deferred';
 import { buildMe, buildPage } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { buildComment, buildPost } from '@tests/support/post-fixtures';
-import { renderScreen } from '@tests/support/render';
+import { getAccountServices, renderScreen } from '@tests/support/render';
 import { pressButton } from '@tests/support/user-actions';
 
 const getCommentField = () => screen.getByLabelText('Add a comment…');
@@ -33,6 +34,19 @@ it('puts the handle before the draft on reply', async () => {
   await pressButton('Reply to Aylin Demir');
 
   expect(getCommentField()).toHaveDisplayValue('@aylin Thanks!');
+});
+
+it('keeps text that is typed while the previous comment is being stored', async () => {
+  await renderPostWithComment();
+  const queuedItemId = createDeferred<string>();
+  jest.spyOn(getAccountServices().outbox, 'enqueue').mockReturnValue(queuedItemId.promise);
+  fireEvent.changeText(getCommentField(), 'Lovely');
+  await pressButton('Send comment');
+
+  fireEvent.changeText(getCommentField(), 'LovelyAlso');
+  await act(async () => queuedItemId.resolve('item-1'));
+
+  expect(getCommentField()).toHaveDisplayValue('Also');
 });
 
 it('accepts a comment of 1,000 joined emoji', async () => {
