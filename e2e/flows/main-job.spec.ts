@@ -28,6 +28,7 @@ test('an adult signs up and posts photos and a video that a second member likes 
   });
 
   await test.step('the reader sees the video play in the feed', async () => {
+    await readerPage.emulateMedia({ reducedMotion: 'no-preference' });
     await readerPage.reload();
     await expect(findPost(readerPage)).toContainText('Mara Lind');
     await findPost(readerPage).scrollIntoViewIfNeeded();

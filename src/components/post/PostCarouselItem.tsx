@@ -1,6 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { RemoteImage, Tag } from '@/components/ui';
 import { AutoplayVideo } from '@/components/video/AutoplayVideo';
@@ -15,8 +16,10 @@ interface PostCarouselItemProps {
   children: ReactNode;
 }
 
-/** One photo or video, cropped to fill the carousel. */
+/** One photo or video, cropped to fill the carousel. Under Reduce Motion, a video plays only in full screen. */
 export function PostCarouselItem({ media, isVisible, children }: PostCarouselItemProps) {
+  const isMotionReduced = useReducedMotion();
+
   if (media.type === 'image') {
     return (
       <>
@@ -30,7 +33,7 @@ export function PostCarouselItem({ media, isVisible, children }: PostCarouselIte
     <>
       <AutoplayVideo
         media={media}
-        isVisible={isVisible}
+        isVisible={isVisible && !isMotionReduced}
         contentFit="cover"
         renderControls={(player) => (
           <View className="absolute bottom-0.5 right-0.5">

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { VideoView } from 'expo-video';
 import { AppState, type AppStateStatus } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 import { PostCard } from '@/components/post/PostCard';
@@ -8,6 +9,12 @@ import type { Post } from '@/dtos';
 import { buildMedia } from '@tests/support/fixtures';
 import { buildPost } from '@tests/support/post-fixtures';
 import { renderScreen } from '@tests/support/render';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(),
+}));
 
 const LONG_CAPTION = `${'word '.repeat(40)}end`;
 
@@ -92,13 +99,24 @@ describe('with a video', () => {
     );
   }
 
-  beforeEach(() => setAppState('active'));
+  beforeEach(() => {
+    jest.mocked(useReducedMotion).mockReturnValue(false);
+    setAppState('active');
+  });
 
   it('plays while the card is visible', async () => {
     await renderCard({ media });
 
     const [player] = getPlayers();
     expect(player.play).toHaveBeenCalledTimes(1);
+  });
+
+  it('allocates no player under Reduce Motion', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+
+    await renderCard({ media });
+
+    expect(getPlayers()).toEqual([]);
   });
 
   it('allocates no player while the card is off screen', async () => {
