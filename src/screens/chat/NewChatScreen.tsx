@@ -27,6 +27,7 @@ function BuddyList({ renderItem }: UserListProps) {
       query={query}
       items={buddies}
       renderItem={renderItem}
+      keyboardDismissMode="on-drag"
       header={
         <Card className="mb-4 py-1">
           <ListRow
@@ -57,6 +58,7 @@ function SearchResults({ searchTerm, renderItem }: UserListProps & { searchTerm:
       query={query}
       items={users.filter(({ id }) => id !== me.id)}
       renderItem={renderItem}
+      keyboardDismissMode="on-drag"
       empty={
         <EmptyState
           icon={UserRoundSearch}

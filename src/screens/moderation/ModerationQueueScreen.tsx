@@ -42,6 +42,7 @@ export function ModerationQueueScreen() {
       <ChipRow options={statusOptions} value={status} onChange={setStatus} className="py-2" />
       <PagedList
         query={query}
+        keyboardDismissMode="on-drag"
         empty={<EmptyState {...emptyStates[searchTerm ? 'search' : status]} />}
         renderItem={({ item }) => <CaseCard summary={item} />}
       />
