@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
 import { Chip, IconButton, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCurrentMinute } from '@/hooks/use-current-minute';
 import { pluralise } from '@/utils/format';
 
@@ -19,6 +20,7 @@ interface DayCountPickerProps {
 /** Chooses the length of a break, by preset or day by day. */
 export function DayCountPicker({ dayCount, onChange }: DayCountPickerProps) {
   const endsAt = addDays(useCurrentMinute(), dayCount);
+  useAnnouncement(pluralise(dayCount, 'day'));
 
   return (
     <View className="gap-2 px-4 pb-3.5 pt-1">
@@ -29,7 +31,7 @@ export function DayCountPicker({ dayCount, onChange }: DayCountPickerProps) {
           disabled={dayCount <= 1}
           onPress={() => onChange(dayCount - 1)}
         />
-        <View accessible aria-live="polite" className="flex-1 items-center">
+        <View accessible className="flex-1 items-center">
           <Text variant="title">{pluralise(dayCount, 'day')}</Text>
           <Text variant="small" color="foreground-muted" className="text-center">
             {`Until ${format(endsAt, 'EEE, d MMMM')}`}

@@ -3,9 +3,12 @@ import { Pressable } from 'react-native';
 
 import { RichText } from '@/components/text/RichText';
 import { Text } from '@/components/ui';
+import { openTextLink } from '@/hooks/navigation/open-text-link';
+import { useAppNavigation, type AppNavigation } from '@/hooks/use-app-navigation';
 import { showErrorToast } from '@/services/error-toast';
 import { confirm } from '@/stores/dialog.store';
 import { mergeClasses } from '@/theme';
+import { segmentText } from '@/utils/text-segments';
 import { splitWebLinks } from '@/utils/web-links';
 
 const MAX_DISPLAYED_URL_LENGTH = 300;
@@ -14,6 +17,21 @@ async function confirmAndOpenLink(url: string): Promise<void> {
   const address = url.length > MAX_DISPLAYED_URL_LENGTH ? `${url.slice(0, MAX_DISPLAYED_URL_LENGTH)}…` : url;
   const isConfirmed = await confirm({ title: 'Open this link?', message: address, confirmLabel: 'Open' });
   if (isConfirmed) await openBrowserAsync(url).catch(showErrorToast);
+}
+
+/** Lists one screen reader action for each distinct web link, mention and hashtag of `text`. */
+function listLinkActions(text: string, navigation: AppNavigation) {
+  const actions = splitWebLinks(text).flatMap(({ text: run, url }) => {
+    if (url) return { name: url, label: `Open ${run}`, onAction: () => void confirmAndOpenLink(url) };
+    return segmentText(run)
+      .filter(({ kind }) => kind !== 'plain')
+      .map((link) => ({
+        name: link.text,
+        label: `Open ${link.text}`,
+        onAction: () => openTextLink(navigation, link),
+      }));
+  });
+  return [...new Map(actions.map((action) => [action.name, action])).values()];
 }
 
 interface TextBubbleProps {
@@ -26,20 +44,21 @@ interface TextBubbleProps {
 
 /** A message's text, with tappable mentions, hashtags and web links. */
 export function TextBubble({ text, isOwn, accessibilityHint, onLongPress }: TextBubbleProps) {
+  const navigation = useAppNavigation();
   const color = isOwn ? 'on-primary' : 'foreground';
   const linkColor = isOwn ? 'on-primary' : 'primary';
-  const segments = splitWebLinks(text);
   // VoiceOver reads the bubble as one element, so it reaches a link only as an action.
-  const linkActions = segments.flatMap(({ text: run, url }) =>
-    url ? { name: url, label: `Open ${run}` } : [],
-  );
+  const actions = [
+    { name: 'longpress', label: 'Options', onAction: onLongPress },
+    ...listLinkActions(text, navigation),
+  ];
 
   return (
     <Pressable
       accessibilityHint={accessibilityHint}
-      accessibilityActions={[{ name: 'longpress', label: 'Options' }, ...linkActions]}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        actionName === 'longpress' ? onLongPress() : void confirmAndOpenLink(actionName)
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(({ name }) => name === nativeEvent.actionName)?.onAction()
       }
       onLongPress={onLongPress}
       className={mergeClasses(
@@ -48,7 +67,7 @@ export function TextBubble({ text, isOwn, accessibilityHint, onLongPress }: Text
       )}
     >
       <Text color={color}>
-        {segments.map(({ text: run, url }, index) =>
+        {splitWebLinks(text).map(({ text: run, url }, index) =>
           url ? (
             <Text
               key={index}

@@ -5,6 +5,7 @@ import type { MediaSource } from '@/adapters/media-picker';
 import { Notice, Spinner, Text } from '@/components/ui';
 import { MAX_POST_MEDIA_COUNT } from '@/constants/composer';
 import { createMediaSourceActions } from '@/hooks/media/use-media-picker';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { showActionSheet } from '@/stores/action-sheet.store';
 import type { DraftMedia } from '@/utils/media/draft-media';
 
@@ -23,6 +24,9 @@ interface DraftMediaFieldProps {
 /** The photos and videos of a new post, with their count and the ways to add more. */
 export function DraftMediaField({ items, isPreparing, error, onChange, onAdd }: DraftMediaFieldProps) {
   const isEmpty = items.length === 0;
+  const status = isPreparing ? 'Getting your files ready…' : `${items.length} of ${MAX_POST_MEDIA_COUNT}`;
+  const showsPrompt = isEmpty && !isPreparing;
+  useAnnouncement(showsPrompt ? undefined : status);
 
   function showSources() {
     showActionSheet({
@@ -33,15 +37,15 @@ export function DraftMediaField({ items, isPreparing, error, onChange, onAdd }: 
 
   return (
     <>
-      {isEmpty && !isPreparing ? (
+      {showsPrompt ? (
         <MediaPrompt onSelect={onAdd} />
       ) : (
         <View className="-mx-4 -mb-3">
           {isEmpty ? <MediaRowSkeleton /> : <DraftMediaRow items={items} onChange={onChange} />}
           <View className="-mt-1.5 min-h-11 flex-row items-center gap-2 px-4">
             {isPreparing && <Spinner />}
-            <Text variant="small" color="foreground-muted" aria-live="polite" className="flex-1 py-2">
-              {isPreparing ? 'Getting your files ready…' : `${items.length} of ${MAX_POST_MEDIA_COUNT}`}
+            <Text variant="small" color="foreground-muted" className="flex-1 py-2">
+              {status}
               {!isPreparing && items.length > 1 && ' · Hold to reorder'}
             </Text>
             {!isPreparing && items.length < MAX_POST_MEDIA_COUNT && (

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button, Text } from '@/components/ui';
 import { useBackHandler } from '@/hooks/navigation/use-back-handler';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { closeDialog, useDialogStore } from '@/stores/dialog.store';
 import { durations } from '@/theme';
 
@@ -14,6 +15,7 @@ export function DialogHost() {
   const dialog = useDialogStore((state) => state.dialog);
 
   useBackHandler(dialog !== null, cancelDialog);
+  useAnnouncement(dialog?.title);
 
   useEffect(() => {
     if (dialog) Keyboard.dismiss();

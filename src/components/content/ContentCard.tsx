@@ -61,6 +61,8 @@ export function ContentCard({
       disabled={!preview && !onLongPress}
       onPress={preview && (() => openContent(navigation, card))}
       onLongPress={onLongPress}
+      accessibilityActions={onLongPress && [{ name: 'longpress', label: 'Options' }]}
+      onAccessibilityAction={onLongPress}
       className={mergeClasses(
         'rounded-bubble p-1.5 active:opacity-80',
         !coverUrl && 'flex-row items-center',

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Avatar, Button, IconBadge, Notice, Text } from '@/components/ui';
 import type { BuddyState, InviteSource, Person } from '@/dtos';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRedeemInvite } from '@/queries/invite/use-invite';
 import { getErrorMessage } from '@/services/api-error';
@@ -53,6 +54,7 @@ export function Invitation({ owner: { user, relationship }, code, source }: Invi
   const me = useMe();
   const redemption = useRedeemInvite(user.id);
   const { icon, title, message, actionLabel } = describeState(relationship.buddy, user.displayName);
+  useAnnouncement(title);
 
   return (
     <>
@@ -62,7 +64,7 @@ export function Invitation({ owner: { user, relationship }, code, source }: Invi
           <IconBadge icon={icon} tone="accent" size={52} className="z-10 -mx-3 border-4 border-background" />
           <Avatar name={user.displayName} url={user.avatarUrl} size={AVATAR_SIZE} />
         </View>
-        <Text role="heading" aria-live="polite" variant="title" className="text-center">
+        <Text role="heading" variant="title" className="text-center">
           {title}
         </Text>
         <Text variant="smallStrong" color="primary">

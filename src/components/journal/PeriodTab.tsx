@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { EmptyState, IconButton, Text } from '@/components/ui';
 import { useToday } from '@/hooks/journal/use-today';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Entry } from '@/utils/journal/entry';
 import {
   formatPeriod,
@@ -35,6 +36,8 @@ function PeriodStepper({
   hasNext,
   onChange,
 }: PeriodStepperProps) {
+  useAnnouncement(title);
+
   return (
     <View className="-mx-2.5 -mb-2 flex-row items-center">
       <IconButton
@@ -43,7 +46,7 @@ function PeriodStepper({
         variant="plain"
         onPress={() => onChange(getPeriod(kind, shiftDate(firstDate, -1)))}
       />
-      <Text role="heading" aria-live="polite" variant="bodyStrong" className="flex-1 text-center">
+      <Text role="heading" variant="bodyStrong" className="flex-1 text-center">
         {title}
       </Text>
       <IconButton

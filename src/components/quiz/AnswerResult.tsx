@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Card, Icon, IconBadge, Tag, Text } from '@/components/ui';
 import type { QuizResult } from '@/dtos';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 function LevelUpCard({ level }: { level: number }) {
@@ -26,6 +27,8 @@ export function AnswerResult({ result }: { result: QuizResult }) {
   const navigation = useAppNavigation();
   const { correct, article } = result;
   const color = correct ? 'primary' : 'accent';
+  const verdict = correct ? 'That’s right.' : 'Not quite.';
+  useAnnouncement(`${verdict} ${result.explanation}`);
 
   return (
     <Animated.View entering={FadeInDown}>
@@ -33,7 +36,7 @@ export function AnswerResult({ result }: { result: QuizResult }) {
         <Card className={correct ? 'gap-1 bg-primary-soft' : 'gap-1 bg-accent-soft'}>
           <View className="flex-row items-center justify-between gap-2">
             <Text variant="bodyStrong" color={color}>
-              {correct ? 'That’s right.' : 'Not quite.'}
+              {verdict}
             </Text>
             {result.xp > 0 && <Tag tone="surface" label={`You earned ${result.xp} XP`} />}
           </View>

@@ -8,8 +8,11 @@ import type { MediaSource } from '@/adapters/media-picker';
 import { StoryGradient } from '@/components/story/StoryGradient';
 import { Button, Icon, IconButton, Notice, Scrim, Spinner, Text } from '@/components/ui';
 import { createMediaSourceActions } from '@/hooks/media/use-media-picker';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { layout } from '@/theme';
+
+const PREPARING_MESSAGE = 'Getting your file ready…';
 
 interface StorySourcePickerProps {
   isPreparing: boolean;
@@ -22,6 +25,7 @@ interface StorySourcePickerProps {
 export function StorySourcePicker({ isPreparing, error, onSelect, onClose }: StorySourcePickerProps) {
   const paddingTop = useSafeAreaInsets().top + layout.gap;
   const paddingBottom = useBottomInset();
+  useAnnouncement(isPreparing ? PREPARING_MESSAGE : undefined);
 
   return (
     <View className="flex-1">
@@ -41,9 +45,9 @@ export function StorySourcePicker({ isPreparing, error, onSelect, onClose }: Sto
             <Text role="heading" variant="title" color="on-picture" className="text-center">
               Share a moment
             </Text>
-            <Text color="on-picture" aria-live="polite" className="min-h-11 max-w-[300px] text-center">
+            <Text color="on-picture" className="min-h-11 max-w-[300px] text-center">
               {isPreparing
-                ? 'Getting your file ready…'
+                ? PREPARING_MESSAGE
                 : 'Your story stays for 24 hours. After that, only you can see it.'}
             </Text>
           </View>

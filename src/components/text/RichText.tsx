@@ -1,8 +1,9 @@
 import type { ComponentProps } from 'react';
 
 import { Text } from '@/components/ui';
+import { openTextLink } from '@/hooks/navigation/open-text-link';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { segmentText, type TextSegment } from '@/utils/text-segments';
+import { segmentText } from '@/utils/text-segments';
 
 type TextProps = ComponentProps<typeof Text>;
 
@@ -14,11 +15,6 @@ interface RichTextProps extends TextProps {
 /** Members' text with tappable hashtags and mentions; `children` follow it inline. */
 export function RichText({ text, linkColor = 'primary', children, ...textProps }: RichTextProps) {
   const navigation = useAppNavigation();
-
-  function openLink(segment: TextSegment) {
-    if (segment.kind === 'hashtag') navigation.push('Hashtag', { tag: segment.tag });
-    if (segment.kind === 'mention') navigation.push('Profile', { handle: segment.handle });
-  }
 
   return (
     <Text {...textProps}>
@@ -32,7 +28,7 @@ export function RichText({ text, linkColor = 'primary', children, ...textProps }
             variant={textProps.variant}
             color={linkColor}
             className="font-semibold"
-            onPress={() => openLink(segment)}
+            onPress={() => openTextLink(navigation, segment)}
           >
             {segment.text}
           </Text>

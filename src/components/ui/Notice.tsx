@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import { Pressable, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { mergeClasses } from '@/theme';
 
 import type { ButtonAction } from './Button';
@@ -27,6 +28,10 @@ interface NoticeProps {
 /** An inline note or banner; the `danger` tone is announced as an alert. */
 export function Notice({ message, title, icon = Info, tone = 'muted', action, className }: NoticeProps) {
   const { containerClass, contentColor } = noticeStyles[tone];
+  const isAlert = tone === 'danger';
+  const fullText = title ? `${title} ${message}` : message;
+  useAnnouncement(isAlert ? fullText : undefined);
+
   return (
     <View
       className={mergeClasses(
@@ -39,8 +44,7 @@ export function Notice({ message, title, icon = Info, tone = 'muted', action, cl
       {/* The action moves below a message that would be narrower than its basis. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-2">
         <Text
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isAlert ? 'alert' : undefined}
           variant="small"
           color={contentColor}
           className="shrink grow basis-28"

@@ -10,6 +10,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@/hooks/navigation/use-back-handler';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { registerOpenSheet } from '@/stores/sheet.store';
 import { layout } from '@/theme';
@@ -55,6 +56,7 @@ export function Sheet({ visible, onClose, title, trailing, children }: SheetProp
   const paddingBottom = useBottomInset();
 
   useBackHandler(visible, onClose);
+  useAnnouncement(visible ? title : undefined);
   useEffect(() => (visible ? registerOpenSheet() : undefined), [visible]);
 
   useEffect(() => {

@@ -1,13 +1,18 @@
-import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+import { ActivityIndicator, View, type ViewProps } from 'react-native';
 
 import { useThemeColors, type ColorToken } from '@/theme';
 
-interface SpinnerProps extends ActivityIndicatorProps {
+interface SpinnerProps extends ViewProps {
   color?: ColorToken;
+  size?: 'small' | 'large';
 }
 
-/** The platform's activity indicator in a theme color. */
-export function Spinner({ color = 'primary', ...props }: SpinnerProps) {
+/** The platform's activity indicator in a theme color. It ignores `aria-*` props, so a View carries them. */
+export function Spinner({ color = 'primary', size, ...props }: SpinnerProps) {
   const colors = useThemeColors();
-  return <ActivityIndicator aria-label="Loading" color={colors[color]} {...props} />;
+  return (
+    <View accessible role="progressbar" aria-label="Loading" {...props}>
+      <ActivityIndicator aria-hidden size={size} color={colors[color]} />
+    </View>
+  );
 }

@@ -52,7 +52,7 @@ export function PostViewer({ post, initialMediaIndex }: { post: Post; initialMed
             </Text>
           </View>
           {post.media.length > 1 && (
-            <Text variant="smallStrong" color="on-picture" aria-live="polite">
+            <Text variant="smallStrong" color="on-picture">
               {`${mediaIndex + 1} of ${post.media.length}`}
             </Text>
           )}

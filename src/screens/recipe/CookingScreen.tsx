@@ -13,6 +13,7 @@ import { IngredientChecklist } from '@/components/recipe/IngredientChecklist';
 import { OtherStepTimers } from '@/components/recipe/OtherStepTimers';
 import { Button, IconButton, Sheet, StepBar, Text } from '@/components/ui';
 import type { Recipe } from '@/dtos';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRecipe } from '@/queries/knowledge/use-work';
 import { clearCookingProgress } from '@/stores/cooking.store';
@@ -21,6 +22,8 @@ import { showToast } from '@/stores/toast.store';
 function CookingHeader({ recipe, stepNumber }: { recipe: Recipe; stepNumber: number }) {
   const navigation = useAppNavigation();
   const [isChecklistOpen, setIsChecklistOpen] = useState(false);
+  const stepLabel = `Step ${stepNumber} of ${recipe.steps.length}`;
+  useAnnouncement(stepLabel);
   return (
     <>
       <View className="flex-row items-center gap-2.5 px-4 py-2">
@@ -29,11 +32,9 @@ function CookingHeader({ recipe, stepNumber }: { recipe: Recipe; stepNumber: num
           <Text role="heading" variant="bodyStrong" numberOfLines={1}>
             {recipe.title}
           </Text>
-          <Text
-            aria-live="polite"
-            variant="small"
-            color="foreground-muted"
-          >{`Step ${stepNumber} of ${recipe.steps.length}`}</Text>
+          <Text variant="small" color="foreground-muted">
+            {stepLabel}
+          </Text>
         </View>
         <IconButton icon={ListChecks} label="Ingredients" onPress={() => setIsChecklistOpen(true)} />
       </View>

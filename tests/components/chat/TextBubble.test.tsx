@@ -12,3 +12,13 @@ it('lets a screen reader open a link through an action', async () => {
 
   expect(await screen.findByText('Open this link?')).toBeOnTheScreen();
 });
+
+it('lets a screen reader open a mention through an action', async () => {
+  const { onNavigate } = await renderScreen(<TextBubble isOwn text="Ask @Aylin" onLongPress={jest.fn()} />);
+
+  fireEvent(await screen.findByText('@Aylin'), 'accessibilityAction', {
+    nativeEvent: { actionName: '@Aylin' },
+  });
+
+  expect(onNavigate).toHaveBeenCalledWith('Profile', { handle: 'aylin' });
+});

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { AccessibilityInfo } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { showActionSheet } from '@/stores/action-sheet.store';
@@ -25,6 +26,12 @@ describe('confirm', () => {
     await userEvent.press(screen.getByRole('button', { name }));
 
     expect(onResult).toHaveBeenCalledWith(expected);
+  });
+
+  it('announces its title to a screen reader', async () => {
+    await openDialog();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Delete this post?');
   });
 
   it('cancels a dialog that another one replaces', async () => {

@@ -1,13 +1,16 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   Button,
   ChipRow,
   IconButton,
   MessageInput,
+  Notice,
   RemoteImage,
   SearchField,
+  Spinner,
   SwitchRow,
   TextField,
 } from '@/components/ui';
@@ -117,5 +120,31 @@ describe('RemoteImage', () => {
     expect(screen.getByLabelText('A leaf')).toHaveProp('source', [
       expect.objectContaining({ cacheKey: '/media/leaf' }),
     ]);
+  });
+});
+
+describe('for a screen reader', () => {
+  it('announces the error of a field', () => {
+    render(<TextField label="Email" error="Enter your email address." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your email address.');
+  });
+
+  it('announces a notice of a failure with its title', () => {
+    render(<Notice tone="danger" title="Not saved." message="Try again." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Not saved. Try again.');
+  });
+
+  it('does not announce an ordinary notice', () => {
+    render(<Notice message="For information only." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  it('exposes a spinner with its label', () => {
+    render(<Spinner aria-label="Exporting" />);
+
+    expect(screen.getByRole('progressbar', { name: 'Exporting' })).toBeOnTheScreen();
   });
 });
