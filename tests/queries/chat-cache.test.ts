@@ -3,20 +3,20 @@ import { renderHook } from '@testing-library/react-native';
 
 import { removeCachedChat, removeCachedChatMember } from '@/queries/chat/chat-cache';
 import { chatKeys } from '@/queries/chat/chat-keys';
-import { updateMessageDraft, useMessageDraft } from '@/stores/message-draft.store';
+import { updateTextDraft, useTextDraft } from '@/stores/text-draft.store';
 import { buildChat } from '@tests/support/chat-fixtures';
 import { buildPagedData } from '@tests/support/fixtures';
 
 const chat = buildChat();
 
-const readDraft = () => renderHook(() => useMessageDraft(chat.id)).result.current;
+const readDraft = () => renderHook(() => useTextDraft(chat.id)).result.current;
 
 let queryClient: QueryClient;
 
 beforeEach(() => {
   queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   queryClient.setQueryData(chatKeys.list('all', ''), buildPagedData([chat]));
-  updateMessageDraft(chat.id, () => 'See you at');
+  updateTextDraft(chat.id, () => 'See you at');
 });
 
 it('deletes the draft of a removed chat', () => {

@@ -4,7 +4,7 @@ import type { Chat, ChatDetail, Message, MessagePage, SeenMark } from '@/dtos';
 import { getCachedItems, removeCachedItems, updateCachedItems } from '@/queries/paged';
 import { waitForRunningFetches } from '@/queries/running-fetches';
 import { ApiError } from '@/services/api-error';
-import { updateMessageDraft } from '@/stores/message-draft.store';
+import { updateTextDraft } from '@/stores/text-draft.store';
 import { mergeSeenMark } from '@/utils/chat/thread';
 
 import { chatKeys } from './chat-keys';
@@ -50,7 +50,7 @@ export async function updateCachedSeenMark(queryClient: QueryClient, mark: SeenM
 /** Erases a chat that the member can no longer open, and its draft. Its screens show their not-found state. */
 export function removeCachedChat(queryClient: QueryClient, chatId: string): void {
   removeCachedItems<Chat>(queryClient, chatKeys.lists, (chat) => chat.id === chatId);
-  updateMessageDraft(chatId, () => '');
+  updateTextDraft(chatId, () => '');
   const error = new ApiError(404, { code: 'not_found', message: 'This chat isn’t available.' });
   for (const queryKey of [chatKeys.detail(chatId), chatKeys.thread(chatId)]) {
     queryClient.getQueryCache().find({ queryKey })?.setState({ data: undefined, status: 'error', error });
