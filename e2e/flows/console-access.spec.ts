@@ -1,7 +1,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { createMember, expect } from '../support';
-import { expectToast, fillFields, loadConsolePage, signIn, test } from '../support/console';
+import {
+  DIALOG_BUTTON_NAMES,
+  expectToast,
+  fillFields,
+  loadConsolePage,
+  openDialog,
+  signIn,
+  test,
+} from '../support/console';
 import { createPagePaths } from '../support/console-data';
 
 test('a member cannot sign in to the console', async ({ openConsole }) => {
@@ -31,7 +39,7 @@ test('unsaved input survives a navigation and an expired session', async ({ open
   await expect(page.getByRole('heading', { name: 'Half written' })).toBeVisible();
 });
 
-test('every page passes axe in both color schemes', async ({ openConsole, moderator }) => {
+test('every page and its dialog pass axe in both color schemes', async ({ openConsole, moderator }) => {
   test.slow();
   const page = await openConsole(null);
 
@@ -57,5 +65,10 @@ test('every page passes axe in both color schemes', async ({ openConsole, modera
   for (const [name, path] of Object.entries(await createPagePaths(moderator))) {
     await loadConsolePage(page, path);
     await checkPage(name);
+
+    const buttonName = DIALOG_BUTTON_NAMES[name];
+    if (!buttonName) continue;
+    await openDialog(page, buttonName);
+    await checkPage(`dialog of ${name}`);
   }
 });

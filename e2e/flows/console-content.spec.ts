@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { createMember, createUniqueName, expect, PHOTO_PATH, uploadMedia, VIDEO_PATH } from '../support';
-import { expectToast, fillFields, submitDialog, test } from '../support/console';
+import { expectToast, fillFields, openDialog, submitDialog, test } from '../support/console';
 import { createAppeal, createStaffDraft, createSubmission } from '../support/console-data';
 
 function chooseCsvFile(page: Page, text: string) {
@@ -22,6 +22,7 @@ async function deleteRecord(page: Page, name: string) {
   await page.getByRole('button', { name: `Delete ${name}` }).click();
   await submitDialog(page);
   await expectToast(page, 'Deleted');
+  await expect(page.getByRole('row', { name })).toHaveCount(0);
 }
 
 async function saveDraft(page: Page, valuesByLabel: Record<string, string>) {
@@ -50,6 +51,37 @@ test('an author’s draft is returned with a note, sent in again and published',
 
   const phone = await openApp(await createMember(), `/articles/${id}`);
   await expect(phone.getByRole('heading', { name: title })).toBeVisible();
+});
+
+test('an unpublished article is gone for members', async ({ openConsole, moderator }) => {
+  const [{ id, version }, reader] = await Promise.all([createStaffDraft(moderator), createMember()]);
+  await moderator.api.post('/staff/works/{id}/publish', {
+    path: { id },
+    body: { version, reason: 'Ready.' },
+  });
+  const page = await openConsole(moderator, `library/${id}`);
+
+  await openDialog(page, /^Unpublish/);
+  await submitDialog(page);
+
+  await expectToast(page, 'Unpublished');
+  await expect(reader.api.get('/articles/{id}', { path: { id } })).rejects.toThrow('status 404');
+});
+
+test('a new quiz question keeps its correct answer through a reordering', async ({
+  openConsole,
+  moderator,
+}) => {
+  const text = createUniqueName('Question');
+  const page = await openConsole(moderator, `questions?query=${text}`);
+  await openDialog(page, 'New question');
+  await fillFields(page, { 'Answer 1': 'Root', 'Answer 2': 'Stem', 'Answer 3': 'Flower' });
+  await page.getByLabel('Correct: answer 3').check();
+
+  await page.getByRole('button', { name: 'Move answer 3 up' }).click();
+  await submitDialog(page, { Question: text, Explanation: 'Sepals enclose a flower.' });
+
+  await expect(page.getByRole('row', { name: text })).toContainText('Answer: Flower');
 });
 
 test('the work editor keeps its text through a conflict and a refused field', async ({
@@ -120,10 +152,7 @@ test('each editor and dialog saves', async ({ openConsole, moderator }) => {
   });
   await test.step('quiz question', async () => {
     await page.goto('questions');
-    await page
-      .getByRole('button', { name: /^Edit / })
-      .first()
-      .click();
+    await openDialog(page, /^Edit /);
     await submitDialog(page);
     await expectToast(page, 'Question saved');
   });

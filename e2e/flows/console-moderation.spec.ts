@@ -1,5 +1,5 @@
 import { createMember, createPost, expect } from '../support';
-import { expectToast, submitDialog, test } from '../support/console';
+import { expectToast, openDialog, submitDialog, test } from '../support/console';
 import { createCase, createStaffDraft, removeContent } from '../support/console-data';
 
 test('a post reported in the app is removed in the console', async ({ openApp, openConsole, moderator }) => {
@@ -24,6 +24,46 @@ test('a post reported in the app is removed in the console', async ({ openApp, o
 
   await expect(page.getByText(`Removed by @${moderator.handle}`)).toBeVisible();
   await expect(reader.api.get('/posts/{id}', { path: { id: post.id } })).rejects.toThrow('status 404');
+});
+
+test('a warning reaches the author with its reason', async ({ openConsole, moderator }) => {
+  const { id, author } = await createCase(moderator);
+  const page = await openConsole(moderator, `reports/${id}`);
+
+  await openDialog(page, /^Warn/);
+  await submitDialog(page, { Reason: 'Please post this only once.' });
+
+  await expectToast(page, 'Warned');
+  const { items } = await author.api.get('/me/moderation-notices');
+  expect(items).toMatchObject([{ kind: 'warning', reason: 'Please post this only once.' }]);
+});
+
+test('a restored post is visible again', async ({ openConsole, moderator }) => {
+  const [{ id, post }, reader] = await Promise.all([createCase(moderator), createMember()]);
+  await removeContent(moderator, id);
+  const page = await openConsole(moderator, `reports/${id}`);
+
+  await openDialog(page, /^Restore/);
+  await submitDialog(page);
+
+  await expectToast(page, 'Restored');
+  expect(await reader.api.get('/posts/{id}', { path: { id: post.id } })).toMatchObject({ id: post.id });
+});
+
+test('a member is hidden until their suspension is lifted', async ({ openConsole, moderator }) => {
+  const [member, reader] = await Promise.all([createMember(), createMember()]);
+  const { id } = await createPost(member);
+  const page = await openConsole(moderator, `members/${member.id}`);
+
+  await openDialog(page, /^Suspend/);
+  await submitDialog(page);
+  await expectToast(page, 'Account suspended');
+  await expect(reader.api.get('/posts/{id}', { path: { id } })).rejects.toThrow('status 404');
+
+  await openDialog(page, /^Lift suspension/);
+  await submitDialog(page);
+  await expectToast(page, 'Suspension lifted');
+  expect(await reader.api.get('/posts/{id}', { path: { id } })).toMatchObject({ id });
 });
 
 test('a decision on a case that another moderator has closed is explained', async ({

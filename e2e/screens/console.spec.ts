@@ -3,7 +3,15 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { captureColorSchemes, expect, logInDemoMember } from '../support';
-import { DESKTOP_VIEWPORT, loadConsolePage, submitDialog, TABLET_VIEWPORT, test } from '../support/console';
+import {
+  DESKTOP_VIEWPORT,
+  DIALOG_BUTTON_NAMES,
+  loadConsolePage,
+  openDialog,
+  submitDialog,
+  TABLET_VIEWPORT,
+  test,
+} from '../support/console';
 import { createPagePaths } from '../support/console-data';
 
 async function capturePage(page: Page, name: string) {
@@ -18,18 +26,16 @@ test('console pages', async ({ openConsole }) => {
   for (const [name, pagePath] of Object.entries(await createPagePaths(moderator))) {
     await loadConsolePage(page, pagePath);
     await capturePage(page, name);
+
+    const buttonName = DIALOG_BUTTON_NAMES[name];
+    if (!buttonName) continue;
+    await openDialog(page, buttonName);
+    await capturePage(page, `${name}-dialog`);
   }
 });
 
-test('console dialogs and states', async ({ openConsole }) => {
-  const page = await openConsole(await logInDemoMember('moderator'), 'questions');
-  await page
-    .getByRole('button', { name: /^Edit / })
-    .first()
-    .click();
-  await capturePage(page, 'question-editor');
-
-  await page.goto('spots/import');
+test('console states', async ({ openConsole }) => {
+  const page = await openConsole(await logInDemoMember('moderator'), 'spots/import');
   await page.getByLabel('CSV file').setInputFiles(path.join(__dirname, '../../server/dev/demo/spots.csv'));
   await expect(page.getByRole('table')).toBeVisible();
   await capturePage(page, 'spot-import-preview');

@@ -7,6 +7,19 @@ import { createMember, type Member } from './members';
 export const DESKTOP_VIEWPORT = { width: 1360, height: 860 };
 export const TABLET_VIEWPORT = { width: 768, height: 1024 };
 
+/** The button that opens a page's dialog, by the page's name in `createPagePaths`. */
+export const DIALOG_BUTTON_NAMES: Partial<Record<string, RegExp>> = {
+  overview: /^Sign out/,
+  case: /^Remove/,
+  member: /^Change role/,
+  spots: /^New spot/,
+  terpenes: /^Edit /,
+  cannabinoids: /^Edit /,
+  questions: /^Edit /,
+  schedule: /^Edit /,
+  alerts: /^New alert/,
+};
+
 interface Fixtures {
   /** A moderator whom no other test uses. */
   moderator: Member;
@@ -27,6 +40,12 @@ export async function fillFields(
 export async function signIn(page: Page, { email, password }: Member): Promise<void> {
   await fillFields(page, { Email: email, Password: password });
   await page.keyboard.press('Enter');
+}
+
+/** Presses the first button called `buttonName`, and waits for its dialog. */
+export async function openDialog(page: Page, buttonName: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name: buttonName }).first().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
 }
 
 /** Fills the open dialog, with a reason, and submits it. */
