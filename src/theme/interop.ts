@@ -1,8 +1,6 @@
-import { BlurView } from 'expo-blur';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { cssInterop } from 'nativewind';
 
 cssInterop(Image, { className: 'style' });
-cssInterop(BlurView, { className: 'style' });
 cssInterop(LinearGradient, { className: 'style' });
