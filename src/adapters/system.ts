@@ -8,7 +8,7 @@ export interface SystemAdapter {
   clearImageCaches(): Promise<void>;
 }
 
-/** System services on React Native, expo-sharing and expo-image. */
+/** System services on React Native and expo-image. */
 export const nativeSystem: SystemAdapter = {
   openSettings: () => Linking.openSettings(),
   async shareText(text) {

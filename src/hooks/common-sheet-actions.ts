@@ -1,22 +1,17 @@
-import { setStringAsync } from 'expo-clipboard';
 import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import type { ContentStatus, UserSummary } from '@/dtos';
+import { copyText } from '@/services/clipboard.service';
 import type { SheetAction } from '@/stores/action-sheet.store';
 import { openReportSheet, type ReportSubject } from '@/stores/report-sheet.store';
-import { showToast } from '@/stores/toast.store';
 import { getTargetNoun } from '@/utils/moderation/moderation-text';
 
 /** Creates the menu entry that copies `text`. */
 export function createCopyAction(text: string): SheetAction {
-  async function copyText() {
-    await setStringAsync(text);
-    showToast('Copied');
-  }
-  return { label: 'Copy text', icon: Copy, onPress: copyText };
+  return { label: 'Copy text', icon: Copy, onPress: () => copyText(text, 'Copied') };
 }
 
 /** Creates the menu entry that blocks `user` with the result of `useBlockMember`. */

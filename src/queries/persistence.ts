@@ -12,7 +12,7 @@ interface StoredQuery {
 
 /** Increase it when a persisted response changes its shape. */
 const CACHE_FORMAT_VERSION = 1;
-// In characters of JSON. Android gives AsyncStorage 6 MB in all, and unsent items must always fit.
+// In characters of JSON. Android limits the size of AsyncStorage, and unsent items must always fit.
 const MAX_RECORD_LENGTH = 250_000;
 const MAX_CACHE_LENGTH = 1_500_000;
 

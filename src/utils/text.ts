@@ -15,3 +15,8 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Returns `text` in lower case and without accents, for comparing it with a search term. */
+export function foldCaseAndAccents(text: string): string {
+  return text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+}

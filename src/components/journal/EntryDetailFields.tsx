@@ -1,27 +1,16 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Chip, FormTextField, Icon, ListRow, RowGroup, Text } from '@/components/ui';
+import { Chip, ChipField, FormTextField, Icon, ListRow, RowGroup, Text } from '@/components/ui';
 import { AROMAS } from '@/constants/aromas';
 import { METHODS, UNITS } from '@/constants/journal';
 import type { EntryFormControl } from '@/hooks/journal/use-entry-editor';
 import { aromaColors } from '@/theme';
 import { capitalise } from '@/utils/capitalise';
-import { toggleItem } from '@/utils/journal/form';
-
-function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
-  return (
-    <View className="gap-0.5">
-      <Text variant="smallStrong">{label}</Text>
-      <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-2">
-        {children}
-      </View>
-    </View>
-  );
-}
+import { toggleItem } from '@/utils/toggle-item';
 
 /** The optional product, method, amount and aromas, collapsed while the entry has none. */
 export function EntryDetailFields({ control }: { control: EntryFormControl }) {
@@ -52,7 +41,7 @@ export function EntryDetailFields({ control }: { control: EntryFormControl }) {
         label="Product"
         placeholder="Its name, if you know it"
       />
-      <ChipGroup label="Method">
+      <ChipField label="Method">
         {METHODS.map((option) => (
           <Chip
             key={option}
@@ -61,7 +50,7 @@ export function EntryDetailFields({ control }: { control: EntryFormControl }) {
             onPress={() => setMethod(option === method ? null : option)}
           />
         ))}
-      </ChipGroup>
+      </ChipField>
       <FormTextField
         control={control}
         name="amount"
@@ -80,7 +69,7 @@ export function EntryDetailFields({ control }: { control: EntryFormControl }) {
           />
         ))}
       </View>
-      <ChipGroup label="Aromas">
+      <ChipField label="Aromas">
         {AROMAS.map((aroma) => (
           <Chip
             key={aroma}
@@ -90,7 +79,7 @@ export function EntryDetailFields({ control }: { control: EntryFormControl }) {
             onPress={() => setAromas(toggleItem(aromas, aroma))}
           />
         ))}
-      </ChipGroup>
+      </ChipField>
     </>
   );
 }

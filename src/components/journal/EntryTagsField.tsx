@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Chip, IconButton, TextField } from '@/components/ui';
 import type { EntryFormControl } from '@/hooks/journal/use-entry-editor';
 import { useJournalState } from '@/queries/journal/use-journal';
-import { toggleItem } from '@/utils/journal/form';
 import { addTags, countTags, suggestTags } from '@/utils/journal/tags';
+import { toggleItem } from '@/utils/toggle-item';
 
 /** Chooses tags from suggestions, or takes new ones that end with a comma or the return key. */
 export function EntryTagsField({ control }: { control: EntryFormControl }) {

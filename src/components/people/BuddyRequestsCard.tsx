@@ -6,6 +6,7 @@ import { AvatarStack, Card, CountBadge, Icon, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { flattenPages } from '@/queries/paged';
 import { useBuddies } from '@/queries/people/use-people';
+import { getFirstName } from '@/utils/chat/chat-text';
 
 const NAMED_REQUESTER_COUNT = 2;
 
@@ -17,7 +18,7 @@ export function BuddyRequestsCard({ pollIntervalMs }: { pollIntervalMs?: number 
   if (requesters.length === 0) return null;
 
   const namedRequesters = requesters.slice(0, NAMED_REQUESTER_COUNT);
-  const names = namedRequesters.map(({ displayName }) => displayName.split(' ')[0]);
+  const names = namedRequesters.map(({ displayName }) => getFirstName(displayName));
 
   return (
     <Card

@@ -18,7 +18,6 @@ const COLUMN_CLASSES = ['pb-[3px] pr-0.5', 'px-px pb-[3px]', 'pb-[3px] pl-0.5'];
 
 interface PostGridProps extends PostListProps, Pick<ScrollViewProps, 'onScroll'> {
   showsOfflineBanner?: boolean;
-  onRefresh?: () => void;
 }
 
 /** Paged square thumbnails in three columns; each opens its post. */

@@ -17,7 +17,6 @@ export interface PostListProps {
   empty: ReactElement;
   header?: ReactElement;
   onRefresh?: () => void;
-  showsOfflineBanner?: boolean;
 }
 
 function findPlayingIndex(viewableItems: ViewToken<Post>[]): number | null {

@@ -3,9 +3,8 @@ import { useController } from 'react-hook-form';
 
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormScreen, ScreenHeader } from '@/components/containers';
-import { ChipField } from '@/components/profile/ChipField';
 import { PicturePicker } from '@/components/profile/PicturePicker';
-import { Chip, FieldError, FormTextField } from '@/components/ui';
+import { Chip, ChipField, FieldError, FormTextField } from '@/components/ui';
 import { PRODUCT_CATEGORIES, PRODUCT_CATEGORY_LABELS } from '@/constants/product';
 import { PROFILE_LIMITS } from '@/constants/profile';
 import type { Product } from '@/dtos';
@@ -66,7 +65,7 @@ export function ProductForm({ title, product }: { title: string; product?: Produ
       />
       <FieldError message={image.fieldState.error?.message} />
       <FormTextField control={control} name="name" label="Name" />
-      <ChipField label="Category" error={category.fieldState.error?.message}>
+      <ChipField role="radiogroup" label="Category" error={category.fieldState.error?.message}>
         {PRODUCT_CATEGORIES.map((value) => (
           <Chip
             key={value}

@@ -10,6 +10,7 @@ import { INTEREST_IMAGES } from '@/constants/interest-images';
 import type { Interest } from '@/dtos';
 import { useInterests } from '@/queries/profile/use-interests';
 import { useThemeColors } from '@/theme';
+import { toggleItem } from '@/utils/toggle-item';
 
 const GRID_CLASSES = '-m-[5px] flex-row flex-wrap';
 const CELL_CLASSES = 'w-1/2 p-[5px]';
@@ -23,11 +24,6 @@ interface InterestGridProps {
 export function InterestGrid({ selectedIds, onChange }: InterestGridProps) {
   const interestsQuery = useInterests();
 
-  function toggleInterest(interestId: string) {
-    const isSelected = selectedIds.includes(interestId);
-    onChange(isSelected ? selectedIds.filter((id) => id !== interestId) : [...selectedIds, interestId]);
-  }
-
   return (
     <QueryView query={interestsQuery} skeleton={<InterestGridSkeleton />}>
       {(interests) => (
@@ -37,7 +33,7 @@ export function InterestGrid({ selectedIds, onChange }: InterestGridProps) {
               <InterestTile
                 interest={interest}
                 isSelected={selectedIds.includes(interest.id)}
-                onPress={() => toggleInterest(interest.id)}
+                onPress={() => onChange(toggleItem(selectedIds, interest.id))}
               />
             </View>
           ))}

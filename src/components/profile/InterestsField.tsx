@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
 
-import { Chip, Notice, Spinner } from '@/components/ui';
+import { Chip, ChipField, Notice, Spinner } from '@/components/ui';
 import { useInterests } from '@/queries/profile/use-interests';
-
-import { ChipField } from './ChipField';
+import { toggleItem } from '@/utils/toggle-item';
 
 /** The `interests` field of the surrounding `FormProvider`. */
 export function InterestsField() {
@@ -21,11 +20,14 @@ export function InterestsField() {
           className="flex-1"
         />
       )}
-      {interests?.map(({ id, name }) => {
-        const isSelected = selectedIds.includes(id);
-        const toggledIds = isSelected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id];
-        return <Chip key={id} label={name} selected={isSelected} onPress={() => onChange(toggledIds)} />;
-      })}
+      {interests?.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          selected={selectedIds.includes(id)}
+          onPress={() => onChange(toggleItem(selectedIds, id))}
+        />
+      ))}
     </ChipField>
   );
 }

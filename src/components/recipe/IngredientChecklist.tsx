@@ -4,18 +4,11 @@ import { Button, CheckMark, Text } from '@/components/ui';
 import type { Recipe } from '@/dtos';
 import { setCheckedIngredients, useCookingStore } from '@/stores/cooking.store';
 import { mergeClasses } from '@/theme';
+import { toggleItem } from '@/utils/toggle-item';
 
 /** A recipe's ingredients as checkboxes whose state is kept on the phone. */
 export function IngredientChecklist({ recipe }: { recipe: Recipe }) {
   const checkedIndexes = useCookingStore((state) => state.checkedIngredients[recipe.id]) ?? [];
-
-  function toggleIngredient(index: number) {
-    const otherIndexes = checkedIndexes.filter((checkedIndex) => checkedIndex !== index);
-    setCheckedIngredients(
-      recipe.id,
-      checkedIndexes.includes(index) ? otherIndexes : [...otherIndexes, index],
-    );
-  }
 
   return (
     <View>
@@ -26,7 +19,7 @@ export function IngredientChecklist({ recipe }: { recipe: Recipe }) {
             key={index}
             role="checkbox"
             aria-checked={isChecked}
-            onPress={() => toggleIngredient(index)}
+            onPress={() => setCheckedIngredients(recipe.id, toggleItem(checkedIndexes, index))}
             className="min-h-11 flex-row items-center gap-3 py-1.5 active:opacity-70"
           >
             <CheckMark checked={isChecked} />

@@ -13,7 +13,7 @@ const variantClasses = {
   caption: 'font-medium text-caption',
 };
 
-export type TextVariant = keyof typeof variantClasses;
+type TextVariant = keyof typeof variantClasses;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

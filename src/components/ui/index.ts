@@ -7,6 +7,7 @@ export * from './CharacterCounter';
 export * from './CheckMark';
 export * from './Checkbox';
 export * from './Chip';
+export * from './ChipField';
 export * from './ChipRow';
 export * from './CountBadge';
 export * from './EmptyState';

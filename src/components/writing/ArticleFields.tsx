@@ -1,7 +1,5 @@
-import { View } from 'react-native';
-
 import { VERDICT_STYLES } from '@/components/knowledge/verdicts';
-import { Chip, FieldError, Text, type ChipOption } from '@/components/ui';
+import { Chip, ChipField, type ChipOption } from '@/components/ui';
 import { SECTION_LABELS, TOPIC_SECTIONS } from '@/constants/knowledge';
 import type { ArticleSection, MythVerdict } from '@/dtos';
 
@@ -29,22 +27,18 @@ function ChoiceField<Value extends string>({
   onChange,
 }: ChoiceFieldProps<Value>) {
   return (
-    <View className="gap-0.5">
-      <Text variant="smallStrong">{label}</Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
-      <FieldError message={error} />
-    </View>
+    <ChipField role="radiogroup" label={label} error={error}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipField>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 
@@ -8,9 +7,9 @@ import { createReportAction, listEditActions } from '@/hooks/common-sheet-action
 import { runConfirmedAction } from '@/hooks/run-confirmed-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { setCachedSpot } from '@/queries/spot/spot-cache';
+import { copyText } from '@/services/clipboard.service';
 import { deleteSpot } from '@/services/spot.service';
 import type { SheetAction } from '@/stores/action-sheet.store';
-import { showToast } from '@/stores/toast.store';
 import { formatCoordinates } from '@/utils/spot/geo';
 
 /** Returns the entries of a spot's options menu. */
@@ -18,10 +17,7 @@ export function useSpotOptions(spot: Spot): SheetAction[] {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
 
-  async function copyCoordinates() {
-    await setStringAsync(formatCoordinates(spot));
-    showToast('Coordinates copied');
-  }
+  const copyCoordinates = () => copyText(formatCoordinates(spot), 'Coordinates copied');
 
   const confirmDeletion = () =>
     runConfirmedAction({

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -14,7 +13,7 @@ import { Button, IconButton, Notice, OfflineBanner } from '@/components/ui';
 import { runConfirmedAction } from '@/hooks/run-confirmed-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useOwnInvite, useRenewInvite, useShareInviteLink } from '@/queries/invite/use-invite';
-import { showToast } from '@/stores/toast.store';
+import { copyText } from '@/services/clipboard.service';
 
 /** Whoever scans the code stands beside its owner, so their request should appear without a refresh. */
 const REQUEST_POLL_INTERVAL_MS = 4000;
@@ -25,11 +24,6 @@ const skeleton = (
     <Skeleton className="h-[52px] rounded-full" />
   </SkeletonGroup>
 );
-
-async function copyLink(url: string) {
-  await setStringAsync(url);
-  showToast('Link copied', { tone: 'success' });
-}
 
 /** Shows the own QR code, and shares, copies or renews the invite link. */
 export function MyCodeScreen() {
@@ -72,7 +66,7 @@ export function MyCodeScreen() {
                 icon={Copy}
                 variant="outline"
                 className="grow"
-                onPress={() => void copyLink(invite.url)}
+                onPress={() => void copyText(invite.url, 'Link copied')}
               />
               <Button
                 compact

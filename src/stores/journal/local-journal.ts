@@ -22,7 +22,7 @@ const DRAFTS_NAME = 'drafts';
 const MAX_SAVE_ID_COUNT = 100;
 
 export type JournalStorage = Pick<EncryptedStorage, 'loadKey' | 'read' | 'write' | 'erase'>;
-export type EntryRecords = ReadonlyMap<string, EntryRecord>;
+type EntryRecords = ReadonlyMap<string, EntryRecord>;
 
 /** How far the phone has read the change feed of which journal. */
 interface SyncPosition {

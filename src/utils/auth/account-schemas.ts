@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { ACCOUNT_LIMITS as LIMITS } from '@/constants/account';
 import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/text-schema';
 
 import { birthDateSchema } from './birth-date';
 
@@ -46,14 +47,10 @@ export const handleSchema = z
   .max(LIMITS.maxHandleLength, `Use at most ${LIMITS.maxHandleLength} characters.`);
 
 /** A trimmed display name. */
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name. A nickname is fine.')
-  .refine(
-    (name) => countCharacters(name) <= LIMITS.maxDisplayNameLength,
-    `Use at most ${LIMITS.maxDisplayNameLength} characters.`,
-  );
+export const displayNameSchema = createTextSchema(LIMITS.maxDisplayNameLength).min(
+  1,
+  'Enter a name. A nickname is fine.',
+);
 
 /** What every new account provides, whichever way it signs up. */
 export const eligibilitySchema = z.object({

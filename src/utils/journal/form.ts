@@ -9,6 +9,7 @@ import {
   METHODS,
   UNITS,
 } from '@/constants/journal';
+import { createTextSchema } from '@/utils/text-schema';
 
 import { formatCount } from '../format';
 import { countCharacters } from '../text';
@@ -22,13 +23,6 @@ const AMOUNT_PATTERN = /^\d*[.,]?\d{0,3}$/;
 
 function parseAmount(text: string): number {
   return AMOUNT_PATTERN.test(text) ? Number(text.replace(',', '.')) : NaN;
-}
-
-function createTextSchema(limit: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= limit, `Use at most ${formatCount(limit)} characters.`);
 }
 
 /** Validates the editor's fields and converts them to an entry's content. Text left in `tagInput` counts as a tag. */
@@ -105,9 +99,4 @@ export function buildFormValues(content: Partial<EntryContent> & { date: string 
     unit: amount?.unit ?? 'g',
     aromas,
   };
-}
-
-/** Returns `items` without `item` if it is there, and with it otherwise. */
-export function toggleItem<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }

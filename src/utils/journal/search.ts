@@ -1,14 +1,9 @@
+import { foldCaseAndAccents } from '@/utils/text';
+
 import { formatDetails, type Entry } from './entry';
 
 // Folding thousands of notes again at each keystroke would make typing lag.
 const searchTexts = new WeakMap<Entry, string>();
-
-function foldCaseAndAccents(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-}
 
 function getSearchText(entry: Entry): string {
   const text =

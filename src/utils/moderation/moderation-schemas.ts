@@ -1,14 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_REPORT_NOTE_CHARACTERS, MAX_STATEMENT_CHARACTERS } from '@/constants/moderation';
-import { countCharacters } from '@/utils/text';
-
-function createTextSchema(characterLimit: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= characterLimit, `Use at most ${characterLimit} characters.`);
-}
+import { createTextSchema } from '@/utils/text-schema';
 
 /** The second step of the report sheet. */
 export const reportNoteSchema = z.object({ note: createTextSchema(MAX_REPORT_NOTE_CHARACTERS) });

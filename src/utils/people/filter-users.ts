@@ -1,14 +1,11 @@
 import type { UserSummary } from '@/dtos';
-
-function normalizeName(name: string): string {
-  return name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
+import { foldCaseAndAccents } from '@/utils/text';
 
 /** Returns the `users` whose handle, or a word of whose name, starts with `query`, ignoring case, accents and a leading "@". */
 export function filterUsers(users: UserSummary[], query: string): UserSummary[] {
-  const term = normalizeName(query.trim().replace(/^@/, ''));
+  const term = foldCaseAndAccents(query.trim().replace(/^@/, ''));
   return users.filter(
     ({ displayName, handle }) =>
-      handle.startsWith(term) || ` ${normalizeName(displayName)}`.includes(` ${term}`),
+      handle.startsWith(term) || ` ${foldCaseAndAccents(displayName)}`.includes(` ${term}`),
   );
 }

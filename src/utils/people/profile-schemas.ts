@@ -4,14 +4,7 @@ import { ACCOUNT_LIMITS } from '@/constants/account';
 import { PRODUCT_CATEGORIES } from '@/constants/product';
 import { PROFILE_LIMITS } from '@/constants/profile';
 import { displayNameSchema, handleSchema } from '@/utils/auth/account-schemas';
-import { countCharacters } from '@/utils/text';
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= maxLength, `Use at most ${maxLength} characters.`);
-}
+import { createTextSchema } from '@/utils/text-schema';
 
 /** The fields of the profile editor. */
 export const profileSchema = z.object({

@@ -2,17 +2,10 @@ import { z } from 'zod';
 
 import { SPOT_LIMITS } from '@/constants/map';
 import type { Spot } from '@/dtos';
-import { countCharacters } from '@/utils/text';
+import { createTextSchema } from '@/utils/text-schema';
 
 /** What a post keeps of its spot. */
 export type SpotLabel = Pick<Spot, 'id' | 'name'>;
-
-function createTextSchema(limit: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= limit, `Use at most ${limit} characters.`);
-}
 
 /** The fields of the spot form. */
 export const spotSchema = z.object({
