@@ -8,9 +8,6 @@ import (
 	"sepal/server/internal/account"
 	"sepal/server/internal/app"
 	"sepal/server/internal/apperror"
-	"sepal/server/internal/auth"
-	"sepal/server/internal/database"
-	"sepal/server/internal/model"
 )
 
 var deleteAccountCommand = command{
@@ -23,14 +20,11 @@ var deleteAccountCommand = command{
 }
 
 func deleteAccount(ctx context.Context, accounts *account.Service, email string) error {
-	user, err := database.FindRow[model.User](auth.QueryUserByEmail(accounts.DB.WithContext(ctx), email))
+	err := accounts.DeleteAccountByEmail(ctx, email)
 	if errors.Is(err, apperror.ErrNotFound) {
 		return fmt.Errorf("no account has the address %q", email)
 	}
 	if err != nil {
-		return err
-	}
-	if err := accounts.DeleteAccount(ctx, user.ID); err != nil {
 		return err
 	}
 	fmt.Printf("The account of %s is deleted. The running server mails the confirmation and purges the data.\n", email)

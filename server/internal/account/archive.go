@@ -41,22 +41,22 @@ type Archive struct {
 
 // LoadArchive reads every row of the export, so that a slow download holds no database connection.
 func (s *Service) LoadArchive(ctx context.Context, userID uuid.UUID) (Archive, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	documents, err := loadDocuments(db, userID)
 	if err != nil {
 		return Archive{}, err
 	}
-	if documents["journal"], err = s.Journal.ExportEntries(ctx, userID); err != nil {
+	if documents["journal"], err = s.journal.ExportEntries(ctx, userID); err != nil {
 		return Archive{}, err
 	}
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	documents["about"] = map[string]any{"format_version": archiveFormatVersion, "created_at": now}
 
 	// Publishing a work clears the owner of its cover.
 	files, err := database.FindRows[model.Media](media.QueryServedFiles(db).Where(`key IN (
 		SELECT key FROM media WHERE owner_id = @user
 		UNION SELECT cover->>'key' FROM `+ownRevisions+`)`, sql.Named("user", userID)).Order("created_at, key"))
-	return Archive{createdAt: now, documents: documents, files: files, media: s.Media}, err
+	return Archive{createdAt: now, documents: documents, files: files, media: s.media}, err
 }
 
 // visibleViews holds what the account may see of other members, so that the export reveals no more than the app.

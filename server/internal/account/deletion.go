@@ -8,7 +8,10 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/auth"
 	"sepal/server/internal/chat"
+	"sepal/server/internal/database"
+	"sepal/server/internal/model"
 )
 
 // unlinkSteps remove what an account contributes to other members' rows, which a cascade would leave wrong.
@@ -43,7 +46,7 @@ var unlinkSteps = []struct{ name, statement string }{
 // DeleteAccount hides the account and all its content, revokes its sessions and starts the purge.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	var events chat.PendingEvents
-	err := s.Sessions.RevokeAllSessions(ctx, userID, func(tx *gorm.DB) (err error) {
+	err := s.sessions.RevokeAllSessions(ctx, userID, func(tx *gorm.DB) (err error) {
 		if events, err = s.unlinkAccount(tx, userID); err != nil {
 			return err
 		}
@@ -52,8 +55,17 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	s.Chats.EmitEvents(events)
+	s.chats.EmitEvents(events)
 	return nil
+}
+
+// DeleteAccountByEmail is DeleteAccount for the account with the address email.
+func (s *Service) DeleteAccountByEmail(ctx context.Context, email string) error {
+	user, err := database.FindRow[model.User](auth.QueryUserByEmail(s.db.WithContext(ctx), email))
+	if err != nil {
+		return err
+	}
+	return s.DeleteAccount(ctx, user.ID)
 }
 
 // unlinkAccount is idempotent. Pass its result to EmitEvents after the commit.
@@ -63,11 +75,11 @@ func (s *Service) unlinkAccount(tx *gorm.DB, userID uuid.UUID) (chat.PendingEven
 			return nil, fmt.Errorf("unlink account: %s: %w", step.name, err)
 		}
 	}
-	return s.Chats.EraseMember(tx, userID)
+	return s.chats.EraseMember(tx, userID)
 }
 
 func (s *Service) markDeleted(tx *gorm.DB, userID uuid.UUID) error {
-	result := tx.Table("users").Where("id = ? AND deleted_at IS NULL", userID).Update("deleted_at", s.Clock.Now())
+	result := tx.Table("users").Where("id = ? AND deleted_at IS NULL", userID).Update("deleted_at", s.clock.Now())
 	if result.Error != nil {
 		return fmt.Errorf("mark account as deleted: %w", result.Error)
 	}

@@ -29,7 +29,7 @@ var confirmationMail = mail.Content{
 }
 
 func (s *Service) findDeletedUser(ctx context.Context, userID uuid.UUID) (model.User, error) {
-	return database.FindRow[model.User](s.DB.WithContext(ctx).Where("id = ? AND deleted_at IS NOT NULL", userID))
+	return database.FindRow[model.User](s.db.WithContext(ctx).Where("id = ? AND deleted_at IS NOT NULL", userID))
 }
 
 // confirmDeletion is a job of its own, so that a retried purge does not repeat the mail.
@@ -39,18 +39,18 @@ func (s *Service) confirmDeletion(ctx context.Context, payload jobPayload) error
 		return apperror.IgnoreNotFound(err)
 	}
 	if user.Email != nil {
-		if err := mail.Send(ctx, s.Mailer, *user.Email, confirmationMail); err != nil {
+		if err := mail.Send(ctx, s.mailer, *user.Email, confirmationMail); err != nil {
 			return err
 		}
 	}
-	return s.purgeJob.Enqueue(s.DB.WithContext(ctx), payload)
+	return s.purgeJob.Enqueue(s.db.WithContext(ctx), payload)
 }
 
 // enqueueOverduePurges covers the accounts whose jobs keep failing or were abandoned.
 func (s *Service) enqueueOverduePurges(ctx context.Context) error {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	payloads, err := database.FindRows[jobPayload](
-		db.Table("users").Select("id AS user_id").Where("deleted_at <= ?", s.Clock.Now().Add(-providerTimeout)))
+		db.Table("users").Select("id AS user_id").Where("deleted_at <= ?", s.clock.Now().Add(-providerTimeout)))
 	if err != nil {
 		return err
 	}
@@ -67,13 +67,13 @@ func (s *Service) purgeAccount(ctx context.Context, payload jobPayload) error {
 	if err != nil {
 		return apperror.IgnoreNotFound(err)
 	}
-	if err := s.Auth.RevokeAppleToken(ctx, user.ID); err != nil {
-		if s.Clock.Now().Sub(*user.DeletedAt) < providerTimeout {
+	if err := s.auth.RevokeAppleToken(ctx, user.ID); err != nil {
+		if s.clock.Now().Sub(*user.DeletedAt) < providerTimeout {
 			return err
 		}
-		s.Logger.Warn("purging an account whose Apple token was not revoked", "error", err)
+		s.logger.Warn("purging an account whose Apple token was not revoked", "error", err)
 	}
-	if err := s.Media.DeleteOwnerFiles(ctx, user.ID); err != nil {
+	if err := s.media.DeleteOwnerFiles(ctx, user.ID); err != nil {
 		return err
 	}
 	return s.deleteRows(ctx, user.ID)
@@ -81,7 +81,7 @@ func (s *Service) purgeAccount(ctx context.Context, payload jobPayload) error {
 
 func (s *Service) deleteRows(ctx context.Context, userID uuid.UUID) error {
 	var events chat.PendingEvents
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		// A request that was in flight during DeleteAccount may have added rows since.
 		if events, err = s.unlinkAccount(tx, userID); err != nil {
 			return err
@@ -92,7 +92,7 @@ func (s *Service) deleteRows(ctx context.Context, userID uuid.UUID) error {
 		return deleteUser(tx, userID)
 	})
 	if err == nil {
-		s.Chats.EmitEvents(events)
+		s.chats.EmitEvents(events)
 	}
 	return err
 }

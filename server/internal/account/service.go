@@ -18,23 +18,18 @@ import (
 	"sepal/server/internal/session"
 )
 
-// Dependencies holds what a Service works with.
-type Dependencies struct {
-	DB       *gorm.DB
-	Clock    clock.Clock
-	Logger   *slog.Logger
-	Queue    *jobs.Queue
-	Mailer   mail.Sender
-	Auth     *auth.Service
-	Chats    *chat.Service
-	Journal  *journal.Service
-	Media    *media.Service
-	Sessions *session.Service
-}
-
 // Service signs out, exports and deletes accounts.
 type Service struct {
-	Dependencies
+	db       *gorm.DB
+	clock    clock.Clock
+	logger   *slog.Logger
+	mailer   mail.Sender
+	auth     *auth.Service
+	chats    *chat.Service
+	journal  *journal.Service
+	media    *media.Service
+	sessions *session.Service
+
 	confirmationJob jobs.Job[jobPayload]
 	purgeJob        jobs.Job[jobPayload]
 }
@@ -44,15 +39,36 @@ type jobPayload struct {
 }
 
 // NewService returns a Service and registers its jobs.
-func NewService(dependencies Dependencies) *Service {
-	s := &Service{Dependencies: dependencies}
-	s.confirmationJob = jobs.Register(s.Queue, "account:confirmDeletion", s.confirmDeletion)
-	s.purgeJob = jobs.Register(s.Queue, "account:purge", s.purgeAccount)
-	s.Queue.Schedule("40 4 * * *", "account:enqueueOverduePurges", s.enqueueOverduePurges)
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	logger *slog.Logger,
+	queue *jobs.Queue,
+	mailer mail.Sender,
+	auth *auth.Service,
+	chats *chat.Service,
+	journal *journal.Service,
+	media *media.Service,
+	sessions *session.Service,
+) *Service {
+	s := &Service{
+		db:       db,
+		clock:    clock,
+		logger:   logger,
+		mailer:   mailer,
+		auth:     auth,
+		chats:    chats,
+		journal:  journal,
+		media:    media,
+		sessions: sessions,
+	}
+	s.confirmationJob = jobs.Register(queue, "account:confirmDeletion", s.confirmDeletion)
+	s.purgeJob = jobs.Register(queue, "account:purge", s.purgeAccount)
+	queue.Schedule("40 4 * * *", "account:enqueueOverduePurges", s.enqueueOverduePurges)
 	return s
 }
 
 // LogOutEverywhere revokes every session of userID, and with them the push tokens.
 func (s *Service) LogOutEverywhere(ctx context.Context, userID uuid.UUID) error {
-	return s.Sessions.RevokeAllSessions(ctx, userID, func(*gorm.DB) error { return nil })
+	return s.sessions.RevokeAllSessions(ctx, userID, func(*gorm.DB) error { return nil })
 }

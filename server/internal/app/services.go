@@ -61,40 +61,23 @@ type Services struct {
 }
 
 func newServices(settings config.Config, dependencies Dependencies) (Services, error) {
-	db := dependencies.DB
+	db, logger := dependencies.DB, dependencies.Logger
 	clock := clock.New(dependencies.Clock, settings.TimeZone)
 	signer := media.NewSigner(clock, settings.SigningSecret)
 
 	var s Services
-	s.Jobs = jobs.NewQueue(db, clock, dependencies.Logger)
+	s.Jobs = jobs.NewQueue(db, clock, logger)
 	s.Limiter = ratelimit.NewLimiter(dependencies.Redis, settings)
-	s.Hub = realtime.NewHub(dependencies.Redis, settings.RedisPrefix, dependencies.Logger)
+	s.Hub = realtime.NewHub(dependencies.Redis, settings.RedisPrefix, logger)
 	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret, s.Hub)
 	s.Media = media.NewService(db, clock, s.Jobs, signer, dependencies.Storage)
 	s.Cards = contentref.NewResolver(clock, signer, settings.PromotedProductsEnabled)
-	s.Notifications = notification.NewService(notification.Dependencies{
-		DB:     db,
-		Clock:  clock,
-		Logger: dependencies.Logger,
-		Queue:  s.Jobs,
-		Signer: signer,
-		Cards:  s.Cards,
-		Pusher: dependencies.Pusher,
-	})
-	s.Chats = chat.NewService(chat.Dependencies{
-		DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Emitter: s.Hub,
-	})
-	s.Moderation = moderation.NewService(moderation.Dependencies{
-		DB:                 db,
-		Clock:              clock,
-		Queue:              s.Jobs,
-		Signer:             signer,
-		Sessions:           s.Sessions,
-		Notifications:      s.Notifications,
-		Chats:              s.Chats,
-		Mailer:             dependencies.Mailer,
-		IsPromotionEnabled: settings.PromotedProductsEnabled,
-	})
+	s.Notifications = notification.NewService(db, clock, logger, s.Jobs, signer, s.Cards, dependencies.Pusher)
+	s.Chats = chat.NewService(db, clock, signer, s.Cards, s.Notifications, s.Hub)
+	s.Moderation = moderation.NewService(
+		db, clock, s.Jobs, signer, s.Sessions, s.Notifications,
+		s.Chats, dependencies.Mailer, settings.PromotedProductsEnabled,
+	)
 	s.Relationships = relationship.NewService(db, clock, s.Notifications)
 	s.Invites = relationship.NewInviteService(db, s.Relationships, signer, settings.PublicURL)
 	s.Products = product.NewService(db, clock, signer, settings.PromotedProductsEnabled)
@@ -110,13 +93,11 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	})
 	s.Profiles = profile.NewService(db, signer)
 	s.Quiz = quiz.NewService(db, clock, signer, s.Cards)
-	s.Stories = story.NewService(story.Dependencies{
-		DB: db, Clock: clock, Signer: signer, Cards: s.Cards, Notifications: s.Notifications, Chats: s.Chats,
-	})
-	authService, err := auth.NewService(settings, auth.Dependencies{
-		DB: db, Clock: clock, Queue: s.Jobs, Limiter: s.Limiter, Sessions: s.Sessions, Signer: signer,
-		Mailer: dependencies.Mailer, Google: dependencies.Google, Apple: dependencies.Apple,
-	})
+	s.Stories = story.NewService(db, clock, signer, s.Cards, s.Notifications, s.Chats)
+	authService, err := auth.NewService(
+		db, clock, s.Jobs, s.Limiter, s.Sessions, signer,
+		dependencies.Mailer, dependencies.Google, dependencies.Apple, settings,
+	)
 	if err != nil {
 		return Services{}, err
 	}
@@ -124,10 +105,10 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	if s.Journal, err = journal.NewService(db, clock, s.Jobs, settings.EncryptionSecret); err != nil {
 		return Services{}, err
 	}
-	s.Accounts = account.NewService(account.Dependencies{
-		DB: db, Clock: clock, Logger: dependencies.Logger, Queue: s.Jobs, Mailer: dependencies.Mailer,
-		Auth: s.Auth, Chats: s.Chats, Journal: s.Journal, Media: s.Media, Sessions: s.Sessions,
-	})
+	s.Accounts = account.NewService(
+		db, clock, logger, s.Jobs, dependencies.Mailer, s.Auth,
+		s.Chats, s.Journal, s.Media, s.Sessions,
+	)
 	return s, nil
 }
 

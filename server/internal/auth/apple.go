@@ -16,12 +16,12 @@ import (
 // LogInWithApple signs in the holder of an Apple id token, and creates an account for a new identity.
 // It keeps the refresh token, encrypted, for RevokeAppleToken.
 func (s *Service) LogInWithApple(ctx context.Context, input openapi.ProviderLoginRequest) (openapi.Session, error) {
-	login, err := s.prepareLogin(ctx, model.ProviderApple, s.Apple, input)
+	login, err := s.prepareLogin(ctx, model.ProviderApple, s.apple, input)
 	if err != nil {
 		return openapi.Session{}, err
 	}
 	if input.AuthorizationCode != nil {
-		refreshToken, err := s.Apple.ExchangeAuthorizationCode(ctx, *input.AuthorizationCode)
+		refreshToken, err := s.apple.ExchangeAuthorizationCode(ctx, *input.AuthorizationCode)
 		if err != nil {
 			return openapi.Session{}, translateProviderError(err)
 		}
@@ -33,10 +33,10 @@ func (s *Service) LogInWithApple(ctx context.Context, input openapi.ProviderLogi
 // RevokeAppleToken ends the account's authorisation at Apple, if it has one and Apple is configured.
 // Apple requires this when an account is deleted; call it before the purge removes the identity.
 func (s *Service) RevokeAppleToken(ctx context.Context, userID uuid.UUID) error {
-	if s.Apple == nil {
+	if s.apple == nil {
 		return nil
 	}
-	identity, err := database.FindRow[model.Identity](s.DB.WithContext(ctx).
+	identity, err := database.FindRow[model.Identity](s.db.WithContext(ctx).
 		Where("user_id = ? AND provider = ? AND encrypted_refresh_token IS NOT NULL", userID, model.ProviderApple))
 	if err != nil {
 		return apperror.IgnoreNotFound(err)
@@ -45,7 +45,7 @@ func (s *Service) RevokeAppleToken(ctx context.Context, userID uuid.UUID) error 
 	if err != nil {
 		return fmt.Errorf("read Apple refresh token: %w", err)
 	}
-	return s.Apple.RevokeRefreshToken(ctx, string(refreshToken))
+	return s.apple.RevokeRefreshToken(ctx, string(refreshToken))
 }
 
 // updateRefreshToken keeps the stored token if the sign-in brought none.

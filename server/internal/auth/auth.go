@@ -20,23 +20,18 @@ import (
 	"sepal/server/internal/session"
 )
 
-// Dependencies are the collaborators of a Service.
-type Dependencies struct {
-	DB       *gorm.DB
-	Clock    clock.Clock
-	Queue    *jobs.Queue
-	Limiter  *ratelimit.Limiter
-	Sessions *session.Service
-	Signer   *media.Signer
-	Mailer   mail.Sender
-	// Google and Apple are nil where that sign-in is not configured.
-	Google IdentityVerifier
-	Apple  AppleClient
-}
-
 // Service signs members up and in.
 type Service struct {
-	Dependencies
+	db       *gorm.DB
+	clock    clock.Clock
+	limiter  *ratelimit.Limiter
+	sessions *session.Service
+	signer   *media.Signer
+	mailer   mail.Sender
+	// google and apple are nil where that sign-in is not configured.
+	google IdentityVerifier
+	apple  AppleClient
+
 	passwords   passwordHasher
 	tokenCipher *encryption.Cipher
 	codeKey     []byte
@@ -44,7 +39,18 @@ type Service struct {
 }
 
 // NewService returns a Service and registers its jobs.
-func NewService(settings config.Config, dependencies Dependencies) (*Service, error) {
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	queue *jobs.Queue,
+	limiter *ratelimit.Limiter,
+	sessions *session.Service,
+	signer *media.Signer,
+	mailer mail.Sender,
+	google IdentityVerifier,
+	apple AppleClient,
+	settings config.Config,
+) (*Service, error) {
 	passwords, err := newPasswordHasher(settings.PasswordCost)
 	if err != nil {
 		return nil, err
@@ -57,20 +63,32 @@ func NewService(settings config.Config, dependencies Dependencies) (*Service, er
 	if err != nil {
 		return nil, err
 	}
-	service := &Service{Dependencies: dependencies, passwords: passwords, tokenCipher: tokenCipher, codeKey: codeKey}
-	service.mailCodeJob = jobs.Register(dependencies.Queue, "auth:mailCode", service.mailCode)
-	dependencies.Queue.Schedule("20 * * * *", "auth:deleteExpired", service.deleteExpiredRows)
+	service := &Service{
+		db:          db,
+		clock:       clock,
+		limiter:     limiter,
+		sessions:    sessions,
+		signer:      signer,
+		mailer:      mailer,
+		google:      google,
+		apple:       apple,
+		passwords:   passwords,
+		tokenCipher: tokenCipher,
+		codeKey:     codeKey,
+	}
+	service.mailCodeJob = jobs.Register(queue, "auth:mailCode", service.mailCode)
+	queue.Schedule("20 * * * *", "auth:deleteExpired", service.deleteExpiredRows)
 	return service, nil
 }
 
 func (s *Service) startSession(tx *gorm.DB, user model.User) (openapi.Session, error) {
-	token, err := s.Sessions.CreateSession(tx, user.ID)
-	return openapi.Session{Token: token, User: profile.PresentAccount(s.Signer, user)}, err
+	token, err := s.sessions.CreateSession(tx, user.ID)
+	return openapi.Session{Token: token, User: profile.PresentAccount(s.signer, user)}, err
 }
 
 func (s *Service) deleteExpiredRows(ctx context.Context) error {
 	for _, row := range []any{&model.MailedCode{}, &model.Nonce{}} {
-		if err := s.DB.WithContext(ctx).Where("expires_at <= ?", s.Clock.Now()).Delete(row).Error; err != nil {
+		if err := s.db.WithContext(ctx).Where("expires_at <= ?", s.clock.Now()).Delete(row).Error; err != nil {
 			return fmt.Errorf("delete expired %T: %w", row, err)
 		}
 	}

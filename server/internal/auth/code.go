@@ -26,7 +26,7 @@ const (
 // issueCode replaces the account's code of purpose and queues the mail that carries it to email.
 func (s *Service) issueCode(tx *gorm.DB, userID uuid.UUID, purpose model.CodePurpose, email string) error {
 	code := model.MailedCode{
-		ID: uuid.New(), UserID: userID, Purpose: purpose, Email: email, ExpiresAt: s.Clock.Now().Add(codeLifetime),
+		ID: uuid.New(), UserID: userID, Purpose: purpose, Email: email, ExpiresAt: s.clock.Now().Add(codeLifetime),
 	}
 	replacePrevious := clause.OnConflict{
 		Columns:   []clause.Column{{Name: "user_id"}, {Name: "purpose"}},
@@ -46,10 +46,10 @@ func (s *Service) verifyCode(
 	purpose model.CodePurpose,
 	input string,
 ) (model.MailedCode, error) {
-	code, err := database.FindRow[model.MailedCode](s.DB.WithContext(ctx).Raw(`
+	code, err := database.FindRow[model.MailedCode](s.db.WithContext(ctx).Raw(`
 		UPDATE mailed_codes SET attempt_count = attempt_count + 1
 		WHERE user_id = ? AND purpose = ? AND attempt_count < ? AND expires_at > ?
-		RETURNING *`, userID, purpose, maxCodeAttemptCount, s.Clock.Now()))
+		RETURNING *`, userID, purpose, maxCodeAttemptCount, s.clock.Now()))
 	if err != nil {
 		return model.MailedCode{}, replaceNotFound(err, errInvalidCode)
 	}

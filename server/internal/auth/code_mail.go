@@ -34,11 +34,11 @@ var codeMailContents = map[model.CodePurpose]mail.Content{
 // mailCode sends a code unless it has been used, been replaced or expired since it was issued.
 func (s *Service) mailCode(ctx context.Context, payload mailCodePayload) error {
 	code, err := database.FindRow[model.MailedCode](
-		s.DB.WithContext(ctx).Where("id = ? AND expires_at > ?", payload.CodeID, s.Clock.Now()))
+		s.db.WithContext(ctx).Where("id = ? AND expires_at > ?", payload.CodeID, s.clock.Now()))
 	if err != nil {
 		return apperror.IgnoreNotFound(err)
 	}
 	content := codeMailContents[code.Purpose]
 	content.Code = s.deriveDigits(code.ID)
-	return mail.Send(ctx, s.Mailer, code.Email, content)
+	return mail.Send(ctx, s.mailer, code.Email, content)
 }

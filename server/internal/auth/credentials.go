@@ -37,7 +37,7 @@ func (s *Service) replacePassword(
 	if err != nil {
 		return started, err
 	}
-	err = s.Sessions.RevokeAllSessions(ctx, userID, func(tx *gorm.DB) error {
+	err = s.sessions.RevokeAllSessions(ctx, userID, func(tx *gorm.DB) error {
 		user, err := profile.LockAccount(tx, userID)
 		if err != nil {
 			return err

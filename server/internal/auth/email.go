@@ -26,7 +26,7 @@ func (s *Service) ChangeEmail(
 	if err := s.confirmPassword(ctx, userID, "password", input.Password); err != nil {
 		return openapi.Me{}, err
 	}
-	isTaken, err := database.HasRow(QueryUserByEmail(s.DB.WithContext(ctx), email).Where("id <> ?", userID))
+	isTaken, err := database.HasRow(QueryUserByEmail(s.db.WithContext(ctx), email).Where("id <> ?", userID))
 	if err != nil {
 		return openapi.Me{}, err
 	}
@@ -34,7 +34,7 @@ func (s *Service) ChangeEmail(
 		return openapi.Me{}, errEmailTaken
 	}
 
-	user, err := profile.ChangeAccount(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *model.User) error {
+	user, err := profile.ChangeAccount(s.db.WithContext(ctx), userID, func(tx *gorm.DB, user *model.User) error {
 		user.PendingEmail = &email
 		if user.Email != nil && *user.Email == email {
 			user.PendingEmail = nil
@@ -44,12 +44,12 @@ func (s *Service) ChangeEmail(
 		}
 		return s.issueVerificationCode(tx, *user)
 	})
-	return profile.PresentAccount(s.Signer, user), err
+	return profile.PresentAccount(s.signer, user), err
 }
 
 // RequestEmailVerification mails a new code if an address awaits verification.
 func (s *Service) RequestEmailVerification(ctx context.Context, userID uuid.UUID) error {
-	_, err := profile.ChangeAccount(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *model.User) error {
+	_, err := profile.ChangeAccount(s.db.WithContext(ctx), userID, func(tx *gorm.DB, user *model.User) error {
 		return s.issueVerificationCode(tx, *user)
 	})
 	return err
@@ -61,14 +61,14 @@ func (s *Service) ConfirmEmailVerification(ctx context.Context, userID uuid.UUID
 	if err != nil {
 		return openapi.Me{}, err
 	}
-	user, err := profile.ChangeAccount(s.DB.WithContext(ctx), userID, func(tx *gorm.DB, user *model.User) error {
+	user, err := profile.ChangeAccount(s.db.WithContext(ctx), userID, func(tx *gorm.DB, user *model.User) error {
 		if err := consumeCode(tx, code); err != nil {
 			return err
 		}
 		user.Email, user.EmailVerified, user.PendingEmail = &code.Email, true, nil
 		return updateCredentials(tx, *user)
 	})
-	return profile.PresentAccount(s.Signer, user), err
+	return profile.PresentAccount(s.signer, user), err
 }
 
 func (s *Service) issueVerificationCode(tx *gorm.DB, user model.User) error {

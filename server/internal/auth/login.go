@@ -21,10 +21,10 @@ var passwordAttemptLimit = ratelimit.Limit{Count: 10, Period: 15 * time.Minute}
 // LogIn starts a session. An unknown address and a wrong password get the same refusal after the same work.
 func (s *Service) LogIn(ctx context.Context, input openapi.LoginRequest) (started openapi.Session, err error) {
 	email := normalizeEmail(input.Email)
-	if err := s.Limiter.CountCall(ctx, "loginByEmail", email, passwordAttemptLimit); err != nil {
+	if err := s.limiter.CountCall(ctx, "loginByEmail", email, passwordAttemptLimit); err != nil {
 		return started, err
 	}
-	user, err := database.FindRow[model.User](QueryUserByEmail(s.DB.WithContext(ctx), email))
+	user, err := database.FindRow[model.User](QueryUserByEmail(s.db.WithContext(ctx), email))
 	if apperror.IgnoreNotFound(err) != nil {
 		return started, err
 	}
@@ -32,7 +32,7 @@ func (s *Service) LogIn(ctx context.Context, input openapi.LoginRequest) (starte
 		return started, errInvalidLogin
 	}
 
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The password may have been reset during the slow comparison.
 		unchanged := QueryUserByEmail(tx, email).Where("password_hash = ?", user.PasswordHash)
 		if err := database.RequireRow(database.LockRows(unchanged, "users")); err != nil {
@@ -47,14 +47,14 @@ func (s *Service) LogIn(ctx context.Context, input openapi.LoginRequest) (starte
 // confirmPassword checks a signed-in account's password, if it has one, before a sensitive change.
 // A mismatch is an error on field, because the app signs out on a 401.
 func (s *Service) confirmPassword(ctx context.Context, userID uuid.UUID, field string, password *string) error {
-	user, err := profile.FindAccount(s.DB.WithContext(ctx), userID)
+	user, err := profile.FindAccount(s.db.WithContext(ctx), userID)
 	if err != nil || user.PasswordHash == nil {
 		return err
 	}
 	if password == nil {
 		return apperror.NewInvalidField(field, "Enter your password.")
 	}
-	if err := s.Limiter.CountCall(ctx, "confirmPassword", userID.String(), passwordAttemptLimit); err != nil {
+	if err := s.limiter.CountCall(ctx, "confirmPassword", userID.String(), passwordAttemptLimit); err != nil {
 		return err
 	}
 	if !s.passwords.matchesHash(user.PasswordHash, *password) {
@@ -65,7 +65,7 @@ func (s *Service) confirmPassword(ctx context.Context, userID uuid.UUID, field s
 
 // LogOut ends one session.
 func (s *Service) LogOut(ctx context.Context, sessionID uuid.UUID) error {
-	return s.Sessions.RevokeSession(ctx, sessionID)
+	return s.sessions.RevokeSession(ctx, sessionID)
 }
 
 // QueryUserByEmail selects the account, unless it is deleted, whose address is email in any letter case.

@@ -22,10 +22,10 @@ func (s *Service) RequestPasswordReset(ctx context.Context, input openapi.Passwo
 	if err != nil {
 		return err
 	}
-	if err := s.Limiter.CountCall(ctx, "resetByEmail", email, resetRequestLimit); err != nil {
+	if err := s.limiter.CountCall(ctx, "resetByEmail", email, resetRequestLimit); err != nil {
 		return err
 	}
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		user, err := database.FindRow[model.User](
 			database.LockRows(QueryUserByEmail(tx, email).Where("email_verified"), "users"),
 		)
@@ -45,7 +45,7 @@ func (s *Service) ConfirmPasswordReset(
 	if err := validatePassword(input.Password); err != nil {
 		return openapi.Session{}, err
 	}
-	user, err := database.FindRow[model.User](QueryUserByEmail(s.DB.WithContext(ctx), input.Email))
+	user, err := database.FindRow[model.User](QueryUserByEmail(s.db.WithContext(ctx), input.Email))
 	if err != nil {
 		return openapi.Session{}, replaceNotFound(err, errInvalidCode)
 	}

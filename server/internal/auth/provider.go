@@ -29,8 +29,8 @@ type providerLogin struct {
 
 // CreateNonce issues the value that the app asks a provider to put into its id token.
 func (s *Service) CreateNonce(ctx context.Context) (string, error) {
-	nonce := model.Nonce{Value: rand.Text(), ExpiresAt: s.Clock.Now().Add(nonceLifetime)}
-	if err := s.DB.WithContext(ctx).Create(&nonce).Error; err != nil {
+	nonce := model.Nonce{Value: rand.Text(), ExpiresAt: s.clock.Now().Add(nonceLifetime)}
+	if err := s.db.WithContext(ctx).Create(&nonce).Error; err != nil {
 		return "", fmt.Errorf("insert nonce: %w", err)
 	}
 	return nonce.Value, nil
@@ -38,7 +38,7 @@ func (s *Service) CreateNonce(ctx context.Context) (string, error) {
 
 // LogInWithGoogle signs in the holder of a Google id token, and creates an account for a new identity.
 func (s *Service) LogInWithGoogle(ctx context.Context, input openapi.ProviderLoginRequest) (openapi.Session, error) {
-	login, err := s.prepareLogin(ctx, model.ProviderGoogle, s.Google, input)
+	login, err := s.prepareLogin(ctx, model.ProviderGoogle, s.google, input)
 	if err != nil {
 		return openapi.Session{}, err
 	}
@@ -73,7 +73,7 @@ func (s *Service) findUserByIdentity(
 	provider model.IdentityProvider,
 	subject string,
 ) (model.User, error) {
-	user, err := database.FindRow[model.User](s.DB.WithContext(ctx).
+	user, err := database.FindRow[model.User](s.db.WithContext(ctx).
 		Where("id = (SELECT user_id FROM identities WHERE provider = ? AND subject = ?)", provider, subject))
 	if user.DeletedAt != nil {
 		return model.User{}, errDeletionPending
@@ -99,8 +99,8 @@ func (s *Service) buildProviderUser(verified Identity, input openapi.ProviderLog
 }
 
 func (s *Service) commitLogin(ctx context.Context, login providerLogin) (started openapi.Session, err error) {
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		validNonce := tx.Where("value = ? AND expires_at > ?", login.nonce, s.Clock.Now())
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		validNonce := tx.Where("value = ? AND expires_at > ?", login.nonce, s.clock.Now())
 		if err := consumeRow[model.Nonce](validNonce, errProviderRejected); err != nil {
 			return err
 		}

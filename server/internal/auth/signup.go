@@ -30,7 +30,7 @@ func (s *Service) SignUp(ctx context.Context, input openapi.SignUpRequest) (star
 	}
 	user.Email, user.PasswordHash = &email, &passwordHash
 
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := s.insertUser(tx, user); err != nil {
 			return err
 		}
@@ -42,10 +42,10 @@ func (s *Service) SignUp(ctx context.Context, input openapi.SignUpRequest) (star
 
 // buildUser is the only way to a new account, so that every kind of sign-up applies the age rule.
 func (s *Service) buildUser(birthDate time.Time) (model.User, error) {
-	if err := ValidateBirthDate(birthDate, s.Clock.Today()); err != nil {
+	if err := ValidateBirthDate(birthDate, s.clock.Today()); err != nil {
 		return model.User{}, err
 	}
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	return model.User{
 		ID: model.NewID(), BirthDate: birthDate, Role: openapi.RoleMember,
 		OnboardingStep: openapi.OnboardingStepProfile, RulesAcceptedAt: now, CreatedAt: now,

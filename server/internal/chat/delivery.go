@@ -22,7 +22,7 @@ func (s *Service) deliverMessage(tx *transaction, chatID uuid.UUID, draft model.
 		return openapi.Message{}, err
 	}
 	row := messageRow{Message: draft, Summary: chat.viewer.Summary}
-	row.ID, row.ChatID, row.Status, row.CreatedAt = model.NewID(), chatID, openapi.ContentStatusVisible, s.Clock.Now()
+	row.ID, row.ChatID, row.Status, row.CreatedAt = model.NewID(), chatID, openapi.ContentStatusVisible, s.clock.Now()
 	row.SequenceNumber = chat.ChangeSequenceNumber + 1
 	row.ChangeSequenceNumber = row.SequenceNumber
 
@@ -61,7 +61,7 @@ func (s *Service) recordMessage(tx *transaction, chat chatView, message model.Me
 	if message.IsStoryTag {
 		return nil // The tag's notification is pushed already.
 	}
-	return s.Notifications.EnqueueMessagePush(tx.db, notification.MessagePush{
+	return s.notifications.EnqueueMessagePush(tx.db, notification.MessagePush{
 		ChatID: chat.ID, SenderID: message.AuthorID,
 		RecipientIDs: chat.listOtherIDs(func(member memberRow) bool { return member.hasAccepted() && !member.Muted }),
 	})

@@ -43,7 +43,7 @@ func selectChatRows(db, chats *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 
 // GetChat returns a chat with the members and seen marks that viewerID may see.
 func (s *Service) GetChat(ctx context.Context, viewerID, chatID uuid.UUID) (openapi.ChatDetail, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	row, err := database.FindRow[chatRow](selectChatRows(db, visibility.QueryChat(db, viewerID, chatID), viewerID))
 	if err != nil {
 		return openapi.ChatDetail{}, err
@@ -62,7 +62,7 @@ func (s *Service) GetChat(ctx context.Context, viewerID, chatID uuid.UUID) (open
 	}
 	for index, member := range members {
 		detail.Members[index] = openapi.ChatMember{
-			User: member.PresentUser(s.Signer), Relationship: member.PresentRelationship(), IsAdmin: member.IsAdmin,
+			User: member.PresentUser(s.signer), Relationship: member.PresentRelationship(), IsAdmin: member.IsAdmin,
 		}
 	}
 	if !slices.ContainsFunc(members, func(member memberRow) bool { return member.IsAdmin && member.UserID == viewerID }) {
@@ -118,13 +118,13 @@ func (s *Service) loadLastMessages(
 
 func (s *Service) presentChat(row chatRow, others []memberRow, lastMessage *openapi.Message) openapi.Chat {
 	chat := openapi.Chat{
-		ID: row.ID, Type: row.Type, Name: row.Name, ImageURL: s.Signer.SignThumbnailURL(row.ImageKey),
+		ID: row.ID, Type: row.Type, Name: row.Name, ImageURL: s.signer.SignThumbnailURL(row.ImageKey),
 		OtherMembers: []openapi.UserSummary{}, MemberCount: len(others) + 1, LastMessage: lastMessage,
 		UnreadCount: row.UnreadCount, Muted: row.Muted, IsRequest: row.State == model.ChatMemberRequested,
 		LastActivityAt: row.LastActivityAt,
 	}
 	for _, member := range others[:min(len(others), maxListedMemberCount)] {
-		chat.OtherMembers = append(chat.OtherMembers, member.PresentUser(s.Signer))
+		chat.OtherMembers = append(chat.OtherMembers, member.PresentUser(s.signer))
 	}
 	if row.Type == openapi.ChatTypeDirect && len(others) == 1 {
 		chat.Name, chat.ImageURL = chat.OtherMembers[0].DisplayName, chat.OtherMembers[0].AvatarURL

@@ -50,7 +50,7 @@ func (s *Service) openDirectChat(tx *gorm.DB, viewerID, peerID uuid.UUID) (uuid.
 		Type:         openapi.ChatTypeDirect,
 		FirstUserID:  &pair[0],
 		SecondUserID: &pair[1],
-		CreatedAt:    s.Clock.Now(),
+		CreatedAt:    s.clock.Now(),
 	}
 	isNew, err := database.InsertOnce(tx, &chat)
 	if err != nil {

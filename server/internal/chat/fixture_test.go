@@ -50,7 +50,7 @@ func createMembers(t *testing.T) fixture {
 // recordChat starts to record events, and makes chat the one that the helpers use.
 func (f fixture) recordChat(chat openapi.Chat) fixture {
 	f.chatID, f.path, f.events = chat.ID, "/chats/"+chat.ID.String(), &eventRecorder{payloads: map[eventKey][]any{}}
-	f.App.Chats.Emitter = f.events
+	f.App.Chats.SetEmitter(f.events)
 	return f
 }
 

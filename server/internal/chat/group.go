@@ -36,7 +36,7 @@ func (s *Service) createGroup(tx *transaction, creatorID uuid.UUID, input openap
 	}
 	group := model.Chat{
 		ID: model.NewID(), Type: openapi.ChatTypeGroup, CreatorID: &creatorID, ClientID: input.ClientID,
-		Name: cmp.Or(name, defaultGroupName), CreatedAt: s.Clock.Now(),
+		Name: cmp.Or(name, defaultGroupName), CreatedAt: s.clock.Now(),
 	}
 	isNew, err := database.InsertOnce(tx.db, &group)
 	if err != nil {

@@ -29,7 +29,7 @@ func (s *Service) ListMessages(
 		return openapi.MessagePage{}, err
 	}
 	// The counter is read before the messages, so that a catch-up from it misses no change.
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	chat, err := findChat(db, viewerID, chatID)
 	if err != nil {
 		return openapi.MessagePage{}, err
@@ -53,7 +53,7 @@ func (s *Service) ListChanges(
 	viewerID, chatID uuid.UUID,
 	after int64,
 ) (openapi.ChatChanges, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	chat, err := findChat(db, viewerID, chatID)
 	if err != nil {
 		return openapi.ChatChanges{}, err

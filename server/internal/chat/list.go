@@ -22,7 +22,7 @@ func (s *Service) ListChats(
 	viewerID uuid.UUID,
 	params openapi.ListChatsParams,
 ) (openapi.ChatPage, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	chats := queryFilteredChats(db, viewerID, *cmp.Or(params.Filter, new(openapi.ChatFilterAll)))
 	if query := text.CleanQuery(params.Query); query != "" {
 		chats = restrictToName(chats, query)
@@ -90,7 +90,7 @@ func restrictToName(chats *gorm.DB, query string) *gorm.DB {
 
 // CountChats counts the unread chats and the requests of viewerID.
 func (s *Service) CountChats(ctx context.Context, viewerID uuid.UUID) (openapi.ChatCounts, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	return database.FindRow[openapi.ChatCounts](queryFilteredChats(db, viewerID, openapi.ChatFilterUnread).Select(
 		"count(*) AS unread_count, count(*) FILTER (WHERE NOT membership.muted) AS badge_count, (?) AS request_count",
 		queryFilteredChats(db, viewerID, openapi.ChatFilterRequests).Select("count(*)")))

@@ -113,7 +113,7 @@ func announceChange(tx *transaction, chatID uuid.UUID) error {
 
 // buildMember returns the row of someone who joins chat now, and so sees none of its earlier messages.
 func (s *Service) buildMember(chat model.Chat, userID uuid.UUID, state model.ChatMemberState) model.ChatMember {
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	return model.ChatMember{
 		ChatID: chat.ID, UserID: userID, State: state, SeenAt: now, LastActivityAt: now, JoinedAt: now,
 		JoinedSequenceNumber: chat.ChangeSequenceNumber, LastSeenSequenceNumber: chat.ChangeSequenceNumber,

@@ -55,7 +55,7 @@ func (s *Service) presentMessages(db *gorm.DB, readerID uuid.UUID, rows ...messa
 			refs = append(refs, *ref)
 		}
 	}
-	previews, err := s.Cards.ResolvePreviews(db, readerID, refs)
+	previews, err := s.cards.ResolvePreviews(db, readerID, refs)
 	if err != nil {
 		return nil, err
 	}
@@ -71,7 +71,7 @@ func (s *Service) presentMessages(db *gorm.DB, readerID uuid.UUID, rows ...messa
 
 func (s *Service) presentMessage(row messageRow, previews contentref.Previews) openapi.Message {
 	message := openapi.Message{
-		ID: row.ID, ChatID: row.ChatID, Sender: row.PresentUser(s.Signer), IsStoryTag: row.IsStoryTag,
+		ID: row.ID, ChatID: row.ChatID, Sender: row.PresentUser(s.signer), IsStoryTag: row.IsStoryTag,
 		DeletedForAll: row.DeletedForAll, Status: row.Status, SentAt: row.CreatedAt,
 		SequenceNumber: row.SequenceNumber, ChangeSequenceNumber: row.ChangeSequenceNumber,
 	}

@@ -11,13 +11,13 @@ import (
 
 // MarkSeen moves the seen mark of viewerID forward. The sender of an open request is not told.
 func (s *Service) MarkSeen(ctx context.Context, viewerID uuid.UUID, input openapi.SeenInput) error {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	chat, err := findChat(db, viewerID, input.ChatID)
 	if err != nil {
 		return err
 	}
 	mark := presentSeenMark(chat.viewer)
-	mark.SequenceNumber, mark.SeenAt = min(input.SequenceNumber, chat.ChangeSequenceNumber), s.Clock.Now()
+	mark.SequenceNumber, mark.SeenAt = min(input.SequenceNumber, chat.ChangeSequenceNumber), s.clock.Now()
 	result := db.Exec(`
 		UPDATE chat_members SET last_seen_sequence_number = ?, seen_at = ?
 		WHERE chat_id = ? AND user_id = ? AND last_seen_sequence_number < ?`,
@@ -32,18 +32,18 @@ func (s *Service) MarkSeen(ctx context.Context, viewerID uuid.UUID, input openap
 	if chat.viewer.hasAccepted() {
 		recipientIDs = chat.listReaderIDs()
 	}
-	s.Emitter.EmitEvent(recipientIDs, EventMessageSeen, mark)
+	s.emitter.EmitEvent(recipientIDs, EventMessageSeen, mark)
 	return nil
 }
 
 // AnnounceTyping tells the other members that viewerID is typing, unless the chat is an open request.
 func (s *Service) AnnounceTyping(ctx context.Context, viewerID uuid.UUID, input openapi.TypingInput) error {
-	chat, err := findChat(s.DB.WithContext(ctx), viewerID, input.ChatID)
+	chat, err := findChat(s.db.WithContext(ctx), viewerID, input.ChatID)
 	if err != nil || !chat.viewer.hasAccepted() {
 		return err
 	}
-	s.Emitter.EmitEvent(chat.listOtherIDs(memberRow.hasAccepted), EventTyping,
-		openapi.TypingEvent{ChatID: chat.ID, User: chat.viewer.PresentUser(s.Signer)})
+	s.emitter.EmitEvent(chat.listOtherIDs(memberRow.hasAccepted), EventTyping,
+		openapi.TypingEvent{ChatID: chat.ID, User: chat.viewer.PresentUser(s.signer)})
 	return nil
 }
 

@@ -29,24 +29,33 @@ type Emitter interface {
 	EmitEvent(userIDs []uuid.UUID, name string, payload any)
 }
 
-// Dependencies holds what a Service uses.
-type Dependencies struct {
-	DB            *gorm.DB
-	Clock         clock.Clock
-	Signer        *media.Signer
-	Cards         *contentref.Resolver
-	Notifications *notification.Service
-	Emitter       Emitter
-}
-
 // Service reads and writes chats.
 type Service struct {
-	Dependencies
+	db            *gorm.DB
+	clock         clock.Clock
+	signer        *media.Signer
+	cards         *contentref.Resolver
+	notifications *notification.Service
+	emitter       Emitter
 }
 
 // NewService returns a Service.
-func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	signer *media.Signer,
+	cards *contentref.Resolver,
+	notifications *notification.Service,
+	emitter Emitter,
+) *Service {
+	return &Service{
+		db:            db,
+		clock:         clock,
+		signer:        signer,
+		cards:         cards,
+		notifications: notifications,
+		emitter:       emitter,
+	}
 }
 
 // PendingEvents holds the socket events of a transaction that has yet to commit.
@@ -61,7 +70,7 @@ type pendingEvent struct {
 // EmitEvents sends events. Call it once their transaction has committed.
 func (s *Service) EmitEvents(events PendingEvents) {
 	for _, event := range events {
-		s.Emitter.EmitEvent(event.userIDs, event.name, event.payload)
+		s.emitter.EmitEvent(event.userIDs, event.name, event.payload)
 	}
 }
 
@@ -81,7 +90,7 @@ func (tx *transaction) addChangedEvent(chatID uuid.UUID, userIDs ...uuid.UUID) {
 
 func (s *Service) runTransaction(ctx context.Context, write func(tx *transaction) error) error {
 	var tx transaction
-	err := s.DB.WithContext(ctx).Transaction(func(db *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		tx.db = db
 		return write(&tx)
 	})

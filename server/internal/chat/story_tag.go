@@ -24,7 +24,7 @@ func (s *Service) SendStoryTags(
 	story := openapi.ContentRef{Kind: openapi.ContentKindStory, ID: storyID}
 	var chatIDs []uuid.UUID
 	for _, taggedID := range subtractIDs(taggedIDs, authorID) {
-		previews, err := s.Cards.ResolvePreviews(db, taggedID, []openapi.ContentRef{story})
+		previews, err := s.cards.ResolvePreviews(db, taggedID, []openapi.ContentRef{story})
 		if err != nil {
 			return nil, err
 		}

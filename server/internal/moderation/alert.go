@@ -43,10 +43,10 @@ func (s *Service) enqueueAlerts(tx *gorm.DB, openCase model.ModerationCase) erro
 }
 
 func (s *Service) mailAlert(ctx context.Context, payload alertPayload) error {
-	moderator, err := database.FindRow[model.User](queryModerators(s.DB.WithContext(ctx)).
+	moderator, err := database.FindRow[model.User](queryModerators(s.db.WithContext(ctx)).
 		Where("users.id = ? AND users.email IS NOT NULL AND users.email_verified", payload.ModeratorID))
 	if err != nil {
 		return apperror.IgnoreNotFound(err)
 	}
-	return mail.Send(ctx, s.Mailer, *moderator.Email, alertMail)
+	return mail.Send(ctx, s.mailer, *moderator.Email, alertMail)
 }

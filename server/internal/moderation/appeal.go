@@ -52,18 +52,18 @@ func (s *Service) AppealNotice(
 	if err != nil {
 		return openapi.ModerationNotice{}, err
 	}
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		notice, err := lockNotice(tx.Where("recipient_id = ?", memberID), noticeID)
 		if err != nil || notice.AppealText == appealText {
 			return err
 		}
-		if !canAppeal(notice, s.Clock.Now()) {
+		if !canAppeal(notice, s.clock.Now()) {
 			return errAppealUnavailable
 		}
 		notice.AppealStatus, notice.AppealText, notice.AppealedAt = new(
 			openapi.AppealStatusOpen,
 		), appealText, new(
-			s.Clock.Now(),
+			s.clock.Now(),
 		)
 		return saveNotice(tx, notice)
 	})
@@ -79,7 +79,7 @@ func (s *Service) ListAppeals(
 	moderatorID uuid.UUID,
 	params openapi.ListAppealsParams,
 ) (pagination.Page[openapi.StaffAppeal], error) {
-	appeals := queryAppeals(s.DB.WithContext(ctx)).
+	appeals := queryAppeals(s.db.WithContext(ctx)).
 		Where("(appeal_status = 'open') = ? AND recipient_id <> ?", !isClosedFilter(params.Status), moderatorID)
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
 		appeals = appeals.Where("fold_text(appeal_text) LIKE fold_text(?) OR users.handle LIKE ?",
@@ -118,7 +118,7 @@ func (s *Service) DecideAppeal(
 	if err != nil {
 		return openapi.StaffAppeal{}, err
 	}
-	appeal, err := findAppeal(s.DB.WithContext(ctx), noticeID)
+	appeal, err := findAppeal(s.db.WithContext(ctx), noticeID)
 	if err != nil {
 		return openapi.StaffAppeal{}, err
 	}
@@ -153,7 +153,7 @@ func (s *Service) closeAppeal(tx *gorm.DB, noticeID uuid.UUID, status openapi.Ap
 	if *notice.AppealStatus != openapi.AppealStatusOpen {
 		return errAppealClosed
 	}
-	notice.AppealStatus, notice.AppealResponse, notice.AppealDecidedAt = &status, cause.reason, new(s.Clock.Now())
+	notice.AppealStatus, notice.AppealResponse, notice.AppealDecidedAt = &status, cause.reason, new(s.clock.Now())
 	notice.Reversed = status == openapi.AppealStatusOverturned
 	if err := saveNotice(tx, notice); err != nil {
 		return err
@@ -184,7 +184,7 @@ func (s *Service) presentAppeal(row noticeRow) openapi.StaffAppeal {
 	notice := s.presentNotice(row)
 	return openapi.StaffAppeal{
 		ID:     row.ID,
-		Member: row.PresentUser(s.Signer),
+		Member: row.PresentUser(s.signer),
 		Appeal: *notice.Appeal,
 		Notice: notice,
 		CaseID: row.CaseID,

@@ -51,7 +51,7 @@ func (s *Service) lockOrOpenCase(
 	return database.FindRow[model.ModerationCase](tx.Raw(`
 		INSERT INTO moderation_cases (id, target_kind, target_id, author_id, priority, created_at) VALUES (?, ?, ?, ?, ?, ?)
 		ON CONFLICT (target_id) WHERE closed_at IS NULL DO UPDATE SET priority = moderation_cases.priority
-		RETURNING *`, model.NewID(), target.Kind, target.ID, authorID, priorityNormal, s.Clock.Now()))
+		RETURNING *`, model.NewID(), target.Kind, target.ID, authorID, priorityNormal, s.clock.Now()))
 }
 
 // findCase returns a case that is not about moderatorID.

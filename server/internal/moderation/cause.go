@@ -35,7 +35,7 @@ func (c cause) buildNotice(recipientID uuid.UUID, kind openapi.ModerationNoticeK
 
 // recordAudit stores no label, because the log outlives accounts and every label here would be a member's name or text.
 func (s *Service) recordAudit(tx *gorm.DB, cause cause, action, targetKind string, targetID uuid.UUID) error {
-	return audit.Record(tx, s.Clock.Now(), audit.Entry{
+	return audit.Record(tx, s.clock.Now(), audit.Entry{
 		ActorID: cause.moderatorID, Action: action, TargetKind: targetKind, TargetID: targetID, Reason: cause.reason,
 	})
 }

@@ -24,7 +24,7 @@ func (s *Service) storeCopy(tx *gorm.DB, caseID uuid.UUID, content snapshot) err
 		CaseID:    caseID,
 		Text:      strings.TrimSpace(content.Text),
 		Media:     content.Media,
-		CreatedAt: s.Clock.Now(),
+		CreatedAt: s.clock.Now(),
 	})
 	if err != nil || !isNew {
 		return err
@@ -34,9 +34,9 @@ func (s *Service) storeCopy(tx *gorm.DB, caseID uuid.UUID, content snapshot) err
 
 // eraseExpiredCopies erases the copies of the cases that closed copyRetention ago and have no open appeal.
 func (s *Service) eraseExpiredCopies(ctx context.Context) error {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	expiredCases, err := database.FindRows[model.ModerationCase](db.Select("id").
-		Where("NOT copies_erased AND closed_at <= ?", s.Clock.Now().Add(-copyRetention)).
+		Where("NOT copies_erased AND closed_at <= ?", s.clock.Now().Add(-copyRetention)).
 		Where("NOT EXISTS (SELECT FROM moderation_notices WHERE case_id = moderation_cases.id AND appeal_status = 'open')"))
 	for _, expired := range expiredCases {
 		err = errors.Join(err, db.Transaction(func(tx *gorm.DB) error { return eraseCopies(tx, expired.ID) }))

@@ -70,7 +70,7 @@ func (s *Service) DecideCase(
 	moderatorID, caseID uuid.UUID,
 	input openapi.CaseActionInput,
 ) (openapi.CaseDetail, error) {
-	found, err := findCase(s.DB.WithContext(ctx), moderatorID, caseID)
+	found, err := findCase(s.db.WithContext(ctx), moderatorID, caseID)
 	if err != nil {
 		return openapi.CaseDetail{}, err
 	}
@@ -131,7 +131,7 @@ func (s *Service) storeOutcome(
 	action openapi.CaseAction,
 	cause cause,
 ) error {
-	lockedCase.Outcome, lockedCase.ClosedAt = &action, new(s.Clock.Now())
+	lockedCase.Outcome, lockedCase.ClosedAt = &action, new(s.clock.Now())
 	lockedCase.DeciderID, lockedCase.DecisionReason = &cause.moderatorID, cause.reason
 	if err := saveCase(tx.db, lockedCase); err != nil {
 		return err

@@ -16,7 +16,7 @@ import (
 
 // GetCase returns a case that is not about moderatorID, with its copies, its reports and its author's history.
 func (s *Service) GetCase(ctx context.Context, moderatorID, caseID uuid.UUID) (openapi.CaseDetail, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	row, err := database.FindRow[caseRow](queryCaseRows(db).Where("moderation_cases.id = ?", caseID))
 	if err != nil {
 		return openapi.CaseDetail{}, err
@@ -57,7 +57,7 @@ func (s *Service) findDecider(db *gorm.DB, deciderID *uuid.UUID) (*openapi.UserS
 	if err != nil {
 		return nil, apperror.IgnoreNotFound(err)
 	}
-	return new(decider.PresentUser(s.Signer)), nil
+	return new(decider.PresentUser(s.signer)), nil
 }
 
 func (s *Service) listCopies(db *gorm.DB, caseID uuid.UUID) ([]openapi.CaseCopy, error) {
@@ -82,7 +82,7 @@ func (s *Service) listReports(db *gorm.DB, caseID uuid.UUID) ([]openapi.CaseRepo
 	return pagination.NewPage(rows, func(row reportRow) openapi.CaseReport {
 		return openapi.CaseReport{
 			ID:        row.ID,
-			Reporter:  row.PresentUser(s.Signer),
+			Reporter:  row.PresentUser(s.signer),
 			Reason:    row.Reason,
 			Note:      row.Note,
 			CreatedAt: row.CreatedAt,

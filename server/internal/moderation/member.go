@@ -24,7 +24,7 @@ func (s *Service) ListMembers(
 	ctx context.Context,
 	params openapi.ListStaffMembersParams,
 ) (pagination.Page[openapi.StaffMember], error) {
-	members := queryMemberRows(s.DB.WithContext(ctx))
+	members := queryMemberRows(s.db.WithContext(ctx))
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
 		members = members.Where("users.search_text LIKE fold_text(?) OR users.email = ?",
 			database.BuildContainsPattern(phrase), strings.ToLower(phrase))
@@ -40,7 +40,7 @@ func (s *Service) ListMembers(
 
 // GetMember returns a member with their history and the actions that moderatorID may take on them.
 func (s *Service) GetMember(ctx context.Context, moderatorID, memberID uuid.UUID) (openapi.StaffMemberDetail, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	member, err := findMember(db, memberID)
 	if err != nil {
 		return openapi.StaffMemberDetail{}, err
@@ -107,12 +107,12 @@ func lockMember(tx *gorm.DB, memberID uuid.UUID) (memberRow, error) {
 }
 
 func (s *Service) isUnderAge(birthDate time.Time) bool {
-	return errors.Is(auth.ValidateBirthDate(birthDate, s.Clock.Today()), auth.ErrUnderAge)
+	return errors.Is(auth.ValidateBirthDate(birthDate, s.clock.Today()), auth.ErrUnderAge)
 }
 
 func (s *Service) presentMember(row memberRow) openapi.StaffMember {
 	return openapi.StaffMember{
-		User: row.PresentUser(s.Signer), EmailVerified: row.EmailVerified, UnderAge: s.isUnderAge(row.BirthDate),
+		User: row.PresentUser(s.signer), EmailVerified: row.EmailVerified, UnderAge: s.isUnderAge(row.BirthDate),
 		CreatedAt: row.CreatedAt, SuspendedAt: row.SuspendedAt,
 	}
 }

@@ -80,7 +80,7 @@ func (s *Service) CorrectBirthDate(
 	moderatorID, memberID uuid.UUID,
 	input openapi.BirthDateCorrectionInput,
 ) (openapi.StaffMemberDetail, error) {
-	err := auth.ValidateBirthDate(input.BirthDate.Time, s.Clock.Today())
+	err := auth.ValidateBirthDate(input.BirthDate.Time, s.clock.Today())
 	isUnderAge := errors.Is(err, auth.ErrUnderAge)
 	if err != nil && !isUnderAge {
 		return openapi.StaffMemberDetail{}, apperror.NewInvalidField("birthDate", "Please check the date of birth.")
@@ -146,7 +146,7 @@ func (s *Service) suspendMember(tx *gorm.DB, memberID uuid.UUID, cause cause) er
 	if !member.canBeSuspended() {
 		return errMemberChanged
 	}
-	if err := updateMember(tx, memberID, "suspended_at", s.Clock.Now()); err != nil {
+	if err := updateMember(tx, memberID, "suspended_at", s.clock.Now()); err != nil {
 		return err
 	}
 	if err := chat.TransferAdminRoles(tx, memberID); err != nil {

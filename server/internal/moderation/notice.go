@@ -24,13 +24,13 @@ func (s *Service) ListNotices(
 	memberID uuid.UUID,
 	cursor *string,
 ) (pagination.Page[openapi.ModerationNotice], error) {
-	return pagination.List(queryMemberNotices(s.DB.WithContext(ctx), memberID), noticeKeyset, cursor, s.presentNotice)
+	return pagination.List(queryMemberNotices(s.db.WithContext(ctx), memberID), noticeKeyset, cursor, s.presentNotice)
 }
 
 // GetNotice returns one notice of memberID.
 func (s *Service) GetNotice(ctx context.Context, memberID, noticeID uuid.UUID) (openapi.ModerationNotice, error) {
 	row, err := database.FindRow[noticeRow](
-		queryMemberNotices(s.DB.WithContext(ctx), memberID).Where("moderation_notices.id = ?", noticeID),
+		queryMemberNotices(s.db.WithContext(ctx), memberID).Where("moderation_notices.id = ?", noticeID),
 	)
 	return s.presentNotice(row), err
 }
@@ -38,13 +38,13 @@ func (s *Service) GetNotice(ctx context.Context, memberID, noticeID uuid.UUID) (
 // GetSuspension returns the notice of the current suspension of memberID.
 func (s *Service) GetSuspension(ctx context.Context, memberID uuid.UUID) (openapi.ModerationNotice, error) {
 	row, err := database.FindRow[noticeRow](
-		queryMemberNotices(s.DB.WithContext(ctx), memberID).Where("kind = 'suspension' AND NOT reversed"),
+		queryMemberNotices(s.db.WithContext(ctx), memberID).Where("kind = 'suspension' AND NOT reversed"),
 	)
 	return s.presentNotice(row), err
 }
 
 func (s *Service) sendNotice(tx *gorm.DB, notice model.ModerationNotice) error {
-	notice.CreatedAt = s.Clock.Now()
+	notice.CreatedAt = s.clock.Now()
 	if err := tx.Create(&notice).Error; err != nil {
 		return fmt.Errorf("insert %s notice for member %s: %w", notice.Kind, notice.RecipientID, err)
 	}
@@ -52,7 +52,7 @@ func (s *Service) sendNotice(tx *gorm.DB, notice model.ModerationNotice) error {
 }
 
 func (s *Service) notifyRecipient(tx *gorm.DB, notice model.ModerationNotice) error {
-	return s.Notifications.RecordDecision(tx, notification.Decision{
+	return s.notifications.RecordDecision(tx, notification.Decision{
 		Kind: openapi.NotificationKindModerationNotice, RecipientID: notice.RecipientID, SubjectID: notice.ID,
 	})
 }
@@ -63,7 +63,7 @@ func (s *Service) reverseNotices(condition *gorm.DB, cause cause) error {
 		"reversed":          true,
 		"appeal_status":     gorm.Expr("CASE appeal_status WHEN 'open' THEN 'overturned' ELSE appeal_status END"),
 		"appeal_response":   gorm.Expr("CASE appeal_status WHEN 'open' THEN ? ELSE appeal_response END", cause.reason),
-		"appeal_decided_at": gorm.Expr("CASE appeal_status WHEN 'open' THEN ? ELSE appeal_decided_at END", s.Clock.Now()),
+		"appeal_decided_at": gorm.Expr("CASE appeal_status WHEN 'open' THEN ? ELSE appeal_decided_at END", s.clock.Now()),
 	}).Error
 	if err != nil {
 		return fmt.Errorf("reverse notices: %w", err)
@@ -105,7 +105,7 @@ func (s *Service) presentNotice(row noticeRow) openapi.ModerationNotice {
 		Excerpt:    buildExcerpt(row.CopyText),
 		Role:       row.GrantedRole,
 		Reversed:   row.Reversed,
-		CanAppeal:  canAppeal(row.ModerationNotice, s.Clock.Now()),
+		CanAppeal:  canAppeal(row.ModerationNotice, s.clock.Now()),
 		CreatedAt:  row.CreatedAt,
 	}
 	if row.AppealStatus != nil {

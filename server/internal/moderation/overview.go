@@ -11,7 +11,7 @@ import (
 
 // GetOverview counts what waits in each queue, without the cases and appeals about moderatorID.
 func (s *Service) GetOverview(ctx context.Context, moderatorID uuid.UUID) (openapi.StaffOverview, error) {
-	return database.FindRow[openapi.StaffOverview](s.DB.WithContext(ctx).Raw(`
+	return database.FindRow[openapi.StaffOverview](s.db.WithContext(ctx).Raw(`
 		SELECT count(*) AS open_case_count,
 			count(*) FILTER (WHERE priority <= @maxUrgentPriority) AS urgent_case_count,
 			min(created_at) AS oldest_open_case_at,
@@ -22,5 +22,5 @@ func (s *Service) GetOverview(ctx context.Context, moderatorID uuid.UUID) (opena
 			(SELECT count(*) FROM users WHERE handle IS NOT NULL AND deleted_at IS NULL) AS member_count,
 			(SELECT count(*) FROM users WHERE suspended_at IS NOT NULL AND deleted_at IS NULL) AS suspended_member_count
 		FROM moderation_cases WHERE closed_at IS NULL AND author_id IS DISTINCT FROM @moderatorID`,
-		map[string]any{"maxUrgentPriority": maxUrgentPriority, "moderatorID": moderatorID, "now": s.Clock.Now()}))
+		map[string]any{"maxUrgentPriority": maxUrgentPriority, "moderatorID": moderatorID, "now": s.clock.Now()}))
 }

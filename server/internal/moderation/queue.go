@@ -34,7 +34,7 @@ func (s *Service) ListCases(
 	params openapi.ListCasesParams,
 ) (CasePage, error) {
 	cases := filterCases(
-		queryCaseRows(s.DB.WithContext(ctx)),
+		queryCaseRows(s.db.WithContext(ctx)),
 		params,
 	).Where("moderation_cases.author_id IS DISTINCT FROM ?", moderatorID)
 	if isClosedFilter(params.Status) {
@@ -117,7 +117,7 @@ func (s *Service) presentCase(row caseRow) openapi.ModerationCase {
 		presented.AutoHidden = row.ReportCount >= autoHideReportCount && row.TargetKind != openapi.ReportTargetKindUser
 	}
 	if row.UserID != uuid.Nil {
-		presented.Author = new(row.PresentUser(s.Signer))
+		presented.Author = new(row.PresentUser(s.signer))
 	}
 	if len(row.CopyMedia) > 0 {
 		presented.ThumbnailURL = s.evidenceSigner.PresentItem(row.CopyMedia[0]).ThumbnailURL

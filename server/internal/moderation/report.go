@@ -26,7 +26,7 @@ func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, input 
 	}
 	report := model.Report{
 		ID: model.NewID(), ReporterID: reporterID, TargetKind: input.Target.Kind, TargetID: input.Target.ID,
-		Reason: input.Reason, Note: note, CreatedAt: s.Clock.Now(),
+		Reason: input.Reason, Note: note, CreatedAt: s.clock.Now(),
 	}
 	return s.runTransaction(ctx, nil, func(tx *transaction) error { return s.insertReport(tx, input.Target, report) })
 }

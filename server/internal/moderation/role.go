@@ -28,7 +28,7 @@ func (s *Service) SetRole(
 	moderatorID, memberID uuid.UUID,
 	input openapi.MemberRoleInput,
 ) (openapi.StaffMemberDetail, error) {
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if input.Role != openapi.RoleModerator {
 			if err := requireOtherModerator(tx, memberID); err != nil {
 				return err
@@ -67,7 +67,7 @@ func (s *Service) storeRole(tx *gorm.DB, lockedMember memberRow, role openapi.Ro
 	if role == openapi.RoleMember {
 		entry.Action, entry.TargetLabel = "revoke_role", string(lockedMember.UserRole)
 	}
-	if err := audit.Record(tx, s.Clock.Now(), entry); err != nil {
+	if err := audit.Record(tx, s.clock.Now(), entry); err != nil {
 		return err
 	}
 	if err := updateMember(tx, lockedMember.UserID, "role", role); err != nil {

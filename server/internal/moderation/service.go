@@ -26,32 +26,47 @@ var errOwnCase = apperror.New(
 	"This is about you, so another moderator has to handle it.",
 )
 
-// Dependencies is what a Service works with.
-type Dependencies struct {
-	DB            *gorm.DB
-	Clock         clock.Clock
-	Queue         *jobs.Queue
-	Signer        *media.Signer
-	Sessions      *session.Service
-	Notifications *notification.Service
-	Chats         *chat.Service
-	Mailer        mail.Sender
-	// IsPromotionEnabled tells whether members see, and so can report, promoted products.
-	IsPromotionEnabled bool
-}
-
 // Service takes reports and applies staff's decisions.
 type Service struct {
-	Dependencies
+	db            *gorm.DB
+	clock         clock.Clock
+	signer        *media.Signer
+	sessions      *session.Service
+	notifications *notification.Service
+	chats         *chat.Service
+	mailer        mail.Sender
+	// isPromotionEnabled tells whether members see, and so can report, promoted products.
+	isPromotionEnabled bool
+
 	evidenceSigner *media.Signer
 	alertJob       jobs.Job[alertPayload]
 }
 
 // NewService returns a Service, and registers its jobs and timed work.
-func NewService(dependencies Dependencies) *Service {
-	s := &Service{Dependencies: dependencies, evidenceSigner: dependencies.Signer.DeriveEvidenceSigner()}
-	s.alertJob = jobs.Register(s.Queue, "moderation:mailAlert", s.mailAlert)
-	s.Queue.Schedule("10 4 * * *", "moderation:eraseExpiredCopies", s.eraseExpiredCopies)
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	queue *jobs.Queue,
+	signer *media.Signer,
+	sessions *session.Service,
+	notifications *notification.Service,
+	chats *chat.Service,
+	mailer mail.Sender,
+	isPromotionEnabled bool,
+) *Service {
+	s := &Service{
+		db:                 db,
+		clock:              clock,
+		signer:             signer,
+		sessions:           sessions,
+		notifications:      notifications,
+		chats:              chats,
+		mailer:             mailer,
+		isPromotionEnabled: isPromotionEnabled,
+		evidenceSigner:     signer.DeriveEvidenceSigner(),
+	}
+	s.alertJob = jobs.Register(queue, "moderation:mailAlert", s.mailAlert)
+	queue.Schedule("10 4 * * *", "moderation:eraseExpiredCopies", s.eraseExpiredCopies)
 	return s
 }
 
@@ -74,12 +89,12 @@ func (s *Service) runTransaction(
 		return change(&tx)
 	}
 	if suspendedID == nil {
-		err = s.DB.WithContext(ctx).Transaction(runChange)
+		err = s.db.WithContext(ctx).Transaction(runChange)
 	} else {
-		err = s.Sessions.RevokeAllSessions(ctx, *suspendedID, runChange)
+		err = s.sessions.RevokeAllSessions(ctx, *suspendedID, runChange)
 	}
 	if err == nil {
-		s.Chats.EmitEvents(tx.events)
+		s.chats.EmitEvents(tx.events)
 	}
 	return err
 }

@@ -50,7 +50,7 @@ func (s *Service) changeStatus(tx *transaction, target openapi.ReportTarget, cha
 
 func (s *Service) storeStatus(tx *transaction, target openapi.ReportTarget, status openapi.ContentStatus) error {
 	if target.Kind == openapi.ReportTargetKindMessage {
-		events, err := s.Chats.SetMessageStatus(tx.db, target.ID, status)
+		events, err := s.chats.SetMessageStatus(tx.db, target.ID, status)
 		tx.events = append(tx.events, events...)
 		return err
 	}

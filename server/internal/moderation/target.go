@@ -72,13 +72,13 @@ func (s *Service) queryReportable(db *gorm.DB, viewerID uuid.UUID, kind openapi.
 	case openapi.ReportTargetKindComment:
 		return visibility.QueryComments(db, viewerID)
 	case openapi.ReportTargetKindStory:
-		return visibility.QueryStories(db, viewerID, s.Clock.Now())
+		return visibility.QueryStories(db, viewerID, s.clock.Now())
 	case openapi.ReportTargetKindMessage:
 		return visibility.QueryMessages(db, viewerID).Where("NOT messages.deleted_for_all")
 	case openapi.ReportTargetKindSpot:
 		return visibility.QuerySpots(db, viewerID)
 	case openapi.ReportTargetKindProduct:
-		return visibility.QueryProducts(db, viewerID, s.IsPromotionEnabled)
+		return visibility.QueryProducts(db, viewerID, s.isPromotionEnabled)
 	case openapi.ReportTargetKindArticle:
 		return visibility.QueryArticles(db, viewerID)
 	case openapi.ReportTargetKindRecipe:

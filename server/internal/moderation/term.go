@@ -27,7 +27,7 @@ func (s *Service) ListTerms(
 	ctx context.Context,
 	query, cursor *string,
 ) (pagination.Page[openapi.ModerationTerm], error) {
-	terms := s.DB.WithContext(ctx).
+	terms := s.db.WithContext(ctx).
 		Table("moderation_terms").
 		Where("folded_term LIKE ?", database.BuildContainsPattern(foldWords(text.CleanQuery(query))))
 	return pagination.List(terms, termKeyset, cursor, presentTerm)
@@ -43,11 +43,11 @@ func (s *Service) CreateTerm(
 	if err != nil {
 		return openapi.ModerationTerm{}, err
 	}
-	term := model.ModerationTerm{ID: model.NewID(), Term: phrase, FoldedTerm: foldWords(phrase), CreatedAt: s.Clock.Now()}
+	term := model.ModerationTerm{ID: model.NewID(), Term: phrase, FoldedTerm: foldWords(phrase), CreatedAt: s.clock.Now()}
 	if term.FoldedTerm == "" {
 		return openapi.ModerationTerm{}, apperror.NewInvalidField("term", "Use at least one letter or digit.")
 	}
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		isNew, err := database.InsertOnce(tx, &term)
 		if err != nil {
 			return err
@@ -62,7 +62,7 @@ func (s *Service) CreateTerm(
 
 // DeleteTerm removes a term from the list.
 func (s *Service) DeleteTerm(ctx context.Context, moderatorID, termID uuid.UUID, reason string) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		term, err := database.FindRow[model.ModerationTerm](
 			tx.Raw("DELETE FROM moderation_terms WHERE id = ? RETURNING *", termID),
 		)
@@ -74,7 +74,7 @@ func (s *Service) DeleteTerm(ctx context.Context, moderatorID, termID uuid.UUID,
 }
 
 func (s *Service) auditTerm(tx *gorm.DB, term model.ModerationTerm, action string, cause cause) error {
-	return audit.Record(tx, s.Clock.Now(), audit.Entry{
+	return audit.Record(tx, s.clock.Now(), audit.Entry{
 		ActorID:     cause.moderatorID,
 		Action:      action,
 		TargetKind:  "term",

@@ -18,17 +18,6 @@ import (
 
 const retentionPeriod = 90 * 24 * time.Hour
 
-// Dependencies holds what a Service works with.
-type Dependencies struct {
-	DB     *gorm.DB
-	Clock  clock.Clock
-	Logger *slog.Logger
-	Queue  *jobs.Queue
-	Signer *media.Signer
-	Cards  *contentref.Resolver
-	Pusher Pusher
-}
-
 // Service records, lists and pushes notifications.
 type Service struct {
 	db     *gorm.DB
@@ -44,12 +33,19 @@ type Service struct {
 }
 
 // NewService returns a Service and registers its jobs.
-func NewService(dependencies Dependencies) *Service {
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	logger *slog.Logger,
+	queue *jobs.Queue,
+	signer *media.Signer,
+	cards *contentref.Resolver,
+	pusher Pusher,
+) *Service {
 	s := &Service{
-		db: dependencies.DB, clock: dependencies.Clock, logger: dependencies.Logger,
-		signer: dependencies.Signer, cards: dependencies.Cards, pusher: dependencies.Pusher,
+		db: db, clock: clock, logger: logger,
+		signer: signer, cards: cards, pusher: pusher,
 	}
-	queue := dependencies.Queue
 	s.notificationPushJob = jobs.Register(queue, "notification:push", s.pushNotification)
 	s.messagePushJob = jobs.Register(queue, "notification:pushMessage", s.pushMessage)
 	s.receiptJob = jobs.Register(queue, "notification:checkReceipts", s.checkReceipts)

@@ -28,7 +28,7 @@ type railRow struct {
 
 // ListRail returns who has an active story: viewerID, then buddies and followed members, unseen before seen.
 func (s *Service) ListRail(ctx context.Context, viewerID uuid.UUID) (pagination.Page[openapi.StoryRailEntry], error) {
-	stories := visibility.QueryActiveStories(s.DB.WithContext(ctx), viewerID, s.Clock.Now()).
+	stories := visibility.QueryActiveStories(s.db.WithContext(ctx), viewerID, s.clock.Now()).
 		Where("stories.author_id = ANY(ARRAY("+railAuthorIDs+"))", viewerID, viewerID, viewerID)
 	rows, err := database.FindRows[railRow](joinAuthorAndOwnView(stories, viewerID).
 		Select(person.SummaryColumns+`, users.id = ? AS is_own,
@@ -36,7 +36,7 @@ func (s *Service) ListRail(ctx context.Context, viewerID uuid.UUID) (pagination.
 		Group("users.id").Order("is_own DESC, has_unseen DESC, last_expires_at DESC, users.id").Limit(maxRailLength))
 	return pagination.NewPage(rows, func(row railRow) openapi.StoryRailEntry {
 		return openapi.StoryRailEntry{
-			Author:    row.PresentUser(s.Signer),
+			Author:    row.PresentUser(s.signer),
 			HasUnseen: row.HasUnseen,
 			ExpiresAt: row.LastExpiresAt,
 		}

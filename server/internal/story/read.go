@@ -22,17 +22,17 @@ var archiveKeyset = pagination.Keyset{TimeColumn: "stories.expires_at", IDColumn
 
 // GetStory returns a story that viewerID may see.
 func (s *Service) GetStory(ctx context.Context, viewerID, storyID uuid.UUID) (openapi.Story, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	return s.findStory(db, viewerID, s.queryStory(db, viewerID, storyID))
 }
 
 // ListUserStories returns the active stories of authorID, oldest first. maxActiveCount bounds their number.
 func (s *Service) ListUserStories(ctx context.Context, viewerID, authorID uuid.UUID) (Page, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	if err := database.RequireRow(visibility.QueryUsers(db, viewerID).Where("users.id = ?", authorID)); err != nil {
 		return Page{}, err
 	}
-	active := visibility.QueryActiveStories(db, viewerID, s.Clock.Now()).Where("stories.author_id = ?", authorID)
+	active := visibility.QueryActiveStories(db, viewerID, s.clock.Now()).Where("stories.author_id = ?", authorID)
 	rows, err := database.FindRows[storyRow](
 		selectStoryRows(db, viewerID, active).Order("stories.expires_at, stories.id"),
 	)
@@ -45,7 +45,7 @@ func (s *Service) ListUserStories(ctx context.Context, viewerID, authorID uuid.U
 
 // ListArchivedStories returns the expired stories of authorID, newest first.
 func (s *Service) ListArchivedStories(ctx context.Context, authorID uuid.UUID, cursor *string) (Page, error) {
-	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	db, now := s.db.WithContext(ctx), s.clock.Now()
 	expired := visibility.QueryStories(db, authorID, now).
 		Where("stories.author_id = ? AND stories.expires_at <= ?", authorID, now)
 	rows, err := pagination.List(
@@ -121,7 +121,7 @@ func (s *Service) presentStories(db *gorm.DB, viewerID uuid.UUID, rows []storyRo
 	if err != nil {
 		return nil, err
 	}
-	previews, err := s.Cards.ResolvePreviews(db, viewerID, refs)
+	previews, err := s.cards.ResolvePreviews(db, viewerID, refs)
 	if err != nil {
 		return nil, err
 	}
@@ -134,13 +134,13 @@ func (s *Service) presentStories(db *gorm.DB, viewerID uuid.UUID, rows []storyRo
 
 func (s *Service) presentStory(row storyRow, tags []openapi.StoryTag, previews contentref.Previews) openapi.Story {
 	story := openapi.Story{
-		ID: row.ID, Author: row.PresentUser(s.Signer), Tags: append([]openapi.StoryTag{}, tags...),
-		Audience: row.Audience, Status: row.Status, Archived: !row.ExpiresAt.After(s.Clock.Now()),
+		ID: row.ID, Author: row.PresentUser(s.signer), Tags: append([]openapi.StoryTag{}, tags...),
+		Audience: row.Audience, Status: row.Status, Archived: !row.ExpiresAt.After(s.clock.Now()),
 		Seen: row.Seen, Hearted: row.Hearted, ViewCount: row.ViewCount, HeartCount: row.HeartCount,
 		CreatedAt: row.CreatedAt, ExpiresAt: row.ExpiresAt,
 	}
 	if row.Media != nil {
-		story.Media = new(s.Signer.PresentItem(*row.Media))
+		story.Media = new(s.signer.PresentItem(*row.Media))
 	}
 	if ref := row.GetSharedRef(); ref != nil {
 		story.SharedRef = new(previews.BuildCard(*ref))

@@ -16,28 +16,37 @@ import (
 	"sepal/server/internal/visibility"
 )
 
-// Dependencies holds what a Service uses.
-type Dependencies struct {
-	DB            *gorm.DB
-	Clock         clock.Clock
-	Signer        *media.Signer
-	Cards         *contentref.Resolver
-	Notifications *notification.Service
-	Chats         *chat.Service
-}
-
 // Service reads and writes stories.
 type Service struct {
-	Dependencies
+	db            *gorm.DB
+	clock         clock.Clock
+	signer        *media.Signer
+	cards         *contentref.Resolver
+	notifications *notification.Service
+	chats         *chat.Service
 }
 
 // NewService returns a Service.
-func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	signer *media.Signer,
+	cards *contentref.Resolver,
+	notifications *notification.Service,
+	chats *chat.Service,
+) *Service {
+	return &Service{
+		db:            db,
+		clock:         clock,
+		signer:        signer,
+		cards:         cards,
+		notifications: notifications,
+		chats:         chats,
+	}
 }
 
 func (s *Service) queryStory(db *gorm.DB, viewerID, storyID uuid.UUID) *gorm.DB {
-	return visibility.QueryStories(db, viewerID, s.Clock.Now()).Where("stories.id = ?", storyID)
+	return visibility.QueryStories(db, viewerID, s.clock.Now()).Where("stories.id = ?", storyID)
 }
 
 func (s *Service) queryOwnStory(db *gorm.DB, authorID, storyID uuid.UUID) *gorm.DB {

@@ -17,7 +17,7 @@ import (
 
 // RemoveOwnTag removes the tag of userID from a story that they may see. A repeat changes nothing.
 func (s *Service) RemoveOwnTag(ctx context.Context, userID, storyID uuid.UUID) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		story, err := lockStory(s.queryStory(tx, userID, storyID))
 		if err != nil {
 			return err
@@ -55,12 +55,12 @@ func (s *Service) tagMembers(
 		if !isInserted {
 			continue
 		}
-		if err := s.Notifications.RecordEvent(tx, buildTagEvent(story, tag.UserID)); err != nil {
+		if err := s.notifications.RecordEvent(tx, buildTagEvent(story, tag.UserID)); err != nil {
 			return nil, err
 		}
 		taggedIDs = append(taggedIDs, tag.UserID)
 	}
-	return s.Chats.SendStoryTags(tx, story.AuthorID, story.ID, taggedIDs)
+	return s.chats.SendStoryTags(tx, story.AuthorID, story.ID, taggedIDs)
 }
 
 // insertTag skips a target that authorID may not see: a refusal would fail a story that was queued before a block.

@@ -27,7 +27,7 @@ var (
 
 // ViewStory marks a visible story as seen by viewerID. A repeat changes nothing.
 func (s *Service) ViewStory(ctx context.Context, viewerID, storyID uuid.UUID) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		_, err := s.recordView(tx, viewerID, storyID)
 		return err
 	})
@@ -35,7 +35,7 @@ func (s *Service) ViewStory(ctx context.Context, viewerID, storyID uuid.UUID) er
 
 // SetHearted adds or removes the heart of viewerID on another member's visible story. A repeat changes nothing.
 func (s *Service) SetHearted(ctx context.Context, viewerID, storyID uuid.UUID, hearted bool) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		story, err := s.recordView(tx, viewerID, storyID)
 		if err != nil {
 			return err
@@ -51,7 +51,7 @@ func (s *Service) SetHearted(ctx context.Context, viewerID, storyID uuid.UUID, h
 			Kind: openapi.NotificationKindStoryHeart, ActorID: viewerID, RecipientID: story.AuthorID, Target: buildRef(story),
 		}
 		if hearted {
-			return s.Notifications.RecordEvent(tx, event)
+			return s.notifications.RecordEvent(tx, event)
 		}
 		return notification.RetractEvent(tx, event)
 	})
@@ -62,7 +62,7 @@ func (s *Service) recordView(tx *gorm.DB, viewerID, storyID uuid.UUID) (model.St
 	if err != nil {
 		return story, err
 	}
-	_, err = database.InsertOnce(tx, &model.StoryView{StoryID: storyID, ViewerID: viewerID, ViewedAt: s.Clock.Now()})
+	_, err = database.InsertOnce(tx, &model.StoryView{StoryID: storyID, ViewerID: viewerID, ViewedAt: s.clock.Now()})
 	return story, err
 }
 
@@ -77,14 +77,14 @@ func (r viewRow) Position() pagination.Position {
 
 // ListViewers returns who has seen a story by authorID, newest first.
 func (s *Service) ListViewers(ctx context.Context, authorID, storyID uuid.UUID, cursor *string) (ViewPage, error) {
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	if err := database.RequireRow(s.queryOwnStory(db, authorID, storyID)); err != nil {
 		return ViewPage{}, err
 	}
 	views := queryListedViews(db, authorID).Joins("JOIN users ON users.id = story_views.viewer_id").
 		Select("story_views.*, "+person.SummaryColumns).Where("story_views.story_id = ?", storyID)
 	return pagination.List(views, viewKeyset, cursor, func(row viewRow) openapi.StoryView {
-		return openapi.StoryView{Viewer: row.PresentUser(s.Signer), Hearted: row.Hearted, ViewedAt: row.ViewedAt}
+		return openapi.StoryView{Viewer: row.PresentUser(s.signer), Hearted: row.Hearted, ViewedAt: row.ViewedAt}
 	})
 }
 

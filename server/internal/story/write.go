@@ -41,7 +41,7 @@ func (s *Service) CreateStory(
 	if (input.MediaKey == nil) == (input.SharedRef == nil) {
 		return openapi.Story{}, errContentRequired
 	}
-	now := s.Clock.Now()
+	now := s.clock.Now()
 	story := model.Story{
 		ID: model.NewID(), AuthorID: authorID, ClientID: input.ClientID, Audience: openapi.AudienceMembers,
 		Status: openapi.ContentStatusVisible, CreatedAt: now, ExpiresAt: now.Add(lifetime),
@@ -49,7 +49,7 @@ func (s *Service) CreateStory(
 	if input.Audience != nil {
 		story.Audience = *input.Audience
 	}
-	db := s.DB.WithContext(ctx)
+	db := s.db.WithContext(ctx)
 	var chatEvents chat.PendingEvents
 	err := db.Transaction(func(tx *gorm.DB) (err error) {
 		// Locking the author makes a concurrent repeat wait, and then find this story.
@@ -68,7 +68,7 @@ func (s *Service) CreateStory(
 	if err != nil {
 		return openapi.Story{}, err
 	}
-	s.Chats.EmitEvents(chatEvents)
+	s.chats.EmitEvents(chatEvents)
 	return s.findStory(db, authorID, queryByClientID(db, story))
 }
 
@@ -94,7 +94,7 @@ func (s *Service) insertStory(tx *gorm.DB, story model.Story, input openapi.Stor
 func (s *Service) attachContent(tx *gorm.DB, story *model.Story, input openapi.StoryInput) error {
 	if ref := input.SharedRef; ref != nil {
 		story.SharedKind, story.SharedID = &ref.Kind, &ref.ID
-		return s.Cards.RequireVisible(tx, story.AuthorID, *ref)
+		return s.cards.RequireVisible(tx, story.AuthorID, *ref)
 	}
 	altText, err := text.CleanOptional("altText", input.AltText, media.MaxAltTextLength)
 	if err != nil {
@@ -111,7 +111,7 @@ func (s *Service) attachContent(tx *gorm.DB, story *model.Story, input openapi.S
 
 // DeleteStory deletes an active or archived story by authorID with its tags and views, and releases its media.
 func (s *Service) DeleteStory(ctx context.Context, authorID, storyID uuid.UUID) error {
-	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		story, err := lockStory(s.queryOwnStory(tx, authorID, storyID))
 		if err != nil {
 			return err
