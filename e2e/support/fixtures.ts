@@ -4,13 +4,15 @@ import { API_URL, APP_URL } from './environment';
 import type { Member } from './members';
 import { recordToasts } from './toasts';
 
+type SignedInMember = Pick<Member, 'token' | 'api'>;
+
 interface Fixtures {
   /** Opens the app at `path` on a phone of its own, signed in as `member`, or signed out for null. */
-  openApp: (member: Member | null, path?: string) => Promise<Page>;
+  openApp: (member: SignedInMember | null, path?: string) => Promise<Page>;
 }
 
 /** Builds the localStorage entries that the dev entry holds once `member` has signed in. */
-async function buildStorageEntries(member: Member | null) {
+async function buildStorageEntries(member: SignedInMember | null) {
   const apiUrlEntry = { name: 'dev/api-url', value: API_URL };
   if (!member) return [apiUrlEntry];
   return [

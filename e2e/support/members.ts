@@ -38,17 +38,21 @@ function createPublicApi(baseURL = API_URL) {
   return createApi((config) => sendRequest({ ...config, baseURL }));
 }
 
-function buildMember({ token, user }: Session, credentials: Credentials, baseURL = API_URL): Member {
-  const api = createApi((config) =>
+/** Creates a typed client that calls the API with `token`. */
+export function createApiClient(token: string, baseURL = API_URL) {
+  return createApi((config) =>
     sendRequest({ ...config, baseURL, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
   );
+}
+
+function buildMember({ token, user }: Session, credentials: Credentials, baseURL = API_URL): Member {
   return {
     ...credentials,
     id: user.id,
     handle: user.handle ?? '',
     displayName: user.displayName,
     token,
-    api,
+    api: createApiClient(token, baseURL),
   };
 }
 
