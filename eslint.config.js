@@ -104,6 +104,18 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['tests/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(AwaitExpression, ReturnStatement) > [callee.name=act][arguments.0.async!=true]',
+          message: 'Pass an async callback: React warns of any update while a synchronous act() is awaited.',
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },

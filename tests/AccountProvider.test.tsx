@@ -8,8 +8,8 @@ it("gives the next account none of the previous account's cached data", async ()
   await renderScreen(null);
   getAccountServices().queryClient.setQueryData(['notifications'], ['private']);
 
-  await act(signOut);
-  await act(() => signInTestUser());
+  await act(async () => signOut());
+  await act(async () => signInTestUser());
 
   expect(getAccountServices().queryClient.getQueryData(['notifications'])).toBeUndefined();
 });

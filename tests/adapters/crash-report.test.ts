@@ -6,7 +6,10 @@ const mockSendEnvelope = jest.fn(async (_envelope: unknown) => ({}));
 
 // The real SDK runs, with only its network transport replaced.
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts an interval when it loads, which would outlive this file.
+  jest.useFakeTimers();
   const sentry = jest.requireActual<typeof Sentry>('@sentry/react-native');
+  jest.useRealTimers();
   const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
   return {
     ...sentry,

@@ -57,9 +57,9 @@ it('opens the tabs for an unknown link', async () => {
 
 it('does not open the link of one account for the next', async () => {
   await launchApp(buildMe(), 'sepal://hashtags/sleep');
-  await act(signOut);
+  await act(async () => signOut());
 
-  await act(() => signInTestUser(buildMe({ id: 'next-account' })));
+  await act(async () => signInTestUser(buildMe({ id: 'next-account' })));
 
   expect(listOpenRoutes()).toEqual(['Tabs']);
 });

@@ -195,7 +195,7 @@ describe('the connection', () => {
     await startApp();
     const firstSocket = getFakeSocket();
 
-    await act(() => signIn({ token: 'new-token', user: me }));
+    await act(async () => signIn({ token: 'new-token', user: me }));
 
     expect(firstSocket.connected).toBe(false);
     expect(getFakeSocket()).toMatchObject({ token: 'new-token', connected: true });

@@ -5,7 +5,6 @@ import type { Me } from '@/dtos';
 import { restoreSession } from '@/stores/session.store';
 
 import { buildMe } from './fixtures';
-import './render';
 import { signInTestUser } from './session';
 
 /** Renders the whole app, for a test that crosses screens. It loads every screen, so prefer `renderScreen`. */

@@ -1,6 +1,6 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { act, renderAsync } from '@testing-library/react-native';
 import { useEffect, type ReactNode } from 'react';
 import { Text } from 'react-native';
@@ -22,11 +22,6 @@ interface AccountServices {
 
 const Stack = createNativeStackNavigator();
 let accountServices: AccountServices | undefined;
-
-// Responses and animation frames re-render components from timers, outside any act() of the test.
-const requestFrame = requestAnimationFrame;
-notifyManager.setNotifyFunction((notify) => act(notify));
-globalThis.requestAnimationFrame = (callback) => requestFrame((time) => act(() => void callback(time)));
 
 function AccountServicesProbe() {
   const queryClient = useQueryClient();

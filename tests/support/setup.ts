@@ -25,6 +25,8 @@ configure({ asyncUtilTimeout: 20_000 });
 const consoleMessages: string[] = [];
 
 beforeEach(async () => {
+  // Queries, storage and animations update screens from real timers, so React schedules renders as on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   for (const level of ['warn', 'error'] as const) {
     jest.spyOn(console, level).mockImplementation((...parts) => consoleMessages.push(format(...parts)));
   }

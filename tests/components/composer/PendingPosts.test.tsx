@@ -10,7 +10,7 @@ async function renderFailedPost() {
   const uploadRequests = mockApi.post('/media', createRefusal(415, { message: 'We can’t use this file.' }));
   const { onNavigate } = await renderScreen(<PendingPosts />);
   const photo = await storeDraftMedia();
-  await act(() =>
+  await act(async () =>
     getAccountServices().outbox.enqueue('post', {
       media: [photo],
       caption: 'Week five',

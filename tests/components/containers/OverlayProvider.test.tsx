@@ -85,7 +85,7 @@ describe('showToast', () => {
     act(() => showToast('Saved'));
     const toast = screen.getByText('Saved');
 
-    await act(() => jest.runOnlyPendingTimersAsync());
+    await act(async () => jest.runOnlyPendingTimersAsync());
 
     expect(toast).not.toBeOnTheScreen();
   });

@@ -27,12 +27,12 @@ it.each(['block', 'report'] as const)(
     await screen.findByText('Earlier');
     const { outbox, queryClient } = getAccountServices();
     const report = { target: { kind: 'post', id: hiddenPost.id }, reason: 'spam' } as const;
-    await act(() =>
+    await act(async () =>
       kind === 'block' ? outbox.enqueue(kind, hiddenPost.author) : outbox.enqueue(kind, { report }),
     );
 
     mockApi.get('/feeds/{feed}', buildPage([hiddenPost, buildPost({ caption: 'Later' })]));
-    await act(() => queryClient.invalidateQueries());
+    await act(async () => queryClient.invalidateQueries());
 
     expect(await screen.findByText('Later')).toBeOnTheScreen();
     expect(onRender).not.toHaveBeenCalledWith(expect.stringContaining('Hidden'));

@@ -7,7 +7,7 @@ import { getAccountServices, renderScreen, setOnline } from '@tests/support/rend
 import { pressButton } from '@tests/support/user-actions';
 
 function enqueueComment() {
-  return act(() =>
+  return act(async () =>
     getAccountServices().outbox.enqueue('comment', { postId: 'post-1', text: 'Lovely light' }),
   );
 }
@@ -22,7 +22,7 @@ async function enqueueDelayedComment() {
   const { outbox } = getAccountServices();
   await enqueueComment();
   await waitFor(() => expect(outbox.getItems()).toMatchObject([{ status: 'waiting' }]));
-  await act(() => outbox.flush());
+  await act(async () => outbox.flush());
 }
 
 describe('OfflineBanner', () => {

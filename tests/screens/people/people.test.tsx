@@ -67,7 +67,7 @@ it('lists a block that is waiting to be sent', async () => {
   await renderScreen(<BlockedMembersScreen />);
   await setOnline(false);
 
-  await act(() => getAccountServices().outbox.enqueue('block', buildPerson().user));
+  await act(async () => getAccountServices().outbox.enqueue('block', buildPerson().user));
 
   expect(await screen.findByText('@jonas')).toBeOnTheScreen();
 });

@@ -19,7 +19,7 @@ it('stores the chosen appearance', async () => {
 it('warns about unsent items before signing out', async () => {
   await renderScreen(<SettingsScreen />);
   await setOnline(false);
-  await act(() => getAccountServices().outbox.enqueue('like', { postId: 'post-1', liked: true }));
+  await act(async () => getAccountServices().outbox.enqueue('like', { postId: 'post-1', liked: true }));
 
   await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
