@@ -10,12 +10,12 @@ import { setCachedSpot } from '@/queries/spot/spot-cache';
 import { createSpot, updateSpot } from '@/services/spot.service';
 import { confirm } from '@/stores/dialog.store';
 import { showSpotOnMap } from '@/stores/map.store';
+import { useMe } from '@/stores/session.store';
 import { showToast } from '@/stores/toast.store';
 import { formatCoordinates, type Coordinates } from '@/utils/spot/geo';
 import { spotSchema, type SpotValues } from '@/utils/spot/spot';
 
-const NEW_SPOT_VALUES: SpotValues = {
-  type: 'community',
+const NEW_SPOT_VALUES: Omit<SpotValues, 'type'> = {
   name: '',
   city: '',
   address: '',
@@ -23,10 +23,14 @@ const NEW_SPOT_VALUES: SpotValues = {
   visibility: 'buddies',
 };
 
-function confirmPublication(): Promise<boolean> {
+function confirmPublication(type: SpotType): Promise<boolean> {
   return confirm({
     title: 'Make this spot public?',
-    message: 'Every member will see exactly where it is, though not who added it. Never make a home public.',
+    // A brand's profile lists its shops, so only a community spot is promised anonymity.
+    message:
+      type === 'community'
+        ? 'Every member will see exactly where it is, though not who added it. Never make a home public.'
+        : 'Every member will see exactly where it is. Never make a home public.',
     confirmLabel: 'Make public',
   });
 }
@@ -37,7 +41,9 @@ export function useSpotForm(position: Coordinates, savedSpot?: Spot) {
   const queryClient = useQueryClient();
   const [clientId] = useState(randomUUID);
   const [isRetry, setIsRetry] = useState(false);
-  const { type, name, city, address, description, visibility } = savedSpot ?? NEW_SPOT_VALUES;
+  const { role } = useMe();
+  const type = savedSpot?.type ?? (role === 'brand' ? 'shop' : 'community');
+  const { name, city, address, description, visibility } = savedSpot ?? NEW_SPOT_VALUES;
 
   async function addSpot(type: SpotType, fields: Omit<SpotInput, 'type' | 'clientId'>) {
     setIsRetry(true);
@@ -49,7 +55,7 @@ export function useSpotForm(position: Coordinates, savedSpot?: Spot) {
   async function saveSpot({ type, ...values }: SpotValues) {
     const visibility = type === 'community' ? values.visibility : 'public';
     const becomesPublic = visibility === 'public' && savedSpot?.visibility !== 'public';
-    if (becomesPublic && !(await confirmPublication())) return;
+    if (becomesPublic && !(await confirmPublication(type))) return;
 
     const fields = { ...values, visibility, lat: position.lat, lon: position.lon };
     const spot = await (savedSpot ? updateSpot(savedSpot.id, fields) : addSpot(type, fields));

@@ -12,7 +12,7 @@ import { MapScreen } from '@/screens/spot/MapScreen';
 import { NewSpotScreen } from '@/screens/spot/NewSpotScreen';
 import { SpotScreen } from '@/screens/spot/SpotScreen';
 import { getPostDraft, updatePostDraft } from '@/stores/post-draft.store';
-import { buildPage } from '@tests/support/fixtures';
+import { buildMe, buildPage } from '@tests/support/fixtures';
 import { createNetworkFailure, createRefusal, mockApi } from '@tests/support/mock-api';
 import { buildPost } from '@tests/support/post-fixtures';
 import { renderScreen } from '@tests/support/render';
@@ -85,6 +85,17 @@ describe('the spot form', () => {
       name: 'Jetty',
       visibility: 'buddies',
     });
+  });
+
+  it('adds a public shop by default for a brand', async () => {
+    const createSpot = mockApi.post('/spots', buildSpot());
+    await renderScreen(<NewSpotScreen route={{ params: POSITION }} />, { user: buildMe({ role: 'brand' }) });
+
+    await userEvent.paste(screen.getByLabelText('Name'), 'Glasswerk');
+    await pressButton('Add spot');
+    await pressButton('Make public');
+
+    expect(createSpot.mock.lastCall?.[0].body).toMatchObject({ type: 'shop', visibility: 'public' });
   });
 
   it('applies changes made after an attempt that timed out but was stored', async () => {
