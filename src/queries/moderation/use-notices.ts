@@ -1,10 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { matchQuery, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { AppealInput, ModerationNotice } from '@/dtos';
 import { pagedQueryOptions } from '@/queries/paged';
 import { appealNotice, getNotice, getSuspension, listNotices } from '@/services/moderation.service';
 
-const noticeKeys = { list: ['notices', 'list'], details: ['notices', 'detail'] };
+const noticeKeys = { all: ['notices'], list: ['notices', 'list'], details: ['notices', 'detail'] };
 
 /** Loads what the moderators have decided about the member. */
 export function useNotices() {
@@ -18,7 +18,14 @@ export function useNotices() {
 export function useNotice(noticeId: string) {
   return useQuery({
     queryKey: [...noticeKeys.details, noticeId],
-    queryFn: ({ signal }) => getNotice(noticeId, signal),
+    async queryFn({ client, signal }) {
+      const notice = await getNotice(noticeId, signal);
+      // The decision may have changed the member's role or any of their content since the other queries loaded.
+      void client.invalidateQueries({
+        predicate: (query) => !matchQuery({ queryKey: noticeKeys.all }, query),
+      });
+      return notice;
+    },
     staleTime: 0,
   });
 }

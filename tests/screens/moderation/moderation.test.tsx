@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { Linking } from 'react-native';
 
 import { ReportSheetHost } from '@/components/moderation/ReportSheetHost';
+import { meQueryKey } from '@/queries/use-session-refresh';
 import { AccountStatusScreen } from '@/screens/moderation/AccountStatusScreen';
 import { ModerationCaseScreen } from '@/screens/moderation/ModerationCaseScreen';
 import { ModerationNoticeScreen } from '@/screens/moderation/ModerationNoticeScreen';
@@ -14,7 +15,7 @@ import { buildMe, buildPage } from '@tests/support/fixtures';
 import { createRefusal, mockApi } from '@tests/support/mock-api';
 import { buildCaseDetail, buildModerationNotice } from '@tests/support/moderation-fixtures';
 import { buildPost } from '@tests/support/post-fixtures';
-import { renderScreen, setOnline } from '@tests/support/render';
+import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 
 const notice = buildModerationNotice();
 const detail = buildCaseDetail();
@@ -64,6 +65,19 @@ it('marks a notice that was taken back', async () => {
   await renderScreen(<AccountStatusScreen />);
 
   expect(await screen.findByText('Taken back')).toBeOnTheScreen();
+});
+
+it('invalidates the cached role once a notice has loaded', async () => {
+  const response = createDeferred<typeof notice>();
+  mockApi.get('/me/moderation-notices/{id}', () => response.promise);
+  await renderScreen(<ModerationNoticeScreen route={{ params: { noticeId: notice.id } }} />);
+  const { queryClient } = getAccountServices();
+  queryClient.setQueryData(meQueryKey, buildMe());
+
+  response.resolve({ ...notice, kind: 'role_change', role: 'author' });
+
+  await screen.findByText('You’re now an author');
+  expect(queryClient.getQueryState(meQueryKey)?.isInvalidated).toBe(true);
 });
 
 it('keeps the text of a refused appeal', async () => {
