@@ -23,7 +23,7 @@ CREATE TABLE users (
     role                    text NOT NULL CHECK (role IN ('member', 'author', 'brand', 'moderator')),
     onboarding_step         text NOT NULL CHECK (onboarding_step IN ('profile', 'interests', 'buddies', 'tour', 'done')),
     xp                      integer NOT NULL DEFAULT 0,
-    -- Ranks suggestions. A profile counts only the followers that its viewer may see.
+    -- Counts every row of follows. A profile subtracts the followers that its viewer may not see.
     follower_count          integer NOT NULL DEFAULT 0,
     hidden_from_suggestions boolean NOT NULL DEFAULT false,
     hidden_from_leaderboard boolean NOT NULL DEFAULT false,

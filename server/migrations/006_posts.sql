@@ -18,6 +18,10 @@ CREATE TABLE posts (
 -- Both indexes cover the visibility rules, so that a page of ids needs no table access.
 CREATE INDEX posts_by_time ON posts (created_at, id) INCLUDE (author_id, audience, status, interest_mask);
 CREATE INDEX posts_by_author ON posts (author_id, created_at, id) INCLUDE (audience, status);
+-- A profile counts the public posts without testing each, and applies the visibility rules to the others.
+CREATE INDEX posts_public ON posts (author_id) WHERE audience = 'members' AND status = 'visible';
+CREATE INDEX posts_restricted ON posts (author_id) INCLUDE (id, audience, status)
+    WHERE NOT (audience = 'members' AND status = 'visible');
 
 CREATE TABLE post_hashtags (
     post_id    uuid NOT NULL REFERENCES posts ON DELETE CASCADE,

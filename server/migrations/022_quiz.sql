@@ -32,13 +32,3 @@ CREATE TABLE category_answers (
     answered_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, question_id)
 );
-
--- Kept apart from users, where an index on xp would make each award rewrite every other index.
-CREATE TABLE leaderboard_scores (
-    user_id      uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    period_start date NOT NULL,
-    xp           integer NOT NULL,
-    PRIMARY KEY (user_id, period_start)
-);
-CREATE INDEX leaderboard_scores_by_xp ON leaderboard_scores (period_start, xp DESC, user_id);
-CREATE INDEX users_unranked ON users (id) WHERE hidden_from_leaderboard OR role IN ('brand', 'moderator');

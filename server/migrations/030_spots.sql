@@ -20,8 +20,11 @@ CREATE TABLE spots (
     status      text NOT NULL CHECK (status IN ('visible', 'hidden', 'removed')),
     lat         float8 NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lon         float8 NOT NULL CHECK (lon BETWEEN -180 AND 180),
-    -- Web Mercator northing, in degrees of longitude.
-    mercator_y  float8 GENERATED ALWAYS AS (degrees(asinh(tand(least(greatest(lat, -85), 85))))) STORED,
+    -- The spot's Web Mercator cell at zoom 22. Each lower zoom drops one bit, down to cells of 45° at zoom 0.
+    grid_x      integer GENERATED ALWAYS AS (floor(lon / 45 * 2 ^ 22)) STORED,
+    grid_y      integer GENERATED ALWAYS AS (floor(degrees(asinh(tand(least(greatest(lat, -85), 85)))) / 45 * 2 ^ 22)) STORED,
+    -- Every member sees a public spot, unless they reported it.
+    is_public   boolean GENERATED ALWAYS AS (audience = 'members' AND status = 'visible') STORED,
     name        text NOT NULL,
     city        text NOT NULL DEFAULT '',
     address     text NOT NULL DEFAULT '',
@@ -32,8 +35,9 @@ CREATE TABLE spots (
     UNIQUE (author_id, client_id),
     CHECK (audience = 'members' OR author_id IS NOT NULL)
 );
--- Covers the visibility rules, so that clustering needs no table access.
-CREATE INDEX spots_by_coordinates ON spots (lat, lon) INCLUDE (mercator_y, id, author_id, type, audience, status);
+CREATE INDEX spots_by_coordinates ON spots (lat, lon);
+CREATE INDEX spots_by_cell ON spots (grid_x, grid_y);
+CREATE INDEX spots_restricted ON spots (author_id) WHERE NOT is_public;
 CREATE INDEX spots_by_distance ON spots USING gist (unit_vector);
 CREATE INDEX spots_by_text ON spots USING gin (search_text gin_trgm_ops);
 CREATE INDEX spots_for_staff ON spots (created_at, id) WHERE type <> 'community';

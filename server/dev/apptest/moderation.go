@@ -39,6 +39,12 @@ func (m Member) DecideCase(t *testing.T, caseID uuid.UUID, action openapi.CaseAc
 	)
 }
 
+// ApplyMemberAction asks to warn or suspend a member, or to lift a suspension.
+func (m Member) ApplyMemberAction(t *testing.T, memberID uuid.UUID, action openapi.MemberAction) Response {
+	t.Helper()
+	return m.Post(t, "/staff/members/"+memberID.String()+"/actions", JSON{"action": action, "reason": "See the rules."})
+}
+
 // ListModerationNotices returns every notice of the member, newest first.
 func (m Member) ListModerationNotices(t *testing.T) []openapi.ModerationNotice {
 	t.Helper()

@@ -15,20 +15,22 @@ import (
 
 // impersonalTables hold nothing about a member, so they are neither purged nor exported.
 var impersonalTables = map[string]string{
-	"cannabinoids":     "editorial content",
-	"content_imports":  "file names of editorial content",
-	"daily_questions":  "editorial content",
-	"hashtags":         "totals per tag; a timed job deletes unused tags",
-	"job_schedules":    "the last tick of each timed job",
-	"migrations":       "schema versions",
-	"moderation_terms": "a word list kept by staff",
-	"mood_totals":      "anonymous weekly totals",
-	"nonces":           "random values that belong to no account",
-	"pending_jobs":     "ids only, deleted when the job ends",
-	"quiz_questions":   "editorial content",
-	"safety_alerts":    "editorial content",
-	"search_words":     "the vocabulary of published content",
-	"terpenes":         "editorial content",
+	"cannabinoids":        "editorial content",
+	"content_imports":     "file names of editorial content",
+	"daily_questions":     "editorial content",
+	"hashtags":            "totals per tag; a timed job deletes unused tags",
+	"job_schedules":       "the last tick of each timed job",
+	"leaderboard_buckets": "totals per range of XP",
+	"migrations":          "schema versions",
+	"moderation_terms":    "a word list kept by staff",
+	"mood_totals":         "anonymous weekly totals",
+	"nonces":              "random values that belong to no account",
+	"pending_jobs":        "ids only, deleted when the job ends",
+	"quiz_questions":      "editorial content",
+	"safety_alerts":       "editorial content",
+	"search_words":        "the vocabulary of published content",
+	"spot_cells":          "totals of public spots",
+	"terpenes":            "editorial content",
 }
 
 // retainedTables have rows that outlive an account.

@@ -24,11 +24,7 @@ func setRole(t *testing.T, moderator, member apptest.Member, role openapi.Role) 
 
 func (f fixture) applyToAuthor(t *testing.T, action openapi.MemberAction) apptest.Response {
 	t.Helper()
-	return f.moderator.Post(
-		t,
-		"/staff/members/"+f.author.ID.String()+"/actions",
-		apptest.JSON{"action": action, "reason": "See the rules."},
-	)
+	return f.moderator.ApplyMemberAction(t, f.author.ID, action)
 }
 
 func (f fixture) setAge(t *testing.T, member apptest.Member, ageYears int) apptest.Response {

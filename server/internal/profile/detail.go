@@ -58,10 +58,21 @@ func findShops(db *gorm.DB, viewerID uuid.UUID, owner person.Summary) (*[]openap
 	return &shops, err
 }
 
-// countVisibleRows counts the rows of the profile's lists. The stored totals would reveal hidden posts and blocks.
+// countVisibleRows counts the rows of the profile's lists. A total for all viewers would reveal hidden posts and blocks.
 func countVisibleRows(db *gorm.DB, viewerID, userID uuid.UUID) (openapi.ProfileCounts, error) {
-	return database.FindRow[openapi.ProfileCounts](db.Raw("SELECT (?) AS posts, (?) AS followers, (?) AS following",
-		visibility.QueryPosts(db, viewerID).Where("posts.author_id = ?", userID).Select("count(*)"),
-		followers.queryCount(db, viewerID, userID),
-		followees.queryCount(db, viewerID, userID)))
+	return database.FindRow[openapi.ProfileCounts](db.Raw(
+		"SELECT (?) AS posts, (?) AS followers, (?) AS following",
+		visibility.QueryAuthorPostCount(db, viewerID, userID),
+		queryFollowerCount(db, viewerID, userID),
+		visibility.ExcludeHiddenUsers(followees.queryPairs(db, userID), viewerID, followees.listedColumn).
+			Select("count(*)"),
+	))
+}
+
+// queryFollowerCount subtracts the followers that viewerID may not see from the stored total.
+func queryFollowerCount(db *gorm.DB, viewerID, userID uuid.UUID) *gorm.DB {
+	inactiveCount := followers.queryPairs(db, userID).Where("NOT is_follower_active").Select("count(*)")
+	activeFollows := followers.queryPairs(db, userID).Where("is_follower_active")
+	blockedCount := visibility.QueryBlockedRowCount(db, activeFollows, viewerID, followers.listedColumn)
+	return db.Table("users").Where("id = ?", userID).Select("follower_count - (?) - (?)", inactiveCount, blockedCount)
 }

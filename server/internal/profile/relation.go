@@ -29,9 +29,8 @@ var (
 	}
 )
 
-func (r relation) queryCount(db *gorm.DB, viewerID, ownerID uuid.UUID) *gorm.DB {
-	rows := db.Table(r.table).Where(r.ownerColumn+" = ?", ownerID)
-	return visibility.ExcludeHiddenUsersInBulk(rows, viewerID, r.listedColumn).Select("count(*)")
+func (r relation) queryPairs(db *gorm.DB, ownerID uuid.UUID) *gorm.DB {
+	return db.Table(r.table).Where(r.ownerColumn+" = ?", ownerID)
 }
 
 // ListFollowers returns the visible followers of a visible member, newest first.

@@ -17,7 +17,11 @@ import (
 	"sepal/server/internal/xp"
 )
 
-const leaderboardSize = 20
+const (
+	leaderboardSize = 20
+	// bucketWidth is the XP that one row of the table leaderboard_buckets covers.
+	bucketWidth = 10
+)
 
 type leaderRow struct {
 	person.Summary
@@ -38,22 +42,37 @@ func (s *Service) GetLeaderboard(
 		periodStart = clock.FindWeekStart(s.clock.Today())
 	}
 	db := s.db.WithContext(ctx)
-	if board.Items, err = s.listLeaders(db, queryRankedScores(db, viewerID, periodStart)); err != nil {
+	if board.Items, err = s.listLeaders(db, viewerID, periodStart); err != nil {
 		return board, err
 	}
 	board.OwnXP, err = database.FindRow[int](queryScores(db, periodStart).Select("xp").Where("user_id = ?", viewerID))
 	if err = apperror.IgnoreNotFound(err); err != nil || role == openapi.RoleBrand || role == openapi.RoleModerator {
 		return board, err
 	}
-	ownRank, err := database.FindRow[int](
-		queryRankedScores(db, viewerID, periodStart).Select("count(*) + 1").Where("xp > ?", board.OwnXP),
-	)
+	ownRank, err := computeRank(db, viewerID, periodStart, board.OwnXP)
 	board.OwnRank = &ownRank
 	return board, err
 }
 
-func (s *Service) listLeaders(db, scores *gorm.DB) ([]openapi.LeaderboardEntry, error) {
-	leaders := scores.Select("user_id, xp").Order("xp DESC, user_id").Limit(leaderboardSize)
+// computeRank returns the rank of score among the members that viewerID may see.
+func computeRank(db *gorm.DB, viewerID uuid.UUID, periodStart time.Time, score int) (int, error) {
+	bucket := score / bucketWidth
+	queryHigherScores := func() *gorm.DB { return queryRankedScores(db, periodStart).Where("xp > ?", score) }
+	countInHigherBuckets := db.Table("leaderboard_buckets").Select("coalesce(sum(score_count), 0)").
+		Where("period_start = ? AND bucket > ?", periodStart, bucket)
+	countInOwnBucket := queryHigherScores().Where("xp < ?", (bucket+1)*bucketWidth).Select("count(*)")
+	blockedCount := visibility.QueryBlockedRowCount(db, queryHigherScores(), viewerID, "user_id")
+	return database.FindRow[int](
+		db.Raw("SELECT 1 + (?) + (?) - (?)", countInHigherBuckets, countInOwnBucket, blockedCount))
+}
+
+func (s *Service) listLeaders(
+	db *gorm.DB,
+	viewerID uuid.UUID,
+	periodStart time.Time,
+) ([]openapi.LeaderboardEntry, error) {
+	leaders := visibility.ExcludeHiddenUsers(queryRankedScores(db, periodStart), viewerID, "user_id").
+		Select("user_id, xp").Order("xp DESC, user_id").Limit(leaderboardSize)
 	rows, err := database.FindRows[leaderRow](db.Table("(?) AS leaders", leaders).
 		Joins("JOIN users ON users.id = leaders.user_id").
 		Select(person.SummaryColumns + ", leaders.xp, rank() OVER (ORDER BY leaders.xp DESC)").
@@ -67,7 +86,6 @@ func queryScores(db *gorm.DB, periodStart time.Time) *gorm.DB {
 	return db.Table("leaderboard_scores").Where("period_start = ?", periodStart)
 }
 
-func queryRankedScores(db *gorm.DB, viewerID uuid.UUID, periodStart time.Time) *gorm.DB {
-	return visibility.ExcludeHiddenUsersInBulk(queryScores(db, periodStart), viewerID, "leaderboard_scores.user_id").
-		Where("user_id NOT IN (SELECT id FROM users WHERE hidden_from_leaderboard OR role IN ('brand', 'moderator'))")
+func queryRankedScores(db *gorm.DB, periodStart time.Time) *gorm.DB {
+	return queryScores(db, periodStart).Where("is_ranked")
 }

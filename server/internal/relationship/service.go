@@ -55,11 +55,13 @@ func (s *Service) changeRelationship(
 }
 
 // lockPair serialises all changes between two members. Locking in id order prevents deadlocks.
+// It refuses a viewer who was suspended during the request, because a new follow is stored as active.
 func lockPair(tx *gorm.DB, viewerID, otherID uuid.UUID) error {
 	if viewerID == otherID {
 		return errOwnAccount
 	}
-	pair := tx.Table("users").Select("1").Where("id IN (?, ?) AND deleted_at IS NULL", viewerID, otherID).Order("id")
+	pair := tx.Table("users").Select("1").Where("id IN (?, ?) AND deleted_at IS NULL", viewerID, otherID).
+		Where("id = ? OR suspended_at IS NULL", otherID).Order("id")
 	rows, err := database.FindRows[int](database.LockRows(pair, "users"))
 	if err == nil && len(rows) < 2 {
 		return apperror.ErrNotFound

@@ -15,6 +15,16 @@ func QueryPost(db *gorm.DB, viewerID, postID uuid.UUID) *gorm.DB {
 	return QueryPosts(db, viewerID).Where("posts.id = ?", postID)
 }
 
+// QueryAuthorPostCount selects the number of QueryPosts rows by authorID, a member whom viewerID may see.
+func QueryAuthorPostCount(db *gorm.DB, viewerID, authorID uuid.UUID) *gorm.DB {
+	const isPublic = "posts.audience = 'members' AND posts.status = 'visible'"
+	queryPublicPosts := func() *gorm.DB { return db.Table("posts").Where("posts.author_id = ?", authorID).Where(isPublic) }
+	restrictedPosts := QueryPosts(db, viewerID).Where("posts.author_id = ? AND NOT ("+isPublic+")", authorID)
+	reportedCount := queryMatchCount(db, db.Raw(reportedTargetIDs, viewerID), queryPublicPosts(), "posts.id")
+	return db.Raw("SELECT (?) + (?) - (?)",
+		queryPublicPosts().Select("count(*)"), restrictedPosts.Select("count(*)"), reportedCount)
+}
+
 // QueryComments selects the comments that viewerID may see, which are those on visible posts.
 func QueryComments(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	parent := QueryPosts(db, viewerID).Select("1").Where("posts.id = comments.post_id")

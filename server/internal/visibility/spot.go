@@ -18,6 +18,19 @@ func QuerySpot(db *gorm.DB, viewerID, spotID uuid.UUID) *gorm.DB {
 	return QuerySpots(db, viewerID).Where("spots.id = ?", spotID)
 }
 
+// QueryRestrictedSpots selects the spots that viewerID may see although they are not public.
+// QuerySpots equals the public spots, plus these, minus QueryReportedPublicSpots.
+func QueryRestrictedSpots(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return QuerySpots(db, viewerID).
+		Where("NOT spots.is_public AND spots.author_id = ANY (ARRAY("+buddyIDs+") || CAST(? AS uuid))", viewerID, viewerID)
+}
+
+// QueryReportedPublicSpots selects the public spots that viewerID may not see, to subtract them from stored totals.
+func QueryReportedPublicSpots(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return db.Table("spots").
+		Where("spots.is_public AND spots.id = ANY (ARRAY("+reportedTargetIDs+" AND target_kind = 'spot'))", viewerID)
+}
+
 // QuerySpotPosts selects, as a subquery of a query on spots, the posts at each spot that viewerID may see.
 func QuerySpotPosts(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return QueryPosts(db, viewerID).Where("posts.spot_id = spots.id")

@@ -44,9 +44,16 @@ func ExcludeHiddenUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *
 		Where("NOT EXISTS (" + inactiveUserIDs + " AND inactive.id = " + userColumn + ")")
 }
 
-// ExcludeHiddenUsersInBulk is ExcludeHiddenUsers for a count of thousands of rows. It reads all inactive accounts once.
-func ExcludeHiddenUsersInBulk(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {
-	return query.Where(userColumn+" NOT IN ("+blockedUserIDs+" UNION ALL "+inactiveUserIDs+")", viewerID, viewerID)
+// QueryBlockedRowCount selects how many of rows a block hides from viewerID, to subtract them from a total.
+func QueryBlockedRowCount(db, rows *gorm.DB, viewerID uuid.UUID, uniqueUserColumn string) *gorm.DB {
+	return queryMatchCount(db, db.Raw(blockedUserIDs, viewerID, viewerID), rows, uniqueUserColumn)
+}
+
+// queryMatchCount selects how many of rows have one of ids in uniqueColumn.
+// The scalar subquery costs one lookup per id, however many rows there are.
+func queryMatchCount(db, ids, rows *gorm.DB, uniqueColumn string) *gorm.DB {
+	return db.Table("(?) AS listed (id)", ids).Select("count(DISTINCT listed.id)").
+		Where("(?)", rows.Select("true").Where(uniqueColumn+" = listed.id"))
 }
 
 func excludeBlockedUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {

@@ -56,9 +56,10 @@ const insertAward = `
 		RETURNING user_id, amount
 	), total AS (
 		UPDATE users SET xp = xp + award.amount FROM award WHERE users.id = award.user_id
+		RETURNING award.*, users.is_ranked
 	), scores AS (
-		INSERT INTO leaderboard_scores (user_id, period_start, xp)
-		SELECT user_id, unnest(CAST(@periodStarts AS date[])), amount FROM award
+		INSERT INTO leaderboard_scores (user_id, period_start, xp, is_ranked)
+		SELECT user_id, unnest(CAST(@periodStarts AS date[])), amount, is_ranked FROM total
 		ON CONFLICT (user_id, period_start) DO UPDATE SET xp = leaderboard_scores.xp + excluded.xp
 	)
 	SELECT coalesce(sum(amount), 0) FROM award`
