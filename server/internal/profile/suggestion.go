@@ -18,6 +18,11 @@ import (
 // candidateCount is how many of the newest eligible members are ranked, which keeps the cost constant.
 const candidateCount = 500
 
+// knownUserIDs is one list, because PostgreSQL expects each NOT IN to drop half of the rows.
+// When it expects fewer than candidateCount, it sorts all members in place of reading the newest from the index.
+const knownUserIDs = `SELECT followee_id FROM follows WHERE follower_id = ?
+	UNION ALL SELECT buddy_id FROM buddies WHERE user_id = ?`
+
 type suggestionRow struct {
 	person.Row
 	Interests model.Array[string]
@@ -52,8 +57,7 @@ func queryCandidates(db *gorm.DB, viewer model.User) *gorm.DB {
 	return visibility.QueryUsers(db, viewer.ID).
 		Select("users.*, ? AS shared_interest_count", sharedCount).
 		Where("users.id <> ? AND NOT users.hidden_from_suggestions", viewer.ID).
-		Where("users.id NOT IN (SELECT followee_id FROM follows WHERE follower_id = ?)", viewer.ID).
-		Where("users.id NOT IN (SELECT buddy_id FROM buddies WHERE user_id = ?)", viewer.ID).
+		Where("users.id NOT IN ("+knownUserIDs+")", viewer.ID, viewer.ID).
 		Order("users.id DESC").
 		Limit(candidateCount)
 }
