@@ -45,7 +45,7 @@ func (s *Service) ListSpots(
 		return page, err
 	}
 	nearest := queryNearest(s.db.WithContext(ctx), viewerID, params, after)
-	return pagination.FindPage(s.selectSpotRows(nearest, viewerID), spotRow.getPosition, s.presentSpot)
+	return pagination.FindPage(s.selectSpotRows(nearest, viewerID, "spots.distance"), spotRow.getPosition, s.presentSpot)
 }
 
 func (r spotRow) getPosition() distancePosition {

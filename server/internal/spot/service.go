@@ -35,7 +35,7 @@ func (s *Service) GetSpot(ctx context.Context, viewerID, spotID uuid.UUID) (open
 }
 
 func (s *Service) findSpot(spots *gorm.DB, viewerID uuid.UUID) (openapi.Spot, error) {
-	row, err := database.FindRow[spotRow](s.selectSpotRows(spots, viewerID))
+	row, err := database.FindRow[spotRow](s.selectSpotRows(spots, viewerID, "0"))
 	if err != nil {
 		return openapi.Spot{}, err
 	}
@@ -52,12 +52,15 @@ type spotRow struct {
 	Distance float64
 }
 
-// selectSpotRows adds the columns of spotRow to a query of visible spots. The author of a public spot is never loaded.
-func (s *Service) selectSpotRows(spots *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+// selectSpotRows selects the columns of spotRow from a query of visible spots. distance is an SQL expression.
+// The author of a public spot is never loaded.
+func (s *Service) selectSpotRows(spots *gorm.DB, viewerID uuid.UUID, distance string) *gorm.DB {
+	const columns = `spots.id, spots.type, spots.audience, spots.status, spots.lat, spots.lon,
+		spots.name, spots.city, spots.address, spots.description, ` + person.SummaryColumns + `,
+		(spots.author_id = ?) IS TRUE AS is_own, (?) AS post_count, (?) AS cover_key`
 	postCount := visibility.QuerySpotPosts(s.db, viewerID).Select("count(*)")
-	return spots.Joins("LEFT JOIN users ON users.id = spots.author_id AND spots.audience = 'buddies'").Select(
-		"spots.*, "+person.SummaryColumns+", (spots.author_id = ?) IS TRUE AS is_own, (?) AS post_count, (?) AS cover_key",
-		viewerID, postCount, contentref.QuerySpotCoverKey(s.db, viewerID))
+	return spots.Joins("LEFT JOIN users ON users.id = CASE spots.audience WHEN 'buddies' THEN spots.author_id END").
+		Select(columns+", "+distance+" AS distance", viewerID, postCount, contentref.QuerySpotCoverKey(s.db, viewerID))
 }
 
 func (s *Service) presentSpot(row spotRow) openapi.Spot {
