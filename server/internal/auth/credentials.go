@@ -32,14 +32,14 @@ func (s *Service) replacePassword(
 	userID uuid.UUID,
 	password string,
 	resetCode *model.MailedCode,
-) (started openapi.Session, err error) {
+) (openapi.Session, error) {
 	passwordHash, err := s.passwords.hashPassword(password)
 	if err != nil {
-		return started, err
+		return openapi.Session{}, err
 	}
-	err = s.sessions.RevokeAllSessions(ctx, userID, func(tx *gorm.DB) error {
-		user, err := profile.LockAccount(tx, userID)
-		if err != nil {
+	var user model.User
+	token, err := s.sessions.ReplaceAllSessions(ctx, userID, func(tx *gorm.DB) (err error) {
+		if user, err = profile.LockAccount(tx, userID); err != nil {
 			return err
 		}
 		if resetCode != nil {
@@ -48,13 +48,9 @@ func (s *Service) replacePassword(
 			}
 		}
 		user.PasswordHash, user.PendingEmail = &passwordHash, nil
-		if err := updateCredentials(tx, user); err != nil {
-			return err
-		}
-		started, err = s.startSession(tx, user)
-		return err
+		return updateCredentials(tx, user)
 	})
-	return started, err
+	return openapi.Session{Token: token, User: profile.PresentAccount(s.signer, user)}, err
 }
 
 // updateCredentials stores the password and addresses of a locked user, and invalidates the codes mailed so far.

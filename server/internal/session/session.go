@@ -48,9 +48,7 @@ type Service struct {
 // NewService returns a Service that signs tokens with secret.
 func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, secret string, sockets SocketCloser) *Service {
 	parser := jwt.NewParser(
-		jwt.WithValidMethods(
-			[]string{jwt.SigningMethodHS256.Name},
-		),
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}),
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(clock.Now),
 	)
@@ -61,7 +59,11 @@ func NewService(db *gorm.DB, clock clock.Clock, queue *jobs.Queue, secret string
 
 // CreateSession starts a session for userID and returns its bearer token.
 func (s *Service) CreateSession(tx *gorm.DB, userID uuid.UUID) (string, error) {
-	row := model.Session{ID: uuid.New(), UserID: userID, ExpiresAt: s.clock.Now().Add(lifetime)}
+	return s.insertSession(tx, userID, uuid.New())
+}
+
+func (s *Service) insertSession(tx *gorm.DB, userID, sessionID uuid.UUID) (string, error) {
+	row := model.Session{ID: sessionID, UserID: userID, ExpiresAt: s.clock.Now().Add(lifetime)}
 	if err := tx.Create(&row).Error; err != nil {
 		return "", fmt.Errorf("insert session: %w", err)
 	}
@@ -93,15 +95,41 @@ func (s *Service) RevokeSession(ctx context.Context, sessionID uuid.UUID) error 
 	return s.revokeSessions(s.db.WithContext(ctx).Where("id = ?", sessionID))
 }
 
-// RevokeAllSessions ends every session of userID, then runs change in the same transaction.
-// A session that change creates stays valid, and an error from change revokes nothing. Sockets close after the commit.
+// RevokeAllSessions runs change and ends every session of userID, in one transaction. Sockets close after the commit.
 func (s *Service) RevokeAllSessions(ctx context.Context, userID uuid.UUID, change func(tx *gorm.DB) error) error {
-	var sessionIDs []uuid.UUID
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if sessionIDs, err = deleteSessions(tx.Where("user_id = ?", userID)); err != nil {
+	return s.revokeOtherSessions(ctx, userID, uuid.Nil, change)
+}
+
+// ReplaceAllSessions is RevokeAllSessions that also starts a session, and returns its bearer token.
+func (s *Service) ReplaceAllSessions(
+	ctx context.Context,
+	userID uuid.UUID,
+	change func(tx *gorm.DB) error,
+) (token string, err error) {
+	sessionID := uuid.New()
+	err = s.revokeOtherSessions(ctx, userID, sessionID, func(tx *gorm.DB) error {
+		if err := change(tx); err != nil {
 			return err
 		}
-		return change(tx)
+		token, err = s.insertSession(tx, userID, sessionID)
+		return err
+	})
+	return token, err
+}
+
+// revokeOtherSessions deletes last, because a sign-in can commit while change waits for the lock on the account.
+func (s *Service) revokeOtherSessions(
+	ctx context.Context,
+	userID, keptSessionID uuid.UUID,
+	change func(tx *gorm.DB) error,
+) error {
+	var sessionIDs []uuid.UUID
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := change(tx); err != nil {
+			return err
+		}
+		sessionIDs, err = deleteSessions(tx.Where("user_id = ? AND id <> ?", userID, keptSessionID))
+		return err
 	})
 	if err == nil {
 		s.sockets.CloseSessionSockets(sessionIDs)
