@@ -7,16 +7,18 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/apperror"
 	"sepal/server/internal/database"
 	"sepal/server/internal/model"
 )
 
 // BlockUser hides two members from each other and ends their follows, requests and buddy relation.
 // It also works against someone who blocked first, so that their unblocking reveals nothing.
+// It succeeds for a missing account too, since a refusal would tell a deleted account from one that blocks the caller.
 func (s *Service) BlockUser(ctx context.Context, blockerID, blockedID uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := lockPair(tx, blockerID, blockedID); err != nil {
-			return err
+			return apperror.IgnoreNotFound(err)
 		}
 		block := model.Block{BlockerID: blockerID, BlockedID: blockedID, CreatedAt: s.clock.Now()}
 		if isNew, err := database.InsertOnce(tx, &block); err != nil || !isNew {
