@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/text/unicode/norm"
 
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/openapi"
@@ -55,7 +54,7 @@ func cleanTags(values []string) ([]string, error) {
 		if err != nil {
 			return nil, err
 		}
-		tag = norm.NFC.String(strings.ToLower(tag))
+		tag = text.NormalizeHashtag(tag)
 		if tag != "" && !slices.Contains(tags, tag) {
 			tags = append(tags, tag)
 		}

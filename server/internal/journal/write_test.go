@@ -48,6 +48,14 @@ func TestTagsAreNormalised(t *testing.T) {
 	assert.Equal(t, []string{"relaxed", "with friends"}, entry.Tags)
 }
 
+func TestTagsUseTheAppsLowerCaseMapping(t *testing.T) {
+	member := apptest.NewServer(t).CreateJournalMember(t)
+
+	entry := member.CreateJournalEntry(t, apptest.JSON{"tags": []string{"ΥΠΝΟΣ"}})
+
+	assert.Equal(t, []string{"υπνος"}, entry.Tags)
+}
+
 func TestInvalidInputIsRefusedBesideItsField(t *testing.T) {
 	member := apptest.NewServer(t).CreateJournalMember(t)
 	invalidValues := apptest.JSON{
