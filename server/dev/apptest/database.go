@@ -22,22 +22,20 @@ func openDatabase(t *testing.T) *gorm.DB {
 	t.Helper()
 	source, err := prepareTemplate()
 	require.NoError(t, err)
-	name, err := source.acquireCopy(t.Context())
+	acquired, err := source.acquireCopy(t.Context())
 	require.NoError(t, err)
-	t.Cleanup(func() { source.releaseCopy(name) })
 
-	db, err := database.Open(source.cluster.BuildURL(name), poolSize)
-	require.NoError(t, err)
-	deleteAllRows(t, db)
-	initialSchema := listSchemaObjects(t, db)
+	deleteAllRows(t, acquired.db)
+	initialSchema := listSchemaObjects(t, acquired.db)
 	t.Cleanup(func() {
-		isReusable := slices.Equal(initialSchema, listSchemaObjects(t, db))
-		assert.NoError(t, database.Close(db))
-		if !isReusable {
-			assert.NoError(t, source.cluster.DropDatabase(context.Background(), name))
+		if slices.Equal(initialSchema, listSchemaObjects(t, acquired.db)) {
+			source.releaseCopy(acquired)
+			return
 		}
+		assert.NoError(t, database.Close(acquired.db))
+		assert.NoError(t, source.cluster.DropDatabase(context.Background(), acquired.name))
 	})
-	return db
+	return acquired.db
 }
 
 // deleteAllRows empties the tables in one statement, so that foreign keys are checked only at its end.

@@ -20,7 +20,7 @@ type template struct {
 	name    string
 
 	mutex         sync.Mutex
-	idleCopies    []string
+	idleCopies    []databaseCopy
 	nextCopyIndex int
 }
 
@@ -43,33 +43,51 @@ var prepareTemplate = sync.OnceValues(func() (*template, error) {
 	return &template{cluster: cluster, name: name}, err
 })
 
-// acquireCopy returns the name of a copy that nobody else uses until releaseCopy.
-func (t *template) acquireCopy(ctx context.Context) (string, error) {
-	name, err := t.reserveCopyName(ctx)
-	if err != nil {
-		return "", err
-	}
-	if exists, err := t.cluster.HasDatabase(ctx, name); err != nil || exists {
-		return name, err
-	}
-	return name, t.cluster.CreateDatabase(ctx, name, t.name)
+// databaseCopy is a copy of the template. Its connections and their prepared statements outlive each test.
+type databaseCopy struct {
+	name string
+	db   *gorm.DB
 }
 
-func (t *template) releaseCopy(name string) {
+// acquireCopy returns a copy that nobody else uses until releaseCopy.
+func (t *template) acquireCopy(ctx context.Context) (databaseCopy, error) {
 	t.mutex.Lock()
 	defer t.mutex.Unlock()
-	t.idleCopies = append(t.idleCopies, name)
+	if len(t.idleCopies) == 0 {
+		return t.openCopy(ctx)
+	}
+	idleCopy := t.idleCopies[0]
+	t.idleCopies = t.idleCopies[1:]
+	return idleCopy, nil
+}
+
+func (t *template) releaseCopy(idleCopy databaseCopy) {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	t.idleCopies = append(t.idleCopies, idleCopy)
+}
+
+// openCopy connects to a copy that an earlier run left, or creates one.
+func (t *template) openCopy(ctx context.Context) (databaseCopy, error) {
+	name, err := t.reserveCopyName(ctx)
+	if err != nil {
+		return databaseCopy{}, err
+	}
+	exists, err := t.cluster.HasDatabase(ctx, name)
+	if err != nil {
+		return databaseCopy{}, err
+	}
+	if !exists {
+		if err := t.cluster.CreateDatabase(ctx, name, t.name); err != nil {
+			return databaseCopy{}, err
+		}
+	}
+	db, err := database.Open(t.cluster.BuildURL(name), poolSize)
+	return databaseCopy{name: name, db: db}, err
 }
 
 // reserveCopyName keeps other test processes from a name through an advisory lock, which lasts until this one exits.
 func (t *template) reserveCopyName(ctx context.Context) (string, error) {
-	t.mutex.Lock()
-	defer t.mutex.Unlock()
-	if len(t.idleCopies) > 0 {
-		name := t.idleCopies[0]
-		t.idleCopies = t.idleCopies[1:]
-		return name, nil
-	}
 	for {
 		name := fmt.Sprintf("%s_%d", t.name, t.nextCopyIndex)
 		t.nextCopyIndex++
