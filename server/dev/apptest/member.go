@@ -42,21 +42,12 @@ func (s *Server) CreateMember(t *testing.T, options ...MemberOption) Member {
 	handle := "user_" + strings.ToLower(rand.Text()[:10])
 	email := handle + "@sepal.example"
 	user := model.User{
-		ID:            model.NewID(),
-		Email:         &email,
-		EmailVerified: true,
-		Handle:        &handle,
-		DisplayName:   "Test Member",
-		BirthDate: time.Date(
-			1990,
-			time.June,
-			15,
-			0,
-			0,
-			0,
-			0,
-			time.UTC,
-		),
+		ID:              model.NewID(),
+		Email:           &email,
+		EmailVerified:   true,
+		Handle:          &handle,
+		DisplayName:     "Test Member",
+		BirthDate:       time.Date(1990, time.June, 15, 0, 0, 0, 0, time.UTC),
 		Interests:       []string{"growing", "cooking", "terpenes"},
 		Role:            openapi.RoleMember,
 		OnboardingStep:  openapi.OnboardingStepDone,

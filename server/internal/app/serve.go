@@ -33,13 +33,9 @@ func (a *App) Serve(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("listen on METRICS_ADDRESS %s: %w", a.settings.MetricsAddress, err)
 	}
-	a.dependencies.Logger.Info(
-		"listening",
-		"address",
-		apiListener.Addr().String(),
-		"metricsAddress",
-		metricsListener.Addr().String(),
-	)
+	a.dependencies.Logger.Info("listening",
+		"address", apiListener.Addr().String(),
+		"metricsAddress", metricsListener.Addr().String())
 	apiServer := newHTTPServer(a.Handler)
 	metricsServer := newHTTPServer(a.metrics)
 
@@ -76,10 +72,7 @@ func (a *App) drainRequests(ctx context.Context, server *http.Server) error {
 
 func newHTTPServer(handler http.Handler) *http.Server {
 	return &http.Server{
-		Handler: httpapi.LimitSlowBodies(
-			handler,
-			readBodyTimeout,
-		),
+		Handler:           httpapi.LimitSlowBodies(handler, readBodyTimeout),
 		ReadHeaderTimeout: readHeaderTimeout,
 		IdleTimeout:       idleTimeout,
 	}

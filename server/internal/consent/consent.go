@@ -66,10 +66,10 @@ func (s *Service) SetConsent(
 	return presentConsent(row), err
 }
 
-// QueryGrant selects the row of a granted consent. A write that depends on the consent locks the row,
-// so that it cannot commit after a concurrent withdrawal.
-func QueryGrant(db *gorm.DB, userID uuid.UUID, kind openapi.ConsentKind) *gorm.DB {
-	return db.Table("consents").Where("user_id = ? AND kind = ? AND granted", userID, kind)
+// LockGrant reports whether a consent is granted, and makes a concurrent withdrawal wait until tx ends.
+func LockGrant(tx *gorm.DB, userID uuid.UUID, kind openapi.ConsentKind) (bool, error) {
+	grant := tx.Table("consents").Where("user_id = ? AND kind = ? AND granted", userID, kind)
+	return database.HasRow(database.LockRows(grant, "consents"))
 }
 
 func presentConsent(row model.Consent) openapi.Consent {

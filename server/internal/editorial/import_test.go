@@ -31,24 +31,44 @@ func (f fixture) importSmallLibrary(t *testing.T) {
 	require.NoError(t, f.App.Editorial.ImportLibrary(t.Context(), library, f.App.Media))
 }
 
-func TestRepeatedImportStoresTheStarterContentOnce(t *testing.T) {
+// The subtests share one import, because it re-encodes every cover.
+func TestImportOfStarterContent(t *testing.T) {
 	f := newFixture(t)
 	library, err := content.LoadLibrary()
 	require.NoError(t, err)
-	require.NoError(t, f.App.ImportContent(t.Context()))
-	fileCount := f.CountMediaFiles(t)
 
 	require.NoError(t, f.App.ImportContent(t.Context()))
 
-	assert.Len(t, listWorkIDs(t, f.moderator, "/staff/works?status=published&kind=article"), len(library.Articles))
-	assert.Len(t, apptest.ListAll[openapi.Recipe](t, f.author.Client, "/recipes"), len(library.Recipes))
-	assert.Len(t, apptest.ListAll[openapi.Terpene](t, f.author.Client, "/terpenes"), len(library.Terpenes))
-	assert.Len(t, apptest.ListAll[openapi.Cannabinoid](t, f.author.Client, "/cannabinoids"), len(library.Cannabinoids))
-	assert.Equal(t, fileCount, f.CountMediaFiles(t))
-	for _, article := range apptest.ListAll[openapi.ArticleSummary](t, f.author.Client, "/articles?section=video") {
-		assert.Equal(t, http.StatusOK, f.Get(t, article.Episode.Video.URL).Status)
-		assert.Equal(t, http.StatusOK, f.Get(t, article.Cover.URL).Status)
-	}
+	t.Run("publishes every entry", func(t *testing.T) {
+		assert.Len(t, listWorkIDs(t, f.moderator, "/staff/works?status=published&kind=article"), len(library.Articles))
+		assert.Len(t, apptest.ListAll[openapi.Recipe](t, f.author.Client, "/recipes"), len(library.Recipes))
+		assert.Len(t, apptest.ListAll[openapi.Terpene](t, f.author.Client, "/terpenes"), len(library.Terpenes))
+		assert.Len(t, apptest.ListAll[openapi.Cannabinoid](t, f.author.Client, "/cannabinoids"), len(library.Cannabinoids))
+	})
+
+	t.Run("serves the files of each episode", func(t *testing.T) {
+		episodes := apptest.ListAll[openapi.ArticleSummary](t, f.author.Client, "/articles?section=video")
+		require.NotEmpty(t, episodes)
+		for _, article := range episodes {
+			assert.Equal(t, http.StatusOK, f.Get(t, article.Episode.Video.URL).Status)
+			assert.Equal(t, http.StatusOK, f.Get(t, article.Cover.URL).Status)
+		}
+	})
+
+	t.Run("adds nothing when repeated", func(t *testing.T) {
+		expectedRowCounts := map[string]int{}
+		for _, table := range []string{"works", "terpenes", "cannabinoids", "quiz_questions", "media"} {
+			expectedRowCounts[table] = f.CountRows(t, table)
+		}
+		expectedFileCount := f.CountMediaFiles(t)
+
+		require.NoError(t, f.App.ImportContent(t.Context()))
+
+		for table, expected := range expectedRowCounts {
+			assert.Equal(t, expected, f.CountRows(t, table), table)
+		}
+		assert.Equal(t, expectedFileCount, f.CountMediaFiles(t))
+	})
 }
 
 func TestImportKeepsStaffEdits(t *testing.T) {

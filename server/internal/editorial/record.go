@@ -15,10 +15,7 @@ import (
 
 const maxNotesLength = 600
 
-var (
-	errNameTaken      = apperror.NewInvalidField("name", "There is already an entry with this name.")
-	errUnknownArticle = apperror.NewInvalidField("relatedArticleId", "Choose an article from the list.")
-)
+var errNameTaken = apperror.NewInvalidField("name", "There is already an entry with this name.")
 
 // changeRecord runs a staff change of a terpene, cannabinoid or alert, and audits it under the label that change returns.
 // Changes of one kind run one at a time, so that two cannot each pass a check that they fail together,
@@ -43,14 +40,8 @@ func (s *Service) changeRecord(
 
 // storeCompound inserts or replaces row, a terpene or cannabinoid whose name is unique under nameConstraint.
 func storeCompound(tx *gorm.DB, row any, nameConstraint string, relatedArticleID *uuid.UUID) error {
-	if relatedArticleID != nil {
-		isArticle, err := database.HasRow(tx.Table("works").Where("id = ? AND kind = 'article'", relatedArticleID))
-		if err != nil {
-			return err
-		}
-		if !isArticle {
-			return errUnknownArticle
-		}
+	if err := CheckArticleID(tx, "relatedArticleId", relatedArticleID); err != nil {
+		return err
 	}
 	err := tx.Save(row).Error
 	if database.IsUniqueViolation(err, nameConstraint) {
@@ -60,6 +51,18 @@ func storeCompound(tx *gorm.DB, row any, nameConstraint string, relatedArticleID
 		return fmt.Errorf("save %T: %w", row, err)
 	}
 	return nil
+}
+
+// CheckArticleID refuses, as an error on field, an articleID that is neither nil nor the id of an article.
+func CheckArticleID(db *gorm.DB, field string, articleID *uuid.UUID) error {
+	if articleID == nil {
+		return nil
+	}
+	isArticle, err := database.HasRow(db.Table("works").Where("id = ? AND kind = 'article'", *articleID))
+	if err == nil && !isArticle {
+		return apperror.NewInvalidField(field, "Choose an article from the list.")
+	}
+	return err
 }
 
 // addSearchWords makes the words of published texts available to the search's spelling correction.

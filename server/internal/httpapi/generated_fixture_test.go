@@ -20,24 +20,16 @@ func createGenerator(
 ) requesttest.Generator {
 	buddy := actor.CreateBuddy(t)
 	imageKey := actor.UploadImage(t).Key
-	postID, spotID, chatID := actor.CreatePost(
-		t,
-		apptest.WithCaption("#test"),
-	).ID, actor.CreateSpot(
-		t,
-	).ID, actor.CreateGroup(
-		t,
-		buddy.ID,
-	).ID
+	postID := actor.CreatePost(t, apptest.WithCaption("#test")).ID
+	spotID := actor.CreateSpot(t).ID
+	chatID := actor.CreateGroup(t, buddy.ID).ID
 	actor.SetConsent(t, openapi.ConsentKindJournal, true)
 	values := map[string]any{
-		"/posts/":    postID,
-		"/comments/": actor.CreateComment(t, postID, "Test").ID,
-		"/chats/":    chatID,
-		"/spots/":    spotID,
-		"/stories/": actor.CreateStory(
-			t,
-		).ID,
+		"/posts/":           postID,
+		"/comments/":        actor.CreateComment(t, postID, "Test").ID,
+		"/chats/":           chatID,
+		"/spots/":           spotID,
+		"/stories/":         actor.CreateStory(t).ID,
 		"/users/":           actor.CreateBuddy(t).ID,
 		"/journal/entries/": requesttest.UniqueID{},
 

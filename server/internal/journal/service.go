@@ -60,8 +60,7 @@ func (s *Service) runInJournal(
 	action func(*gorm.DB, model.Journal) error,
 ) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		grant := consent.QueryGrant(tx, userID, openapi.ConsentKindJournal)
-		isGranted, err := database.HasRow(database.LockRows(grant, "consents"))
+		isGranted, err := consent.LockGrant(tx, userID, openapi.ConsentKindJournal)
 		if err != nil {
 			return err
 		}

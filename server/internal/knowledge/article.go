@@ -63,10 +63,8 @@ func queryArticleRows(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 }
 
 func queryEpisodeRows(db *gorm.DB, viewerID uuid.UUID, afterNumber int) *gorm.DB {
-	return queryArticleRows(
-		db,
-		viewerID,
-	).Where("work_revisions.episode_number > ?", afterNumber).
+	return queryArticleRows(db, viewerID).
+		Where("work_revisions.episode_number > ?", afterNumber).
 		Order("work_revisions.episode_number")
 }
 

@@ -28,13 +28,8 @@ func (f fixture) listBookmarks(t *testing.T) []openapi.Bookmark {
 
 func TestBookmarksHoldFullContentNewestFirst(t *testing.T) {
 	f := newFixture(t)
-	article, recipe := f.publishArticle(
-		t,
-		"Balcony",
-	), f.moderator.PublishStaffWork(
-		t,
-		apptest.BuildRecipeContent("Pesto"),
-	)
+	article := f.publishArticle(t, "Balcony")
+	recipe := f.moderator.PublishStaffWork(t, apptest.BuildRecipeContent("Pesto"))
 	f.addBookmark(t, recipe)
 	f.Clock.Advance(time.Minute)
 	f.addBookmark(t, article)

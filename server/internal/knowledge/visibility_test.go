@@ -84,13 +84,8 @@ func TestDraftIsDeletedWithItsAuthor(t *testing.T) {
 
 func TestCardsShowTitleAndDuration(t *testing.T) {
 	f := newFixture(t)
-	article, recipe := f.publishArticle(
-		t,
-		"Balcony",
-	), f.moderator.PublishStaffWork(
-		t,
-		apptest.BuildRecipeContent("Pesto"),
-	)
+	article := f.publishArticle(t, "Balcony")
+	recipe := f.moderator.PublishStaffWork(t, apptest.BuildRecipeContent("Pesto"))
 
 	assert.Equal(t, &openapi.ContentPreview{Title: "Balcony", Detail: "1 min read"}, f.resolvePreview(t, article))
 	assert.Equal(t, &openapi.ContentPreview{Title: "Pesto", Detail: "20 min"}, f.resolvePreview(t, recipe))

@@ -60,11 +60,8 @@ func (s *Service) AppealNotice(
 		if !canAppeal(notice, s.clock.Now()) {
 			return errAppealUnavailable
 		}
-		notice.AppealStatus, notice.AppealText, notice.AppealedAt = new(
-			openapi.AppealStatusOpen,
-		), appealText, new(
-			s.clock.Now(),
-		)
+		notice.AppealStatus = new(openapi.AppealStatusOpen)
+		notice.AppealText, notice.AppealedAt = appealText, new(s.clock.Now())
 		return saveNotice(tx, notice)
 	})
 	if err != nil {

@@ -29,9 +29,7 @@ func (s *Service) GetCase(ctx context.Context, moderatorID, caseID uuid.UUID) (o
 		return openapi.CaseDetail{}, err
 	}
 	detail := openapi.CaseDetail{
-		Case: s.presentCase(
-			row,
-		),
+		Case:             s.presentCase(row),
 		ContentStatus:    state.contentStatus,
 		AvailableActions: state.listActions(),
 		DecisionReason:   row.DecisionReason,

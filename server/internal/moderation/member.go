@@ -93,9 +93,8 @@ func queryModerators(db *gorm.DB) *gorm.DB {
 }
 
 func queryMemberRows(db *gorm.DB) *gorm.DB {
-	return queryMembers(
-		db,
-	).Select(person.SummaryColumns + ", users.email_verified, users.birth_date, users.created_at, users.suspended_at")
+	return queryMembers(db).
+		Select(person.SummaryColumns + ", users.email_verified, users.birth_date, users.created_at, users.suspended_at")
 }
 
 func findMember(db *gorm.DB, memberID uuid.UUID) (memberRow, error) {

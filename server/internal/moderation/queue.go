@@ -33,10 +33,8 @@ func (s *Service) ListCases(
 	moderatorID uuid.UUID,
 	params openapi.ListCasesParams,
 ) (CasePage, error) {
-	cases := filterCases(
-		queryCaseRows(s.db.WithContext(ctx)),
-		params,
-	).Where("moderation_cases.author_id IS DISTINCT FROM ?", moderatorID)
+	cases := filterCases(queryCaseRows(s.db.WithContext(ctx)), params).
+		Where("moderation_cases.author_id IS DISTINCT FROM ?", moderatorID)
 	if isClosedFilter(params.Status) {
 		return pagination.List(cases.Where("closed_at IS NOT NULL"), closedCaseKeyset, params.Cursor, s.presentCase)
 	}
@@ -58,7 +56,6 @@ func filterCases(cases *gorm.DB, params openapi.ListCasesParams) *gorm.DB {
 		cases = cases.Where("moderation_cases.author_id = ?", *params.AuthorID)
 	}
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
-		// GORM adds parentheses only if OR has a space on both sides, so the condition stays on one line.
 		const matchingCaseIDs = "SELECT case_id FROM case_copies WHERE fold_text(text) LIKE fold_text(?)"
 		cases = cases.Where("moderation_cases.id IN ("+matchingCaseIDs+") OR users.handle LIKE ?",
 			database.BuildContainsPattern(phrase), database.BuildContainsPattern(text.NormalizeHandle(phrase)))

@@ -10,7 +10,6 @@ import (
 
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/consent"
-	"sepal/server/internal/database"
 	"sepal/server/internal/model"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/session"
@@ -22,8 +21,7 @@ var errConsentRequired = apperror.New(apperror.Forbidden, "consent_required", "T
 // session, because a phone that signed out while offline could not end its session.
 func (s *Service) RegisterToken(ctx context.Context, principal session.Principal, token string) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		grant := consent.QueryGrant(tx, principal.UserID, openapi.ConsentKindPush)
-		hasConsent, err := database.HasRow(database.LockRows(grant, "consents"))
+		hasConsent, err := consent.LockGrant(tx, principal.UserID, openapi.ConsentKindPush)
 		if err != nil {
 			return err
 		}

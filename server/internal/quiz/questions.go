@@ -12,6 +12,7 @@ import (
 	"sepal/server/internal/apperror"
 	"sepal/server/internal/audit"
 	"sepal/server/internal/database"
+	"sepal/server/internal/editorial"
 	"sepal/server/internal/model"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/pagination"
@@ -92,7 +93,7 @@ func (s *Service) storeQuestion(
 	if err != nil {
 		return question, err
 	}
-	if err := checkArticle(tx, input.ArticleID); err != nil {
+	if err := editorial.CheckArticleID(tx, "articleId", input.ArticleID); err != nil {
 		return question, err
 	}
 	question.ID, question.CreatedAt = questionID, s.clock.Now()
@@ -123,17 +124,6 @@ func cleanQuestion(input openapi.QuestionInput) (question model.QuizQuestion, er
 		question.Options = append(question.Options, option)
 	}
 	return question, checkOptionIndex("correctIndex", question.Options, input.CorrectIndex)
-}
-
-func checkArticle(tx *gorm.DB, articleID *uuid.UUID) error {
-	if articleID == nil {
-		return nil
-	}
-	exists, err := database.HasRow(tx.Table("works").Where("id = ? AND kind = 'article'", *articleID))
-	if err == nil && !exists {
-		return apperror.NewInvalidField("articleId", "Choose an article that exists.")
-	}
-	return err
 }
 
 func findQuestion(db *gorm.DB, questionID uuid.UUID) (model.QuizQuestion, error) {

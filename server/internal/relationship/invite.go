@@ -103,13 +103,8 @@ func (s *InviteService) RedeemInvite(
 		return openapi.Relationship{}, err
 	}
 	return s.relationships.changeRelationship(ctx, viewerID, invite.UserID, func(tx *gorm.DB) error {
-		if isChanged, err := s.relationships.requestOrAccept(
-			tx,
-			viewerID,
-			invite.UserID,
-			source,
-		); err != nil ||
-			!isChanged {
+		isChanged, err := s.relationships.requestOrAccept(tx, viewerID, invite.UserID, source)
+		if err != nil || !isChanged {
 			return err
 		}
 		if err := tx.Exec("UPDATE invites SET uses = uses + 1 WHERE code = ?", invite.Code).Error; err != nil {

@@ -144,9 +144,7 @@ func TestClientSecretIsSignedForTeamAndApp(t *testing.T) {
 	secret, err := jwt.Parse(
 		(<-forms).Get("client_secret"),
 		func(*jwt.Token) (any, error) { return f.privateKey.Public(), nil },
-		jwt.WithIssuer(
-			"TEAM",
-		),
+		jwt.WithIssuer("TEAM"),
 		jwt.WithSubject(identitytest.ClientID),
 		jwt.WithAudience(issuer),
 		jwt.WithExpirationRequired(),

@@ -78,25 +78,13 @@ func BuildEXIF(orientation uint16) []byte {
 	return EncodeFields(
 		"MM\x00\x2a",
 		directoryOffset,
-		uint16(
-			2,
-		),
-		orientationTag,
-		shortType,
-		1,
-		orientation,
-		uint16(0),
-		gpsDirectoryTag,
-		longType,
-		1,
-		gpsDirectoryOffset,
-		0,
-		uint16(1),
-		gpsAreaTag,
-		undefinedType,
-		len(Location),
-		locationOffset,
-		0,
+		uint16(2), // entry count
+		orientationTag, shortType, 1, orientation, uint16(0),
+		gpsDirectoryTag, longType, 1, gpsDirectoryOffset,
+		0,         // no next directory
+		uint16(1), // entry count
+		gpsAreaTag, undefinedType, len(Location), locationOffset,
+		0, // no next directory
 		Location,
 	)
 }
