@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"net/http"
+	"net/netip"
 	"slices"
 	"strings"
 	"time"
@@ -15,7 +16,10 @@ import (
 	"sepal/server/internal/session"
 )
 
-const principalKey = "principal"
+const (
+	principalKey   = "principal"
+	ipv6SubnetBits = 64
+)
 
 var (
 	errSuspended       = apperror.New(apperror.Forbidden, "account_suspended", "Your account is suspended.")
@@ -37,7 +41,7 @@ func (g guard) checkRequest(c *gin.Context) {
 
 func (g guard) admitRequest(c *gin.Context, operation operation) error {
 	ctx := c.Request.Context()
-	caller := c.ClientIP()
+	caller := identifyClient(c.ClientIP())
 	if !operation.isPublic {
 		principal, err := g.authenticateRequest(c.Request)
 		if err != nil {
@@ -60,6 +64,15 @@ func (g guard) admitRequest(c *gin.Context, operation operation) error {
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, operation.MaxBodyBytes)
 	return validateRequest(c, operation)
+}
+
+// identifyClient returns an IPv4 address, or the subnet of an IPv6 one, within which a client can choose any address.
+func identifyClient(clientIP string) string {
+	address, err := netip.ParseAddr(clientIP)
+	if err != nil || address.Unmap().Is4() {
+		return clientIP
+	}
+	return netip.PrefixFrom(address, ipv6SubnetBits).Masked().String()
 }
 
 func (g guard) authenticateRequest(request *http.Request) (session.Principal, error) {
