@@ -1546,6 +1546,8 @@ paths:
     get:
       operationId: listSuggestions
       summary: Suggests members, those who share the most interests first.
+      parameters:
+        - {name: creatorsOnly, in: query, description: 'Only authors and brands.', schema: {type: boolean}}
       responses:
         '200':
           description: The suggestions.
@@ -3666,7 +3668,7 @@ components:
         target: {$ref: '#/components/schemas/ReportTarget'}
         reason: {$ref: '#/components/schemas/ReportReason'}
         note: {type: string, description: 'At most 500 characters.'}
-    ModerationNoticeKind: {type: string, enum: [removal, warning, suspension, restoration, suspension_lifted, role_change, birth_date_correction]}
+    ModerationNoticeKind: {type: string, enum: [removal, warning, suspension, restoration, suspension_lifted, role_change, birth_date_correction, spot_edit, spot_deletion, promotion_start, promotion_end]}
     ModerationNotice:
       type: object
       description: 'A decision as the affected member reads it. It names neither reporters nor staff.'
@@ -3676,7 +3678,7 @@ components:
         kind: {$ref: '#/components/schemas/ModerationNoticeKind'}
         reason: {type: string}
         targetKind: {$ref: '#/components/schemas/ReportTargetKind'}
-        excerpt: {type: string, description: 'The start of the text concerned. Empty without a case, or once its copies are erased.'}
+        excerpt: {type: string, description: 'The start of the text concerned. Empty for a decision about the account, or once the copies of its case are erased.'}
         role: {$ref: '#/components/schemas/Role'}
         reversed: {type: boolean, description: 'Whether staff took the decision back.'}
         canAppeal: {type: boolean}
@@ -3818,11 +3820,12 @@ components:
         lon: {$ref: '#/components/schemas/Longitude'}
     StaffSpot:
       type: object
-      required: [id, details, status, createdAt]
+      required: [id, details, status, hasOwner, createdAt]
       properties:
         id: {type: string, format: uuid}
         details: {$ref: '#/components/schemas/StaffSpotDetails'}
         status: {$ref: '#/components/schemas/ContentStatus'}
+        hasOwner: {type: boolean, description: 'Whether an account added it, and is told about changes by staff.'}
         createdAt: {type: string, format: date-time}
     StaffSpotPage:
       type: object

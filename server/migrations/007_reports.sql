@@ -59,6 +59,9 @@ CREATE TABLE moderation_notices (
     kind              text NOT NULL,
     reason            text NOT NULL,
     granted_role      text,
+    -- The spot or product of a decision without a case.
+    item_kind         text,
+    item_name         text NOT NULL DEFAULT '',
     reversed          boolean NOT NULL,
     appeal_status     text CHECK (appeal_status IN ('open', 'upheld', 'overturned')),
     appeal_text       text NOT NULL,

@@ -25,6 +25,7 @@ function PromotionButton({ id, name, promoted }: Product) {
       title: promoted ? `Stop promoting “${name}”?` : `Promote “${name}”?`,
       description: promoted ? 'It stays on the brand’s page.' : 'Members will see it labelled as an ad.',
       submitLabel: label,
+      reasonReader: 'The brand',
       successMessage: promoted ? 'Promotion ended' : 'Product promoted',
       onSubmit: ({ reason }) =>
         api.put('/staff/products/{id}/promotion', { path: { id }, body: { promoted: !promoted, reason } }),

@@ -69,6 +69,13 @@ paths:
     get:
       operationId: listSuggestions
       summary: Suggests members, those who share the most interests first.
+      parameters:
+        - {
+            name: creatorsOnly,
+            in: query,
+            description: 'Only authors and brands.',
+            schema: { type: boolean },
+          }
       responses:
         '200':
           description: The suggestions.

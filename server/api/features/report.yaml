@@ -85,7 +85,19 @@ components:
       {
         type: string,
         enum:
-          [removal, warning, suspension, restoration, suspension_lifted, role_change, birth_date_correction],
+          [
+            removal,
+            warning,
+            suspension,
+            restoration,
+            suspension_lifted,
+            role_change,
+            birth_date_correction,
+            spot_edit,
+            spot_deletion,
+            promotion_start,
+            promotion_end,
+          ],
       }
     ModerationNotice:
       type: object
@@ -99,7 +111,7 @@ components:
         excerpt:
           {
             type: string,
-            description: 'The start of the text concerned. Empty without a case, or once its copies are erased.',
+            description: 'The start of the text concerned. Empty for a decision about the account, or once the copies of its case are erased.',
           }
         role: { $ref: '#/components/schemas/Role' }
         reversed: { type: boolean, description: 'Whether staff took the decision back.' }

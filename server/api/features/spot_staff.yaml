@@ -83,11 +83,13 @@ components:
         lon: { $ref: '#/components/schemas/Longitude' }
     StaffSpot:
       type: object
-      required: [id, details, status, createdAt]
+      required: [id, details, status, hasOwner, createdAt]
       properties:
         id: { type: string, format: uuid }
         details: { $ref: '#/components/schemas/StaffSpotDetails' }
         status: { $ref: '#/components/schemas/ContentStatus' }
+        hasOwner:
+          { type: boolean, description: 'Whether an account added it, and is told about changes by staff.' }
         createdAt: { type: string, format: date-time }
     StaffSpotPage:
       type: object

@@ -106,6 +106,7 @@ var sections = []section{
 	{"safety/reports", "reports", `
 		SELECT target_kind, target_id, reason, note, created_at FROM reports WHERE reporter_id = @user ORDER BY created_at`},
 	{"safety/decisions", "moderation_notices", `
-		SELECT kind, reason, granted_role, reversed, appeal_status, appeal_text, appeal_response, appealed_at, created_at
+		SELECT kind, reason, granted_role, item_name, reversed,
+			appeal_status, appeal_text, appeal_response, appealed_at, created_at
 		FROM moderation_notices WHERE recipient_id = @user ORDER BY created_at`},
 }

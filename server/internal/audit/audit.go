@@ -34,6 +34,11 @@ type Entry struct {
 	Reason      string
 }
 
+// OwnerNotifier tells a member about a staff action on one of their items.
+type OwnerNotifier interface {
+	NotifyOwner(tx *gorm.DB, ownerID uuid.UUID, kind openapi.ModerationNoticeKind, action Entry) error
+}
+
 // Record stores entry in the transaction of the action itself.
 // A blank or overlong reason is refused on the field "reason", which rolls the action back.
 func Record(tx *gorm.DB, now time.Time, entry Entry) error {

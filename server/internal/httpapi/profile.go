@@ -50,9 +50,9 @@ func (h ProfileHandlers) SearchPeople(
 
 func (h ProfileHandlers) ListSuggestions(
 	ctx context.Context,
-	_ openapi.ListSuggestionsRequestObject,
+	request openapi.ListSuggestionsRequestObject,
 ) (openapi.ListSuggestionsResponseObject, error) {
-	page, err := h.Profiles.ListSuggestions(ctx, getViewerID(ctx))
+	page, err := h.Profiles.ListSuggestions(ctx, getViewerID(ctx), request.Params)
 	return openapi.ListSuggestions200JSONResponse(page), err
 }
 

@@ -62,6 +62,8 @@ type ModerationNotice struct {
 	Kind            openapi.ModerationNoticeKind
 	Reason          string
 	GrantedRole     *openapi.Role
+	ItemKind        *openapi.ReportTargetKind
+	ItemName        string
 	Reversed        bool
 	AppealStatus    *openapi.AppealStatus
 	AppealText      string

@@ -71,7 +71,7 @@ func (s *Service) reverseNotices(condition *gorm.DB, cause cause) error {
 	return nil
 }
 
-// noticeRow is a notice with its recipient and the target of its case.
+// noticeRow is a notice with its recipient and its item or the target of its case.
 type noticeRow struct {
 	model.ModerationNotice
 	person.Summary
@@ -88,7 +88,8 @@ func (r noticeRow) Position() pagination.Position {
 func queryNoticeRows(db *gorm.DB, keyset pagination.Keyset) *gorm.DB {
 	return queryMembers(db).Joins("JOIN moderation_notices ON moderation_notices.recipient_id = users.id").
 		Joins("LEFT JOIN moderation_cases ON moderation_cases.id = moderation_notices.case_id").Joins(newestCopyJoin).
-		Select("moderation_notices.*, target_kind, newest_copy.text AS copy_text, " +
+		Select("moderation_notices.*, coalesce(target_kind, item_kind) AS target_kind, " +
+			"coalesce(newest_copy.text, item_name) AS copy_text, " +
 			keyset.TimeColumn + " AS listed_at, " + person.SummaryColumns)
 }
 

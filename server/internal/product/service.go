@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/audit"
 	"sepal/server/internal/clock"
 	"sepal/server/internal/database"
 	"sepal/server/internal/media"
@@ -27,12 +28,19 @@ type Service struct {
 	db                 *gorm.DB
 	clock              clock.Clock
 	signer             *media.Signer
+	notifier           audit.OwnerNotifier
 	isPromotionEnabled bool
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, isPromotionEnabled bool) *Service {
-	return &Service{db: db, clock: clock, signer: signer, isPromotionEnabled: isPromotionEnabled}
+func NewService(
+	db *gorm.DB,
+	clock clock.Clock,
+	signer *media.Signer,
+	notifier audit.OwnerNotifier,
+	isPromotionEnabled bool,
+) *Service {
+	return &Service{db: db, clock: clock, signer: signer, notifier: notifier, isPromotionEnabled: isPromotionEnabled}
 }
 
 // ListBrandProducts returns the visible products of a visible member, newest first.

@@ -40,7 +40,7 @@ func (s *Service) SearchProducts(ctx context.Context, params openapi.SearchProdu
 	return pagination.List(products, keyset, params.Cursor, s.presentProduct)
 }
 
-// SetPromotion starts or ends a product's promotion and records the reason. A repeat changes and records nothing.
+// SetPromotion starts or ends a product's promotion and tells its brand the reason. A repeat has no effect.
 func (s *Service) SetPromotion(
 	ctx context.Context,
 	staffID, productID uuid.UUID,
@@ -58,7 +58,7 @@ func (s *Service) SetPromotion(
 		if err := tx.Model(&product).Update("promoted", promotion.Promoted).Error; err != nil {
 			return fmt.Errorf("set promoted of product %s to %t: %w", productID, promotion.Promoted, err)
 		}
-		return audit.Record(tx, s.clock.Now(), buildAuditEntry(staffID, product, promotion))
+		return s.recordPromotion(tx, staffID, product, promotion)
 	})
 	if err != nil {
 		return openapi.Product{}, err
@@ -70,13 +70,22 @@ func queryStaffProduct(db *gorm.DB, productID uuid.UUID) *gorm.DB {
 	return visibility.QueryProductsForStaff(db).Where("products.id = ?", productID)
 }
 
-func buildAuditEntry(staffID uuid.UUID, product model.Product, promotion openapi.ProductPromotion) audit.Entry {
-	action := "end_promotion"
+func (s *Service) recordPromotion(
+	tx *gorm.DB,
+	staffID uuid.UUID,
+	product model.Product,
+	promotion openapi.ProductPromotion,
+) error {
+	action, noticeKind := "end_promotion", openapi.ModerationNoticeKindPromotionEnd
 	if promotion.Promoted {
-		action = "promote"
+		action, noticeKind = "promote", openapi.ModerationNoticeKindPromotionStart
 	}
-	return audit.Entry{
+	entry := audit.Entry{
 		ActorID: staffID, Action: action, TargetKind: string(openapi.ContentKindProduct), TargetID: product.ID,
 		TargetLabel: product.Name, Reason: promotion.Reason,
 	}
+	if err := audit.Record(tx, s.clock.Now(), entry); err != nil {
+		return err
+	}
+	return s.notifier.NotifyOwner(tx, product.AuthorID, noticeKind, entry)
 }

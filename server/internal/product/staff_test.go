@@ -33,6 +33,18 @@ func TestPromotionMarksProductAndPreview(t *testing.T) {
 	assert.True(t, f.resolvePreview(t).Promoted)
 }
 
+func TestBrandIsToldThatPromotionEnded(t *testing.T) {
+	f := createFixture(t)
+	f.staff.SetPromotion(t, f.product.ID, true).RequireSuccess(t)
+
+	f.staff.SetPromotion(t, f.product.ID, false).RequireSuccess(t)
+
+	notices := f.brand.ListModerationNotices(t)
+	require.Len(t, notices, 2)
+	assert.Equal(t, openapi.ModerationNoticeKindPromotionEnd, notices[0].Kind)
+	assert.Equal(t, f.product.Name, notices[0].Excerpt)
+}
+
 func TestBrandCannotPromoteItsProduct(t *testing.T) {
 	f := createFixture(t)
 

@@ -33,13 +33,18 @@ type suggestionRow struct {
 func (s *Service) ListSuggestions(
 	ctx context.Context,
 	viewerID uuid.UUID,
+	params openapi.ListSuggestionsParams,
 ) (pagination.Page[openapi.Suggestion], error) {
 	db := s.db.WithContext(ctx)
 	viewer, err := FindAccount(db, viewerID)
 	if err != nil {
 		return pagination.Page[openapi.Suggestion]{}, err
 	}
-	rows, err := database.FindRows[suggestionRow](db.Table("(?) AS users", queryCandidates(db, viewer)).
+	candidates := queryCandidates(db, viewer)
+	if params.CreatorsOnly != nil && *params.CreatorsOnly {
+		candidates = candidates.Where("users.role IN ('author', 'brand')")
+	}
+	rows, err := database.FindRows[suggestionRow](db.Table("(?) AS users", candidates).
 		Select(person.Columns+", users.interests", person.BindViewer(viewerID)).
 		Order("shared_interest_count DESC, users.follower_count DESC, users.id DESC").
 		Limit(pagination.PageSize))

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"sepal/server/internal/audit"
 	"sepal/server/internal/clock"
 	"sepal/server/internal/contentref"
 	"sepal/server/internal/database"
@@ -19,14 +20,15 @@ import (
 
 // Service reads and writes spots.
 type Service struct {
-	db     *gorm.DB
-	clock  clock.Clock
-	signer *media.Signer
+	db       *gorm.DB
+	clock    clock.Clock
+	signer   *media.Signer
+	notifier audit.OwnerNotifier
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer) *Service {
-	return &Service{db: db, clock: clock, signer: signer}
+func NewService(db *gorm.DB, clock clock.Clock, signer *media.Signer, notifier audit.OwnerNotifier) *Service {
+	return &Service{db: db, clock: clock, signer: signer, notifier: notifier}
 }
 
 // GetSpot returns a spot that viewerID may see.

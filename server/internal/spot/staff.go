@@ -89,10 +89,20 @@ func (s *Service) DeleteStaffSpot(ctx context.Context, staffID, spotID uuid.UUID
 	})
 }
 
+var noticeKindByAction = map[string]openapi.ModerationNoticeKind{
+	"edit":   openapi.ModerationNoticeKindSpotEdit,
+	"delete": openapi.ModerationNoticeKindSpotDeletion,
+}
+
+// recordAction writes the audit row, and tells the spot's owner. A spot that is created in the console has none.
 func (s *Service) recordAction(tx *gorm.DB, staffID uuid.UUID, action string, spot model.Spot, reason string) error {
-	return audit.Record(tx, s.clock.Now(), audit.Entry{
+	entry := audit.Entry{
 		ActorID: staffID, Action: action, TargetKind: "spot", TargetID: spot.ID, TargetLabel: spot.Name, Reason: reason,
-	})
+	}
+	if err := audit.Record(tx, s.clock.Now(), entry); err != nil || spot.AuthorID == nil {
+		return err
+	}
+	return s.notifier.NotifyOwner(tx, *spot.AuthorID, noticeKindByAction[action], entry)
 }
 
 func presentStaffSpot(spot model.Spot) openapi.StaffSpot {
@@ -100,6 +110,7 @@ func presentStaffSpot(spot model.Spot) openapi.StaffSpot {
 		ID:        spot.ID,
 		Details:   presentStaffDetails(spot),
 		Status:    spot.Status,
+		HasOwner:  spot.AuthorID != nil,
 		CreatedAt: spot.CreatedAt,
 	}
 }

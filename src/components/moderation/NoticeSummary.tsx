@@ -4,6 +4,8 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
@@ -22,6 +24,10 @@ const badges: Record<ModerationNoticeKind, { icon: LucideIcon; tone: Tone }> = {
   suspension_lifted: { icon: Undo2, tone: 'primary' },
   role_change: { icon: BadgeCheck, tone: 'primary' },
   birth_date_correction: { icon: CalendarCheck, tone: 'primary' },
+  spot_edit: { icon: MapPin, tone: 'primary' },
+  spot_deletion: { icon: MapPin, tone: 'accent' },
+  promotion_start: { icon: Megaphone, tone: 'primary' },
+  promotion_end: { icon: Megaphone, tone: 'accent' },
 };
 
 function AppealTag({ notice: { reversed, appeal } }: { notice: ModerationNotice }) {

@@ -24,6 +24,10 @@ export function getNoticeTitle({ kind, targetKind, role = 'member' }: Moderation
     suspension_lifted: 'Your suspension has ended',
     role_change: roleTitles[role],
     birth_date_correction: 'We corrected your date of birth',
+    spot_edit: 'We changed your spot',
+    spot_deletion: 'We deleted your spot',
+    promotion_start: 'Your product is now promoted',
+    promotion_end: 'We ended your product’s promotion',
   }[kind];
 }
 

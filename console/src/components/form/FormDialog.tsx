@@ -86,12 +86,18 @@ export function openReasonDialog(props: DialogTexts & { onSubmit: SendReason }):
 }
 
 /** Asks for the reason to delete the record called `name`, then deletes it. */
-export function openDeleteDialog(name: string, description: string, onSubmit: SendReason): void {
+export function openDeleteDialog(
+  name: string,
+  description: string,
+  onSubmit: SendReason,
+  reasonReader?: string,
+): void {
   openReasonDialog({
     title: `Delete “${name}”?`,
     description,
     submitLabel: 'Delete',
     successMessage: 'Deleted',
+    reasonReader,
     destructive: true,
     onSubmit,
   });

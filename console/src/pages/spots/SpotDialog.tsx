@@ -21,8 +21,14 @@ function findDegreesError(text: string, maxDegrees: number): string | undefined 
     : `Use decimal degrees from -${maxDegrees} to ${maxDegrees}.`;
 }
 
+interface SpotDialogProps {
+  id: string;
+  details?: StaffSpotDetails;
+  reasonReader?: string;
+}
+
 /** Creates a pharmacy or shop under `id`, or replaces the one with `details`. */
-export function SpotDialog({ id, details }: { id: string; details?: StaffSpotDetails }) {
+export function SpotDialog({ id, details, reasonReader }: SpotDialogProps) {
   const {
     type = 'pharmacy',
     name = '',
@@ -37,6 +43,7 @@ export function SpotDialog({ id, details }: { id: string; details?: StaffSpotDet
       isWide
       title={details ? `Edit ${name}` : 'New spot'}
       successMessage="Spot saved"
+      reasonReader={reasonReader}
       defaultValues={{
         type,
         name,

@@ -16,8 +16,18 @@ import { openDialog } from '@console/stores/dialog.store';
 import { SPOT_TYPE_OPTIONS, spotColumns } from './spot-columns';
 import { SpotDialog } from './SpotDialog';
 
+function getReasonReader(spot?: StaffSpot): string | undefined {
+  return spot?.hasOwner ? 'The account that added it' : undefined;
+}
+
 function openEditor(spot?: StaffSpot) {
-  openDialog(<SpotDialog id={spot?.id ?? crypto.randomUUID()} details={spot?.details} />);
+  openDialog(
+    <SpotDialog
+      id={spot?.id ?? crypto.randomUUID()}
+      details={spot?.details}
+      reasonReader={getReasonReader(spot)}
+    />,
+  );
 }
 
 const columns: Column<StaffSpot>[] = [
@@ -31,9 +41,12 @@ const columns: Column<StaffSpot>[] = [
   createActionsColumn<StaffSpot>({
     getName: (row) => row.details.name,
     onEdit: openEditor,
-    onDelete: ({ id, details }) =>
-      openDeleteDialog(details.name, 'Its posts stay, without a spot.', (body) =>
-        api.post('/staff/spots/{id}/delete', { path: { id }, body }),
+    onDelete: (spot) =>
+      openDeleteDialog(
+        spot.details.name,
+        'Its posts stay, without a spot.',
+        (body) => api.post('/staff/spots/{id}/delete', { path: { id: spot.id }, body }),
+        getReasonReader(spot),
       ),
   }),
 ];
