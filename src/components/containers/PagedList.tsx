@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useCallback, type ReactNode, type Ref } from 'react';
@@ -69,6 +70,7 @@ export function PagedList<Item extends object>(props: RowSource<Item> & ListOpti
     ...listProps
   } = props;
   const rows = getRows<Item>(props);
+  const isFocused = useIsFocused();
   const { endPadding, handleScroll } = useTabBarScroll();
   const renderSeparator = useCallback(() => <View style={{ height: gap }} />, [gap]);
 
@@ -106,7 +108,8 @@ export function PagedList<Item extends object>(props: RowSource<Item> & ListOpti
         // FlashList's default would insert a new first row above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        onEndReached={loadNextPage}
+        // A covered screen can have no height, so that its list is always at its end.
+        onEndReached={isFocused ? loadNextPage : undefined}
         onEndReachedThreshold={1}
         onScroll={(event) => {
           handleScroll(event);

@@ -1,3 +1,4 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
@@ -57,6 +58,21 @@ it('appends the next page when the end is in view', async () => {
 
   expect(await screen.findByText('Mint')).toBeOnTheScreen();
   expect(screen.getByText('Basil')).toBeOnTheScreen();
+});
+
+it('loads no next page while another screen covers it', async () => {
+  const Tabs = createBottomTabNavigator();
+  const fetchPage = jest.fn().mockResolvedValueOnce(firstPage).mockResolvedValue(lastPage);
+
+  await renderScreen(
+    <Tabs.Navigator screenOptions={{ lazy: false, headerShown: false }} tabBar={() => null}>
+      <Tabs.Screen name="Focused">{() => null}</Tabs.Screen>
+      <Tabs.Screen name="Covered">{() => <HerbList fetchPage={fetchPage} />}</Tabs.Screen>
+    </Tabs.Navigator>,
+  );
+  await screen.findByText('Basil', { includeHiddenElements: true });
+
+  expect(fetchPage).toHaveBeenCalledTimes(1);
 });
 
 it('retries a failed next page', async () => {
