@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -18,6 +18,11 @@ import { getMediaLabel } from '@/utils/post/post-media';
 import { findSwipeTargetIndex, isDismissSwipe, SWIPE_ACTIVATION_DISTANCE } from '@/utils/swipe';
 
 import { ZoomableImage } from './ZoomableImage';
+
+const PAGE_ACTIONS = [
+  { name: 'next', label: 'Next' },
+  { name: 'previous', label: 'Previous' },
+];
 
 interface MediaPagerProps {
   post: Post;
@@ -68,17 +73,27 @@ export function MediaPager({
     transform: [{ translateX: -position.get() * width }, { translateY: dismissOffset.get() }],
   }));
 
+  function runPageAction({ nativeEvent }: AccessibilityActionEvent) {
+    const nextIndex = clamp(mediaIndex + (nativeEvent.actionName === 'next' ? 1 : -1), 0, lastIndex);
+    position.set(nextIndex);
+    onMediaIndexChange(nextIndex);
+  }
+
   function renderMedia(index: number) {
     const media = post.media[index];
-    const label = getMediaLabel(post, index);
+    const accessibilityProps = {
+      'aria-label': getMediaLabel(post, index),
+      accessibilityActions: lastIndex > 0 && !isZoomed ? PAGE_ACTIONS : [],
+      onAccessibilityAction: runPageAction,
+    };
     if (media.type === 'image') {
       return (
         <ZoomableImage
           media={media}
-          label={label}
           viewport={viewport}
           isZoomed={isZoomed}
           onZoomChange={setIsZoomed}
+          {...accessibilityProps}
         />
       );
     }
@@ -93,7 +108,7 @@ export function MediaPager({
           </View>
         )}
       >
-        <View accessible role="img" aria-label={label} className="flex-1" />
+        <View accessible role="img" className="flex-1" {...accessibilityProps} />
       </AutoplayVideo>
     );
   }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -10,16 +10,15 @@ import { constrainZoom, NO_ZOOM, zoomAroundPoint, type Size, type Zoom } from '@
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
-interface ZoomableImageProps {
+interface ZoomableImageProps extends AccessibilityProps {
   media: Media;
-  label: string;
   viewport: Size;
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
 }
 
 /** A photo that zooms by pinch or double tap, and pans within its edges while zoomed. */
-export function ZoomableImage({ media, label, viewport, isZoomed, onZoomChange }: ZoomableImageProps) {
+export function ZoomableImage({ media, viewport, isZoomed, onZoomChange, ...props }: ZoomableImageProps) {
   const zoom = useSharedValue(NO_ZOOM);
   const imageSize = { width: media.width, height: media.height };
 
@@ -58,7 +57,7 @@ export function ZoomableImage({ media, label, viewport, isZoomed, onZoomChange }
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture, doubleTapGesture)}>
-      <View accessible role="img" aria-label={label} style={viewport}>
+      <View accessible role="img" style={viewport} {...props}>
         <Animated.View pointerEvents="none" style={[viewport, imageStyle]}>
           <RemoteImage url={media.url} contentFit="contain" allowDownscaling={false} className="flex-1" />
         </Animated.View>
