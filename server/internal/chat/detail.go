@@ -22,23 +22,32 @@ const (
 )
 
 type chatRow struct {
-	model.Chat
+	// ChatID has an alias, because the column chat_id belongs to LastMessage.
+	ChatID         uuid.UUID `gorm:"column:membership_chat_id"`
+	Type           openapi.ChatType
+	Name           string
+	ImageKey       *string
 	State          model.ChatMemberState
 	Muted          bool
 	LastActivityAt time.Time
 	UnreadCount    int
-	LastMessageID  *uuid.UUID
+	// LastMessage is zero if the viewer may see no message.
+	LastMessage messageRow `gorm:"embedded"`
 }
 
 func (r chatRow) Position() pagination.Position {
-	return pagination.Position{Time: r.LastActivityAt, ID: r.ID}
+	return pagination.Position{Time: r.LastActivityAt, ID: r.ChatID}
 }
 
+// selectChatRows reads the messages of every row of chats, so limit that query first.
 func selectChatRows(db, chats *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-	return chats.Select(`chats.*, membership.state, membership.muted, membership.last_activity_at,
-			(SELECT count(*) FROM (?) AS unread) AS unread_count, (?) AS last_message_id`,
-		queryUnreadMessages(db, viewerID).Select("1").Limit(maxUnreadCount),
-		visibility.QueryMembershipMessages(db, viewerID).Select("messages.id").Order(newestFirst).Limit(1))
+	lastMessage := selectMessageRows(visibility.QueryMembershipMessages(db, viewerID)).Order(newestFirst).Limit(1)
+	return db.Table("(?) AS membership", chats.Select("membership.*, chats.type, chats.name, chats.image_key")).
+		Joins("LEFT JOIN LATERAL (?) AS last_message ON true", lastMessage).
+		Select(`membership.chat_id AS membership_chat_id, type, name, image_key, state, muted, last_activity_at,
+			CASE WHEN last_message.sequence_number > last_seen_sequence_number
+				THEN (SELECT count(*) FROM (?) AS unread) ELSE 0 END AS unread_count, last_message.*`,
+			queryUnreadMessages(db, viewerID).Select("1").Limit(maxUnreadCount))
 }
 
 // GetChat returns a chat with the members and seen marks that viewerID may see.
@@ -79,7 +88,7 @@ func (s *Service) presentChats(
 	members []memberRow,
 	rows ...chatRow,
 ) ([]openapi.Chat, error) {
-	lastMessages, err := s.loadLastMessages(db, viewerID, rows)
+	lastMessages, err := s.presentLastMessages(db, viewerID, rows)
 	if err != nil {
 		return nil, err
 	}
@@ -91,24 +100,24 @@ func (s *Service) presentChats(
 	}
 	chats := make([]openapi.Chat, len(rows))
 	for index, row := range rows {
-		chats[index] = s.presentChat(row, othersByChat[row.ID], lastMessages[row.ID])
+		chats[index] = s.presentChat(row, othersByChat[row.ChatID], lastMessages[row.ChatID])
 	}
 	return chats, nil
 }
 
-// loadLastMessages returns the newest visible message of each row, keyed by chat id.
-func (s *Service) loadLastMessages(
+// presentLastMessages returns the newest visible message of each row, keyed by chat id.
+func (s *Service) presentLastMessages(
 	db *gorm.DB,
 	viewerID uuid.UUID,
 	rows []chatRow,
 ) (map[uuid.UUID]*openapi.Message, error) {
-	var messageIDs model.Array[uuid.UUID]
+	messageRows := make([]messageRow, 0, len(rows))
 	for _, row := range rows {
-		if row.LastMessageID != nil {
-			messageIDs = append(messageIDs, *row.LastMessageID)
+		if row.LastMessage.ID != uuid.Nil {
+			messageRows = append(messageRows, row.LastMessage)
 		}
 	}
-	messages, err := s.loadMessages(db, viewerID, db.Table("messages").Where("messages.id = ANY(?)", messageIDs))
+	messages, err := s.presentMessages(db, viewerID, messageRows...)
 	messagesByChat := map[uuid.UUID]*openapi.Message{}
 	for _, message := range messages {
 		messagesByChat[message.ChatID] = &message
@@ -118,7 +127,7 @@ func (s *Service) loadLastMessages(
 
 func (s *Service) presentChat(row chatRow, others []memberRow, lastMessage *openapi.Message) openapi.Chat {
 	chat := openapi.Chat{
-		ID: row.ID, Type: row.Type, Name: row.Name, ImageURL: s.signer.SignThumbnailURL(row.ImageKey),
+		ID: row.ChatID, Type: row.Type, Name: row.Name, ImageURL: s.signer.SignThumbnailURL(row.ImageKey),
 		OtherMembers: []openapi.UserSummary{}, MemberCount: len(others) + 1, LastMessage: lastMessage,
 		UnreadCount: row.UnreadCount, Muted: row.Muted, IsRequest: row.State == model.ChatMemberRequested,
 		LastActivityAt: row.LastActivityAt,

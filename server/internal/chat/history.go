@@ -2,12 +2,11 @@ package chat
 
 import (
 	"context"
-	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"sepal/server/internal/database"
-	"sepal/server/internal/model"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/pagination"
 	"sepal/server/internal/visibility"
@@ -58,43 +57,47 @@ func (s *Service) ListChanges(
 	if err != nil {
 		return openapi.ChatChanges{}, err
 	}
-	changed, err := database.FindRows[model.Message](db.Select("id", "sequence_number", "change_sequence_number").
-		Where("chat_id = ? AND change_sequence_number > ?", chatID, max(after, chat.viewer.JoinedSequenceNumber)).
-		Order("change_sequence_number").Limit(changePageSize + 1))
+	changed, err := loadChanges(db, chat, after)
 	if err != nil {
 		return openapi.ChatChanges{}, err
 	}
 	changes := openapi.ChatChanges{
 		ChangeSequenceNumber: chat.ChangeSequenceNumber, HasMore: len(changed) > changePageSize,
-		SeenMarks: presentSeenMarks(viewerID, append(chat.others, chat.viewer)),
+		SeenMarks: presentSeenMarks(viewerID, append(chat.others, chat.viewer)), RemovedMessageIds: []uuid.UUID{},
 	}
 	if changes.HasMore {
 		changed = changed[:changePageSize]
-		changes.ChangeSequenceNumber = changed[changePageSize-1].ChangeSequenceNumber
+		changes.ChangeSequenceNumber = changed[changePageSize-1].ChangeNumber
 	}
-	changedIDs := make(model.Array[uuid.UUID], len(changed))
-	for index, message := range changed {
-		changedIDs[index] = message.ID
+	var visible []messageRow
+	for _, row := range changed {
+		if row.Visible.ID != uuid.Nil {
+			visible = append(visible, row.Visible)
+		} else if row.ChangedAfterSending {
+			changes.RemovedMessageIds = append(changes.RemovedMessageIds, row.MessageID)
+		}
 	}
-	changes.Messages, err = s.loadMessages(
-		db,
-		viewerID,
-		visibility.QueryMessages(db, viewerID).
-			Where("messages.id = ANY(?)", changedIDs).
-			Order("messages.change_sequence_number"),
-	)
-	changes.RemovedMessageIds = listRemovedIDs(changed, changes.Messages)
+	changes.Messages, err = s.presentMessages(db, viewerID, visible...)
 	return changes, err
 }
 
-// listRemovedIDs returns the messages that are not visible and changed after they were sent, so a client may hold them.
-func listRemovedIDs(changed []model.Message, visible []openapi.Message) []uuid.UUID {
-	removedIDs := []uuid.UUID{}
-	for _, row := range changed {
-		isVisible := slices.ContainsFunc(visible, func(message openapi.Message) bool { return message.ID == row.ID })
-		if !isVisible && row.ChangeSequenceNumber > row.SequenceNumber {
-			removedIDs = append(removedIDs, row.ID)
-		}
-	}
-	return removedIDs
+type changeRow struct {
+	MessageID    uuid.UUID
+	ChangeNumber int64
+	// ChangedAfterSending means that a client may hold the message even if it is not visible now.
+	ChangedAfterSending bool
+	// Visible is zero if the viewer may not see the message.
+	Visible messageRow `gorm:"embedded"`
+}
+
+// loadChanges returns the page of changes after a change sequence number, plus one row that shows whether more follow.
+func loadChanges(db *gorm.DB, chat chatView, after int64) ([]changeRow, error) {
+	visible := visibility.QueryChatMessages(db, chat.viewer.UserID, chat.ID).Where("messages.id = changed.id")
+	return database.FindRows[changeRow](db.Table("messages changed").
+		Joins("LEFT JOIN LATERAL (?) AS visible ON true", selectMessageRows(visible).Limit(1)).
+		Select(`changed.id AS message_id, changed.change_sequence_number AS change_number,
+			changed.change_sequence_number > changed.sequence_number AS changed_after_sending, visible.*`).
+		Where("changed.chat_id = ?", chat.ID).
+		Where("changed.change_sequence_number > ?", max(after, chat.viewer.JoinedSequenceNumber)).
+		Order("change_number").Limit(changePageSize + 1))
 }

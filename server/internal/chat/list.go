@@ -10,11 +10,12 @@ import (
 	"sepal/server/internal/database"
 	"sepal/server/internal/openapi"
 	"sepal/server/internal/pagination"
+	"sepal/server/internal/person"
 	"sepal/server/internal/text"
 	"sepal/server/internal/visibility"
 )
 
-var chatKeyset = pagination.Keyset{TimeColumn: "membership.last_activity_at", IDColumn: "chats.id"}
+var chatKeyset = pagination.Keyset{TimeColumn: "membership.last_activity_at", IDColumn: "membership.chat_id"}
 
 // ListChats returns the chats of viewerID that match params, most recently active first.
 func (s *Service) ListChats(
@@ -22,25 +23,26 @@ func (s *Service) ListChats(
 	viewerID uuid.UUID,
 	params openapi.ListChatsParams,
 ) (openapi.ChatPage, error) {
+	after, err := pagination.DecodeCursor[pagination.Position](params.Cursor)
+	if err != nil {
+		return openapi.ChatPage{}, err
+	}
 	db := s.db.WithContext(ctx)
 	chats := queryFilteredChats(db, viewerID, *cmp.Or(params.Filter, new(openapi.ChatFilterAll)))
 	if query := text.CleanQuery(params.Query); query != "" {
 		chats = restrictToName(chats, query)
 	}
-	page, err := pagination.List(
-		selectChatRows(db, chats, viewerID),
-		chatKeyset,
-		params.Cursor,
-		func(row chatRow) chatRow { return row },
-	)
+	rows := selectChatRows(db, chatKeyset.Apply(chats, after), viewerID)
+	page, err := pagination.List(rows, chatKeyset, nil, func(row chatRow) chatRow { return row })
 	if err != nil {
 		return openapi.ChatPage{}, err
 	}
 	chatIDs := make([]uuid.UUID, len(page.Items))
 	for index, row := range page.Items {
-		chatIDs[index] = row.ID
+		chatIDs[index] = row.ChatID
 	}
-	members, err := listMembers(db, viewerID, chatIDs...)
+	members, err := database.FindRows[memberRow](queryMembers(db, viewerID, chatIDs...).
+		Select("chat_id, "+person.SummaryColumns).Where("chat_members.user_id <> ?", viewerID))
 	if err != nil {
 		return openapi.ChatPage{}, err
 	}

@@ -82,16 +82,14 @@ func loadChatView(db *gorm.DB, viewerID uuid.UUID, query *gorm.DB) (chatView, er
 }
 
 // listMembers loads the members that viewerID may see, without their relationship to the viewer.
-func listMembers(db *gorm.DB, viewerID uuid.UUID, chatIDs ...uuid.UUID) ([]memberRow, error) {
-	return database.FindRows[memberRow](
-		queryMembers(db, viewerID, chatIDs...).Select(memberColumns + person.SummaryColumns),
-	)
+func listMembers(db *gorm.DB, viewerID, chatID uuid.UUID) ([]memberRow, error) {
+	return database.FindRows[memberRow](queryMembers(db, viewerID, chatID).Select(memberColumns + person.SummaryColumns))
 }
 
 func queryMembers(db *gorm.DB, viewerID uuid.UUID, chatIDs ...uuid.UUID) *gorm.DB {
 	return visibility.QueryUsers(db, viewerID).
 		Joins("JOIN chat_members ON chat_members.user_id = users.id").
-		Where("chat_members.chat_id IN ?", chatIDs).
+		Where("chat_members.chat_id = ANY(?)", model.Array[uuid.UUID](chatIDs)).
 		Order("chat_members.joined_at, users.id")
 }
 

@@ -27,10 +27,13 @@ func (r messageRow) getCardRef() *openapi.ContentRef {
 	return &openapi.ContentRef{Kind: *r.CardKind, ID: *r.CardID}
 }
 
+func selectMessageRows(messages *gorm.DB) *gorm.DB {
+	return messages.Joins("JOIN users ON users.id = messages.author_id").Select("messages.*, " + person.SummaryColumns)
+}
+
 // loadMessages returns the rows of a query on messages, with their cards resolved for readerID.
 func (s *Service) loadMessages(db *gorm.DB, readerID uuid.UUID, query *gorm.DB) ([]openapi.Message, error) {
-	rows, err := database.FindRows[messageRow](
-		query.Joins("JOIN users ON users.id = messages.author_id").Select("messages.*, " + person.SummaryColumns))
+	rows, err := database.FindRows[messageRow](selectMessageRows(query))
 	if err != nil {
 		return nil, err
 	}
