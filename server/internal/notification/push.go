@@ -52,10 +52,6 @@ type notificationPush struct {
 }
 
 func (s *Service) enqueueNotificationPush(tx *gorm.DB, row model.Notification) error {
-	devices := s.queryDevices(tx, kindRules[row.Kind].topic, row.RecipientID)
-	if hasDevice, err := database.HasRow(devices); err != nil || !hasDevice {
-		return err
-	}
 	return s.notificationPushJob.Enqueue(tx, notificationPush{NotificationID: row.ID, RecipientID: row.RecipientID})
 }
 
@@ -67,9 +63,8 @@ type pushRow struct {
 // pushNotification sends nothing for a row that has been read, retracted or hidden since it was recorded.
 func (s *Service) pushNotification(ctx context.Context, push notificationPush) error {
 	db := s.db.WithContext(ctx)
-	row, err := database.FindRow[pushRow](s.queryNotifications(db, push.RecipientID).
-		Select("notifications.*, (SELECT display_name FROM (?) AS actors JOIN users ON users.id = actors.actor_id) AS actor_name",
-			queryActors(db, push.RecipientID).Limit(1)).
+	row, err := database.FindRow[pushRow](s.queryNotifications(db, push.RecipientID, 1).
+		Select("notifications.*, (SELECT display_name FROM users WHERE users.id = first_actor_id) AS actor_name").
 		Where("notifications.id = ? AND NOT notifications.read", push.NotificationID))
 	if err != nil {
 		return apperror.IgnoreNotFound(err)

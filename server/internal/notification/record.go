@@ -89,13 +89,14 @@ func (s *Service) RecordDecision(tx *gorm.DB, decision Decision) error {
 	return s.enqueueNotificationPush(tx, row)
 }
 
-// insertActor returns a row if the notification had no other actor.
+// insertActor returns a row if the notification had no other actor and its recipient has a device to push to.
 const insertActor = `
 	WITH added AS (
 		INSERT INTO notification_actors (event_id, notification_id, actor_id, created_at, retracted)
 		VALUES (?, ?, ?, ?, false) ON CONFLICT DO NOTHING RETURNING 1
 	)
-	SELECT 1 FROM added WHERE NOT EXISTS (SELECT FROM notification_actors WHERE notification_id = ? AND NOT retracted)`
+	SELECT 1 FROM added
+	WHERE NOT EXISTS (SELECT FROM notification_actors WHERE notification_id = ? AND NOT retracted) AND EXISTS (?)`
 
 func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
 	link := buildLink(event.Kind, event.Target, event.ActorID)
@@ -107,10 +108,11 @@ func (s *Service) insertEvent(tx *gorm.DB, event Event) error {
 		return err
 	}
 	// Only the first actor of a row is pushed, so that a popular post causes one push until it is read.
-	isFirstActor, err := database.HasRow(
-		tx.Raw(insertActor, event.computeID(), row.ID, event.ActorID, row.CreatedAt, row.ID),
+	devices := s.queryDevices(tx, kindRules[row.Kind].topic, row.RecipientID)
+	shouldPush, err := database.HasRow(
+		tx.Raw(insertActor, event.computeID(), row.ID, event.ActorID, row.CreatedAt, row.ID, devices),
 	)
-	if err != nil || !isFirstActor {
+	if err != nil || !shouldPush {
 		return err
 	}
 	return s.enqueueNotificationPush(tx, row)

@@ -15,7 +15,7 @@ const maxUnreadCount = 100
 
 // CountUnread counts the unread rows that readerID may see, up to maxUnreadCount.
 func (s *Service) CountUnread(ctx context.Context, readerID uuid.UUID) (openapi.UnreadNotifications, error) {
-	unread := s.queryNotifications(s.db.WithContext(ctx), readerID).Where("NOT notifications.read")
+	unread := s.queryNotifications(s.db.WithContext(ctx), readerID, 1).Where("NOT notifications.read")
 	rows, err := database.FindRows[int](unread.Select("1").Limit(maxUnreadCount))
 	return openapi.UnreadNotifications{UnreadCount: len(rows)}, err
 }

@@ -28,7 +28,10 @@ var (
 // ViewStory marks a visible story as seen by viewerID. A repeat changes nothing.
 func (s *Service) ViewStory(ctx context.Context, viewerID, storyID uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		_, err := s.recordView(tx, viewerID, storyID)
+		if _, err := s.lockViewedStory(tx, viewerID, storyID); err != nil {
+			return err
+		}
+		_, err := database.InsertOnce(tx, &model.StoryView{StoryID: storyID, ViewerID: viewerID, ViewedAt: s.clock.Now()})
 		return err
 	})
 }
@@ -36,15 +39,18 @@ func (s *Service) ViewStory(ctx context.Context, viewerID, storyID uuid.UUID) er
 // SetHearted adds or removes the heart of viewerID on another member's visible story. A repeat changes nothing.
 func (s *Service) SetHearted(ctx context.Context, viewerID, storyID uuid.UUID, hearted bool) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		story, err := s.recordView(tx, viewerID, storyID)
+		story, err := s.lockViewedStory(tx, viewerID, storyID)
 		if err != nil {
 			return err
 		}
 		if story.AuthorID == viewerID {
 			return errOwnStory
 		}
-		view := tx.Model(&model.StoryView{}).Where("viewer_id = ? AND story_id = ?", viewerID, storyID)
-		if err := view.Update("hearted", hearted).Error; err != nil {
+		err = tx.Exec(`
+			INSERT INTO story_views (story_id, viewer_id, hearted, viewed_at) VALUES (?, ?, ?, ?)
+			ON CONFLICT (viewer_id, story_id) DO UPDATE SET hearted = excluded.hearted`,
+			storyID, viewerID, hearted, s.clock.Now()).Error
+		if err != nil {
 			return fmt.Errorf("set hearted=%t on story %s: %w", hearted, storyID, err)
 		}
 		event := notification.Event{
@@ -57,13 +63,9 @@ func (s *Service) SetHearted(ctx context.Context, viewerID, storyID uuid.UUID, h
 	})
 }
 
-func (s *Service) recordView(tx *gorm.DB, viewerID, storyID uuid.UUID) (model.Story, error) {
-	story, err := lockStory(s.queryStory(tx, viewerID, storyID))
-	if err != nil {
-		return story, err
-	}
-	_, err = database.InsertOnce(tx, &model.StoryView{StoryID: storyID, ViewerID: viewerID, ViewedAt: s.clock.Now()})
-	return story, err
+// lockViewedStory locks a story that viewerID may see, and returns its id and author.
+func (s *Service) lockViewedStory(tx *gorm.DB, viewerID, storyID uuid.UUID) (model.Story, error) {
+	return lockStory(s.queryStory(tx, viewerID, storyID).Select("stories.id, stories.author_id"))
 }
 
 type viewRow struct {
