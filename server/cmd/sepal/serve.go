@@ -10,6 +10,9 @@ var serveCommand = command{
 	name:    "serve",
 	summary: "Apply missing migrations, then serve the API and run jobs",
 	run: func(ctx context.Context, _ []string) error {
-		return runWithApp(ctx, func(server *app.App) error { return server.Serve(ctx) })
+		return runWithApp(ctx, func(server *app.App) error {
+			tuneGarbageCollector()
+			return server.Serve(ctx)
+		})
 	},
 }

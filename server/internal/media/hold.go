@@ -47,7 +47,7 @@ func DiscardWithheldFiles(tx *gorm.DB, contentID uuid.UUID) error {
 
 // DeriveEvidenceSigner returns the Signer for staff, whose URLs open the files of HoldEvidence and no others.
 func (s *Signer) DeriveEvidenceSigner() *Signer {
-	return &Signer{clock: s.clock, secret: s.secret, scope: "evidence"}
+	return &Signer{clock: s.clock, digests: s.digests, scope: "evidence"}
 }
 
 func queryFiles(db *gorm.DB, items []model.MediaItem) *gorm.DB {

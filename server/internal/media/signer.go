@@ -4,7 +4,9 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/base64"
+	"hash"
 	"strconv"
+	"sync"
 	"time"
 
 	"sepal/server/internal/clock"
@@ -20,15 +22,17 @@ const (
 
 // Signer issues short-lived media URLs. Call it only for rows that passed package visibility.
 type Signer struct {
-	clock  clock.Clock
-	secret []byte
+	clock clock.Clock
+	// digests holds keyed hashes for reuse. A page signs dozens of URLs, and keying costs more than signing.
+	digests *sync.Pool
 	// scope keeps the signatures for members apart from those for staff.
 	scope string
 }
 
 // NewSigner returns a Signer that signs with secret.
 func NewSigner(clock clock.Clock, secret string) *Signer {
-	return &Signer{clock: clock, secret: []byte(secret), scope: "media"}
+	digests := &sync.Pool{New: func() any { return hmac.New(sha256.New, []byte(secret)) }}
+	return &Signer{clock: clock, digests: digests, scope: "media"}
 }
 
 // SignURL returns the relative URL of a file, or nil for a nil key.
@@ -74,7 +78,9 @@ func (s *Signer) buildQuery(key string) string {
 }
 
 func (s *Signer) computeSignature(key string, expires int64) string {
-	digest := hmac.New(sha256.New, s.secret)
+	digest := s.digests.Get().(hash.Hash)
+	defer s.digests.Put(digest)
+	digest.Reset()
 	digest.Write([]byte(s.scope + ":" + key + ":" + strconv.FormatInt(expires, 10)))
 	return base64.RawURLEncoding.EncodeToString(digest.Sum(nil)[:signatureSize])
 }
