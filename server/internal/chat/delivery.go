@@ -49,9 +49,6 @@ func (s *Service) recordMessage(tx *transaction, chat chatView, message model.Me
 	if err := updateRequestStates(tx, chat); err != nil {
 		return err
 	}
-	if err := advanceCounter(tx.db, chat.ID, 1); err != nil {
-		return err
-	}
 	if err := recordActivity(tx.db, chat, message); err != nil {
 		return err
 	}
@@ -87,21 +84,18 @@ func advanceCounter(tx *gorm.DB, chatID uuid.UUID, changeCount int64) error {
 	return nil
 }
 
-// recordActivity moves the chat to the top of its readers' lists. It advances the sender's seen mark only
-// if that skips nothing, because a message from the outbox may follow others that the sender has not seen.
+// recordActivity advances the chat's counter and moves the chat to the top of its readers' lists.
+// It advances the sender's seen mark only if that skips nothing, because a message from the outbox
+// may follow others that the sender has not seen.
 func recordActivity(tx *gorm.DB, chat chatView, message model.Message) error {
-	err := tx.Exec(
-		`
+	readerIDs := model.Array[uuid.UUID](chat.listReaderIDs())
+	err := tx.Exec(`
+		WITH advanced AS (UPDATE chats SET change_sequence_number = change_sequence_number + 1 WHERE id = ?)
 		UPDATE chat_members SET last_activity_at = ?,
 			last_seen_sequence_number = CASE WHEN user_id = ? AND last_seen_sequence_number = ?
 				THEN last_seen_sequence_number + 1 ELSE last_seen_sequence_number END
 		WHERE chat_id = ? AND user_id = ANY(?)`,
-		message.CreatedAt,
-		message.AuthorID,
-		chat.ChangeSequenceNumber,
-		chat.ID,
-		model.Array[uuid.UUID](chat.listReaderIDs()),
-	).Error
+		chat.ID, message.CreatedAt, message.AuthorID, chat.ChangeSequenceNumber, chat.ID, readerIDs).Error
 	if err != nil {
 		return fmt.Errorf("record activity in chat %s: %w", chat.ID, err)
 	}
