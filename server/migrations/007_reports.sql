@@ -75,6 +75,7 @@ CREATE TABLE moderation_notices (
 CREATE INDEX moderation_notices_by_recipient ON moderation_notices (recipient_id, created_at, id);
 CREATE INDEX moderation_notices_by_case ON moderation_notices (case_id);
 CREATE INDEX moderation_notices_by_appeal ON moderation_notices ((appeal_status = 'open'), appealed_at, id);
+CREATE INDEX moderation_notices_search ON moderation_notices USING gin (fold_text(appeal_text) gin_trgm_ops);
 
 CREATE TABLE moderation_terms (
     id          uuid PRIMARY KEY,
@@ -98,4 +99,4 @@ CREATE TABLE media_holds (
 CREATE INDEX media_holds_by_key ON media_holds (key, purpose);
 
 CREATE INDEX users_by_time ON users (created_at, id);
-CREATE INDEX users_moderators ON users (id) WHERE role = 'moderator';
+CREATE INDEX users_by_role ON users (role, created_at, id) WHERE handle IS NOT NULL AND deleted_at IS NULL;

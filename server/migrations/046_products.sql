@@ -13,3 +13,4 @@ CREATE TABLE products (
 );
 CREATE INDEX products_by_author ON products (author_id, created_at, id);
 CREATE INDEX products_by_time ON products (created_at, id);
+CREATE INDEX products_search ON products USING gin (fold_text(name) gin_trgm_ops);

@@ -73,8 +73,9 @@ func (s *Service) ListEntries(ctx context.Context, query, cursor *string) (pagin
 		Joins("LEFT JOIN users ON users.id = audit_entries.actor_id AND users.deleted_at IS NULL").
 		Select("audit_entries.*, " + person.SummaryColumns)
 	if phrase := text.CleanQuery(query); phrase != "" {
-		entries = entries.Where(
-			"audit_entries.search_text LIKE fold_text(?) OR actor_id = (SELECT id FROM users WHERE handle = lower(?))",
+		entries = entries.Where(`audit_entries.id = ANY(ARRAY(
+			SELECT id FROM audit_entries WHERE search_text LIKE (SELECT fold_text(?))
+			UNION ALL SELECT audit_entries.id FROM users JOIN audit_entries ON actor_id = users.id WHERE handle = lower(?)))`,
 			database.BuildContainsPattern(phrase), phrase)
 	}
 	return pagination.List(entries, keyset, cursor, s.presentEntry)

@@ -79,8 +79,10 @@ func (s *Service) ListAppeals(
 	appeals := queryAppeals(s.db.WithContext(ctx)).
 		Where("(appeal_status = 'open') = ? AND recipient_id <> ?", !isClosedFilter(params.Status), moderatorID)
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
-		appeals = appeals.Where("fold_text(appeal_text) LIKE fold_text(?) OR users.handle LIKE ?",
-			database.BuildContainsPattern(phrase), database.BuildContainsPattern(text.NormalizeHandle(phrase)))
+		appeals = appeals.Where(`moderation_notices.id = ANY(ARRAY(
+			SELECT id FROM moderation_notices WHERE fold_text(appeal_text) LIKE (SELECT fold_text(?))
+			UNION ALL SELECT id FROM moderation_notices WHERE recipient_id = ANY(ARRAY(?))))`,
+			database.BuildContainsPattern(phrase), selectIDsByHandle(phrase))
 	}
 	return pagination.List(appeals, appealKeyset, params.Cursor, s.presentAppeal)
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"sepal/server/internal/auth"
 	"sepal/server/internal/database"
@@ -86,6 +87,12 @@ func (r memberRow) canBeSuspended() bool {
 // queryMembers selects every member for staff: a block or a suspension hides nobody.
 func queryMembers(db *gorm.DB) *gorm.DB {
 	return db.Table("users").Where("users.handle IS NOT NULL AND users.deleted_at IS NULL")
+}
+
+// selectIDsByHandle selects the accounts whose handle contains phrase. Only search_text has an index for that.
+func selectIDsByHandle(phrase string) clause.Expr {
+	pattern := database.BuildContainsPattern(text.NormalizeHandle(phrase))
+	return gorm.Expr("SELECT id FROM users WHERE search_text LIKE ? AND handle LIKE ?", pattern, pattern)
 }
 
 func queryModerators(db *gorm.DB) *gorm.DB {

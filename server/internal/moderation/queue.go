@@ -56,9 +56,10 @@ func filterCases(cases *gorm.DB, params openapi.ListCasesParams) *gorm.DB {
 		cases = cases.Where("moderation_cases.author_id = ?", *params.AuthorID)
 	}
 	if phrase := text.CleanQuery(params.Query); phrase != "" {
-		const matchingCaseIDs = "SELECT case_id FROM case_copies WHERE fold_text(text) LIKE fold_text(?)"
-		cases = cases.Where("moderation_cases.id IN ("+matchingCaseIDs+") OR users.handle LIKE ?",
-			database.BuildContainsPattern(phrase), database.BuildContainsPattern(text.NormalizeHandle(phrase)))
+		cases = cases.Where(`moderation_cases.id = ANY(ARRAY(
+			SELECT case_id FROM case_copies WHERE fold_text(text) LIKE (SELECT fold_text(?))
+			UNION ALL SELECT id FROM moderation_cases WHERE author_id = ANY(ARRAY(?))))`,
+			database.BuildContainsPattern(phrase), selectIDsByHandle(phrase))
 	}
 	return cases
 }

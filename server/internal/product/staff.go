@@ -28,11 +28,11 @@ func (s *Service) SearchProducts(ctx context.Context, params openapi.SearchProdu
 	products := selectProductRows(visibility.QueryProductsForStaff(s.db.WithContext(ctx)))
 	if term := text.CleanQuery(params.Query); term != "" {
 		pattern := database.BuildContainsPattern(term)
-		products = products.Where(
-			"fold_text(products.name) LIKE fold_text(?) OR users.search_text LIKE fold_text(?)",
-			pattern,
-			pattern,
-		)
+		products = products.Where(`products.id = ANY(ARRAY(
+			SELECT id FROM products WHERE fold_text(name) LIKE (SELECT fold_text(?))
+			UNION ALL SELECT id FROM products
+			WHERE author_id = ANY(ARRAY(SELECT id FROM users WHERE search_text LIKE (SELECT fold_text(?))))))`,
+			pattern, pattern)
 	}
 	if params.Promoted != nil {
 		products = products.Where("products.promoted = ?", *params.Promoted)
