@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import {
   API_PORT,
@@ -15,6 +15,34 @@ import {
 // `npm run build:flows` writes the server and the web export here.
 const buildDirectory = path.join(__dirname, '.cache/flows');
 
+export const browserOptions = {
+  baseURL: APP_URL,
+  viewport: PHONE_VIEWPORT,
+  locale: 'en-GB',
+  timezoneId: 'Europe/Berlin',
+  // Skeleton pulses and transitions would keep a software renderer busy.
+  reducedMotion: 'reduce',
+  actionTimeout: 20_000,
+  screenshot: 'only-on-failure',
+  launchOptions: {
+    executablePath: findChromium(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+    ],
+  },
+} satisfies PlaywrightTestConfig['use'];
+
+export const appServer = {
+  command: `npx sirv "${buildDirectory}/app" --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+  // sirv prefers an inherited PORT to its --port option.
+  env: { PORT: APP_PORT },
+  url: APP_URL,
+};
+
 export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
@@ -26,26 +54,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },
-  use: {
-    baseURL: APP_URL,
-    viewport: PHONE_VIEWPORT,
-    locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
-    // Skeleton pulses and transitions would keep a software renderer busy.
-    reducedMotion: 'reduce',
-    actionTimeout: 20_000,
-    screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: findChromium(),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-      ],
-    },
-  },
+  use: browserOptions,
   webServer: [
     {
       command: `"${buildDirectory}/server" -reset`,
@@ -59,11 +68,6 @@ export default defineConfig({
       url: `${API_URL}/healthz`,
       timeout: 180_000,
     },
-    {
-      command: `npx sirv "${buildDirectory}/app" --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
-      // sirv prefers an inherited PORT to its --port option.
-      env: { PORT: APP_PORT },
-      url: APP_URL,
-    },
+    appServer,
   ],
 });
