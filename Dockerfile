@@ -16,9 +16,9 @@ WORKDIR /source
 COPY server/go.mod server/go.sum ./
 RUN go mod download
 COPY server .
-RUN go build -ldflags='-s -w' -o /output/sepal ./cmd/sepal && mkdir /output/media
+RUN CGO_ENABLED=0 go build -tags nomsgpack -ldflags='-s -w' -o /output/sepal ./cmd/sepal && mkdir /output/media
 
-# This base has glibc, CA certificates, /tmp and the user 65532, but no shell.
+# This base has CA certificates, /tmp and the user 65532, but no shell.
 FROM gcr.io/distroless/base-nossl-debian12:nonroot
 COPY --from=server /output/sepal /usr/local/bin/sepal
 COPY --from=server --chown=65532:65532 /output/media /var/lib/sepal/media
