@@ -7,8 +7,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sepal/server/dev/standin"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 	"sepal/server/internal/openapi"
 )
 
@@ -19,8 +17,8 @@ var mailedCodePattern = regexp.MustCompile(`\b\d{6}\b`)
 
 // WithIdentityProvider enables Google and Apple sign-in through provider.
 func WithIdentityProvider(provider *standin.IdentityProvider) Option {
-	return func(_ *config.Config, dependencies *app.Dependencies) {
-		dependencies.Google, dependencies.Apple = provider, provider
+	return func(setup *Setup) {
+		setup.Google, setup.Apple = provider, provider
 	}
 }
 

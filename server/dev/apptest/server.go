@@ -33,7 +33,6 @@ type Server struct {
 	Client
 	App            *app.App
 	Settings       config.Config
-	Dependencies   app.Dependencies
 	DB             *gorm.DB
 	Clock          *clockwork.FakeClock
 	Mailer         *standin.Mailer
@@ -42,14 +41,6 @@ type Server struct {
 
 	pusher     *standin.Pusher
 	statements *statementCounter
-}
-
-// Option changes the settings or dependencies before the application is constructed.
-type Option func(*config.Config, *app.Dependencies)
-
-// WithProductionRateLimits applies the contract's rate limits unscaled.
-func WithProductionRateLimits(settings *config.Config, _ *app.Dependencies) {
-	settings.RateLimitFactor = 1
 }
 
 // NewServer marks t as parallel and returns a server with an empty database and a stopped clock.
@@ -73,19 +64,15 @@ func NewServer(t *testing.T, options ...Option) *Server {
 	t.Cleanup(func() { _ = redis.Close() })
 	storage, err := disk.NewStorage(s.MediaDirectory)
 	require.NoError(t, err)
-	s.Dependencies = app.Dependencies{
-		DB:      s.DB,
-		Redis:   redis,
-		Clock:   s.Clock,
-		Logger:  createLogger(t, s.Logs),
-		Storage: storage,
-		Mailer:  s.Mailer,
-		Pusher:  s.pusher,
-	}
+	setup := Setup{Settings: s.Settings, Storage: storage, Mailer: s.Mailer, Pusher: s.pusher}
 	for _, apply := range options {
-		apply(&s.Settings, &s.Dependencies)
+		apply(&setup)
 	}
-	s.App, err = app.New(s.Settings, s.Dependencies)
+	s.Settings = setup.Settings
+	s.App, err = app.New(s.Settings, app.Dependencies{
+		DB: s.DB, Redis: redis, Clock: s.Clock, Logger: createLogger(t, s.Logs),
+		Storage: setup.Storage, Mailer: setup.Mailer, Pusher: setup.Pusher, Google: setup.Google, Apple: setup.Apple,
+	})
 	require.NoError(t, err)
 	return s
 }

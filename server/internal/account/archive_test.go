@@ -15,8 +15,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 	"sepal/server/internal/media"
 	"sepal/server/internal/openapi"
 )
@@ -125,8 +123,8 @@ func TestArchiveOmitsSecrets(t *testing.T) {
 }
 
 func TestStorageFailureBreaksDownload(t *testing.T) {
-	server := apptest.NewServer(t, func(_ *config.Config, dependencies *app.Dependencies) {
-		dependencies.Storage = unreadableStorage{dependencies.Storage}
+	server := apptest.NewServer(t, func(setup *apptest.Setup) {
+		setup.Storage = unreadableStorage{setup.Storage}
 	})
 	member := server.CreateMember(t)
 	member.UploadImage(t)

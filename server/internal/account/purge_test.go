@@ -12,8 +12,6 @@ import (
 
 	"sepal/server/dev/apptest"
 	"sepal/server/dev/standin"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 	"sepal/server/internal/mail"
 	"sepal/server/internal/openapi"
 )
@@ -131,8 +129,8 @@ func TestPurgeRevokesAppleToken(t *testing.T) {
 
 func TestOutageDelaysPurgeByTwoDays(t *testing.T) {
 	for name, withOutage := range map[string]apptest.Option{
-		"mail":  func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Mailer = failingMailer{} },
-		"Apple": func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Apple = &failingApple{} },
+		"mail":  func(setup *apptest.Setup) { setup.Mailer = failingMailer{} },
+		"Apple": func(setup *apptest.Setup) { setup.Apple = &failingApple{} },
 	} {
 		t.Run(name, func(t *testing.T) {
 			server := apptest.NewServer(t, apptest.WithIdentityProvider(&standin.IdentityProvider{}), withOutage)

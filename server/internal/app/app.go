@@ -2,6 +2,7 @@
 package app
 
 import (
+	"context"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -42,16 +43,20 @@ type App struct {
 	// Handler answers every HTTP request.
 	Handler http.Handler
 
-	settings     config.Config
-	dependencies Dependencies
-	gateway      *realtime.Gateway
-	metrics      *metrics.Registry
-	readiness    *readiness
+	// serve is a function, so that the types of Redis and Socket.IO cannot be reached from an App.
+	// They add seconds to compiling each package that can reach them.
+	serve func(context.Context, http.Handler) error
+}
+
+// Serve answers requests and socket events and runs jobs until ctx ends, then lets the running ones finish.
+func (a *App) Serve(ctx context.Context) error {
+	return a.serve(ctx, a.Handler)
 }
 
 // New constructs the server. It starts nothing.
 func New(settings config.Config, dependencies Dependencies) (*App, error) {
-	services, err := newServices(settings, dependencies)
+	hub := realtime.NewHub(dependencies.Logger)
+	services, err := newServices(settings, dependencies, hub)
 	if err != nil {
 		return nil, err
 	}
@@ -59,9 +64,7 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, fmt.Errorf("get connection pool: %w", err)
 	}
-	registry := metrics.NewRegistry(
-		metrics.Sources{Pool: pool, Queue: services.Jobs, CountSockets: services.Hub.CountSockets},
-	)
+	registry := metrics.NewRegistry(metrics.Sources{Pool: pool, Queue: services.Jobs, CountSockets: hub.CountSockets})
 	probe := &readiness{pool: pool}
 	handlers := newHandlers(services, settings.Operator)
 	handlers.CheckReadiness = probe.checkReadiness
@@ -76,15 +79,16 @@ func New(settings config.Config, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	gateway, err := realtime.NewGateway(realtime.Options{
-		Hub: services.Hub, Chats: services.Chats, Sessions: services.Sessions, Limiter: services.Limiter,
+		Hub: hub, Chats: services.Chats, Sessions: services.Sessions, Limiter: services.Limiter,
 		Logger: dependencies.Logger, RateLimitFactor: settings.RateLimitFactor,
 	})
 	if err != nil {
 		return nil, err
 	}
 	router.Any(realtime.Route, gin.WrapH(gateway))
-	return &App{
-		Services: services, Handler: router,
-		settings: settings, dependencies: dependencies, gateway: gateway, metrics: registry, readiness: probe,
-	}, nil
+	process := instance{
+		settings: settings, dependencies: dependencies, queue: services.Jobs,
+		hub: hub, gateway: gateway, metrics: registry, readiness: probe,
+	}
+	return &App{Services: services, Handler: router, serve: process.serve}, nil
 }

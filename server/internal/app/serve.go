@@ -11,8 +11,11 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
+	"sepal/server/internal/config"
 	"sepal/server/internal/httpapi"
 	"sepal/server/internal/jobs"
+	"sepal/server/internal/metrics"
+	"sepal/server/internal/realtime"
 )
 
 const (
@@ -22,46 +25,56 @@ const (
 	shutdownTimeout   = 20 * time.Second
 )
 
-// Serve answers requests and socket events and runs jobs until ctx ends, then lets the running ones finish.
-func (a *App) Serve(ctx context.Context) error {
-	apiListener, err := net.Listen("tcp", net.JoinHostPort(a.settings.Host, strconv.Itoa(a.settings.Port)))
+// instance holds the parts of an App that only serving needs.
+type instance struct {
+	settings     config.Config
+	dependencies Dependencies
+	queue        *jobs.Queue
+	hub          *realtime.Hub
+	gateway      *realtime.Gateway
+	metrics      *metrics.Registry
+	readiness    *readiness
+}
+
+func (i instance) serve(ctx context.Context, handler http.Handler) error {
+	apiListener, err := net.Listen("tcp", net.JoinHostPort(i.settings.Host, strconv.Itoa(i.settings.Port)))
 	if err != nil {
-		return fmt.Errorf("listen on PORT %d: %w", a.settings.Port, err)
+		return fmt.Errorf("listen on PORT %d: %w", i.settings.Port, err)
 	}
 	defer apiListener.Close()
-	metricsListener, err := net.Listen("tcp", a.settings.MetricsAddress)
+	metricsListener, err := net.Listen("tcp", i.settings.MetricsAddress)
 	if err != nil {
-		return fmt.Errorf("listen on METRICS_ADDRESS %s: %w", a.settings.MetricsAddress, err)
+		return fmt.Errorf("listen on METRICS_ADDRESS %s: %w", i.settings.MetricsAddress, err)
 	}
-	a.dependencies.Logger.Info("listening",
+	i.dependencies.Logger.Info("listening",
 		"address", apiListener.Addr().String(),
 		"metricsAddress", metricsListener.Addr().String())
-	apiServer := newHTTPServer(a.Handler)
-	metricsServer := newHTTPServer(a.metrics)
+	apiServer := newHTTPServer(handler)
+	metricsServer := newHTTPServer(i.metrics)
 
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return jobs.RunQueue(ctx, a.Jobs, a.dependencies.Redis, a.settings.RedisPrefix) })
+	group.Go(func() error { return jobs.RunQueue(ctx, i.queue, i.dependencies.Redis, i.settings.RedisPrefix) })
 	group.Go(func() error { return serveUntilClosed(apiServer, apiListener) })
 	group.Go(func() error { return serveUntilClosed(metricsServer, metricsListener) })
 	// The relay outlives ctx, so that the last requests' events still reach the other instances.
 	relayCtx, stopRelay := context.WithCancel(context.WithoutCancel(ctx))
 	group.Go(func() error {
-		a.Hub.RelayCommands(relayCtx)
+		realtime.RelayCommands(relayCtx, i.hub, i.dependencies.Redis, i.settings.RedisPrefix)
 		return nil
 	})
 	group.Go(func() error {
 		<-ctx.Done()
 		defer stopRelay()
-		defer a.gateway.Close()
-		return errors.Join(a.drainRequests(context.WithoutCancel(ctx), apiServer), metricsServer.Close())
+		defer i.gateway.Close()
+		return errors.Join(i.drainRequests(context.WithoutCancel(ctx), apiServer), metricsServer.Close())
 	})
 	return group.Wait()
 }
 
 // drainRequests turns the instance unready, serves for ShutdownDelay more, and then waits for the running requests.
-func (a *App) drainRequests(ctx context.Context, server *http.Server) error {
-	a.readiness.isShuttingDown.Store(true)
-	time.Sleep(a.settings.ShutdownDelay)
+func (i instance) drainRequests(ctx context.Context, server *http.Server) error {
+	i.readiness.isShuttingDown.Store(true)
+	time.Sleep(i.settings.ShutdownDelay)
 	ctx, cancel := context.WithTimeout(ctx, shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(ctx); err != nil {

@@ -41,7 +41,6 @@ type Services struct {
 	Comments      *comment.Service
 	Consents      *consent.Service
 	Editorial     *editorial.Service
-	Hub           *realtime.Hub
 	Invites       *relationship.InviteService
 	Jobs          *jobs.Queue
 	Journal       *journal.Service
@@ -60,7 +59,7 @@ type Services struct {
 	Stories       *story.Service
 }
 
-func newServices(settings config.Config, dependencies Dependencies) (Services, error) {
+func newServices(settings config.Config, dependencies Dependencies, hub *realtime.Hub) (Services, error) {
 	db, logger := dependencies.DB, dependencies.Logger
 	clock := clock.New(dependencies.Clock, settings.TimeZone)
 	signer := media.NewSigner(clock, settings.SigningSecret)
@@ -68,12 +67,11 @@ func newServices(settings config.Config, dependencies Dependencies) (Services, e
 	var s Services
 	s.Jobs = jobs.NewQueue(db, clock, logger)
 	s.Limiter = ratelimit.NewLimiter(dependencies.Redis, settings)
-	s.Hub = realtime.NewHub(dependencies.Redis, settings.RedisPrefix, logger)
-	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret, s.Hub)
+	s.Sessions = session.NewService(db, clock, s.Jobs, settings.SigningSecret, hub)
 	s.Media = media.NewService(db, clock, s.Jobs, signer, dependencies.Storage)
 	s.Cards = contentref.NewResolver(clock, signer, settings.PromotedProductsEnabled)
 	s.Notifications = notification.NewService(db, clock, logger, s.Jobs, signer, s.Cards, dependencies.Pusher)
-	s.Chats = chat.NewService(db, clock, signer, s.Cards, s.Notifications, s.Hub)
+	s.Chats = chat.NewService(db, clock, signer, s.Cards, s.Notifications, hub)
 	s.Moderation = moderation.NewService(
 		db, clock, s.Jobs, signer, s.Sessions, s.Notifications,
 		s.Chats, dependencies.Mailer, settings.PromotedProductsEnabled,

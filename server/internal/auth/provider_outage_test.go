@@ -9,9 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
 	"sepal/server/internal/auth"
-	"sepal/server/internal/config"
 )
 
 type unreachableProvider struct{ auth.AppleClient }
@@ -23,7 +21,7 @@ func (unreachableProvider) VerifyIDToken(context.Context, string, string) (auth.
 func TestUnreachableProviderAnswers503(t *testing.T) {
 	server := apptest.NewServer(
 		t,
-		func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Apple = unreachableProvider{} },
+		func(setup *apptest.Setup) { setup.Apple = unreachableProvider{} },
 	)
 	login := server.BuildProviderLogin(t, "subject-1", "mia@sepal.example")
 	login["authorizationCode"] = "code-1"

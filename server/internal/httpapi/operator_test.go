@@ -6,14 +6,13 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
 	"sepal/server/internal/config"
 	"sepal/server/internal/openapi"
 )
 
 func TestOperatorIsReadableWithoutSession(t *testing.T) {
-	server := apptest.NewServer(t, func(settings *config.Config, _ *app.Dependencies) {
-		settings.Operator = config.Operator{Name: "Leaf e.V.", Address: "Weg 2, Bonn", Email: "team@example.org"}
+	server := apptest.NewServer(t, func(setup *apptest.Setup) {
+		setup.Settings.Operator = config.Operator{Name: "Leaf e.V.", Address: "Weg 2, Bonn", Email: "team@example.org"}
 	})
 
 	operator := apptest.Decode[openapi.Operator](t, server.NewClient("").Get(t, "/operator"))

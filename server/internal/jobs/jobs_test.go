@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"sepal/server/dev/apptest"
+	"sepal/server/internal/database"
 	"sepal/server/internal/jobs"
 )
 
@@ -25,9 +26,12 @@ func registerRecorder(server *apptest.Server, payloads *[]string) jobs.Job[strin
 }
 
 func startWorkers(t *testing.T, server *apptest.Server) {
+	redis, err := database.OpenRedis(server.Settings.RedisURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = redis.Close() })
 	result := make(chan error)
 	go func() {
-		result <- jobs.RunQueue(t.Context(), server.App.Jobs, server.Dependencies.Redis, server.Settings.RedisPrefix)
+		result <- jobs.RunQueue(t.Context(), server.App.Jobs, redis, server.Settings.RedisPrefix)
 	}()
 	t.Cleanup(func() { assert.NoError(t, <-result) })
 }

@@ -14,8 +14,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 	"sepal/server/internal/media"
 	"sepal/server/internal/media/mediatest"
 	"sepal/server/internal/media/photo"
@@ -36,8 +34,8 @@ func (s *fullStorage) Put(ctx context.Context, name string, content io.ReadSeeke
 	return s.Storage.Put(ctx, name, content)
 }
 
-func withFullStorage(_ *config.Config, dependencies *app.Dependencies) {
-	dependencies.Storage = &fullStorage{Storage: dependencies.Storage}
+func withFullStorage(setup *apptest.Setup) {
+	setup.Storage = &fullStorage{Storage: setup.Storage}
 }
 
 func buildRotatedJPEG(t *testing.T) []byte {

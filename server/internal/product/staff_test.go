@@ -8,13 +8,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 	"sepal/server/internal/openapi"
 )
 
-func disablePromotion(settings *config.Config, _ *app.Dependencies) {
-	settings.PromotedProductsEnabled = false
+func disablePromotion(setup *apptest.Setup) {
+	setup.Settings.PromotedProductsEnabled = false
 }
 
 func (f fixture) resolvePreview(t *testing.T) *openapi.ContentPreview {

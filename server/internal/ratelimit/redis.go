@@ -19,11 +19,8 @@ func newSharedCheck(client *redis.Client) sharedCheck {
 	return func(ctx context.Context, key string, limit Limit) bool {
 		ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 		defer cancel()
-		result, err := limiter.Allow(
-			ctx,
-			key,
-			redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period},
-		)
+		sharedLimit := redis_rate.Limit{Rate: limit.Count, Burst: limit.Count, Period: limit.Period}
+		result, err := limiter.Allow(ctx, key, sharedLimit)
 		return err != nil || result.Allowed > 0
 	}
 }

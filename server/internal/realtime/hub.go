@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/redis/go-redis/v9"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 )
@@ -22,20 +21,17 @@ const (
 	maxPacketBytes = 256 << 10
 )
 
-// Hub reaches the sockets of this instance directly, and those of the others through Redis.
+// Hub reaches the sockets of this instance directly, and those of the others through RelayCommands.
 type Hub struct {
-	sockets    *socket.Server
-	redis      *redis.Client
-	logger     *slog.Logger
-	channel    string
-	instanceID uuid.UUID
-	outgoing   chan command
+	sockets  *socket.Server
+	logger   *slog.Logger
+	outgoing chan command
 	// hasLostCommand is set while the other instances have yet to learn that they missed a command.
 	hasLostCommand atomic.Bool
 }
 
-// NewHub returns a Hub that shares events with the instances that use the same Redis and redisPrefix.
-func NewHub(client *redis.Client, redisPrefix string, logger *slog.Logger) *Hub {
+// NewHub returns a Hub without sockets.
+func NewHub(logger *slog.Logger) *Hub {
 	options := socket.DefaultServerOptions()
 	options.SetTransports(types.NewSet(socket.WebSocket))
 	options.SetPingInterval(pingInterval)
@@ -44,10 +40,7 @@ func NewHub(client *redis.Client, redisPrefix string, logger *slog.Logger) *Hub 
 	options.SetMaxHttpBufferSize(maxPacketBytes)
 	// Android sends an Origin header. No cookie authenticates a socket, so any origin is safe.
 	options.SetCors(&types.Cors{Origin: "*"})
-	return &Hub{
-		sockets: socket.NewServer(nil, options), redis: client, logger: logger,
-		channel: redisPrefix + channelSuffix, instanceID: uuid.New(), outgoing: make(chan command, queueCapacity),
-	}
+	return &Hub{sockets: socket.NewServer(nil, options), logger: logger, outgoing: make(chan command, queueCapacity)}
 }
 
 // EmitEvent sends an event to every socket of userIDs. It never waits for Redis.

@@ -36,70 +36,80 @@ type command struct {
 	Payload    json.RawMessage `json:"payload,omitempty"`
 }
 
-// RelayCommands exchanges commands with the other instances until ctx ends, then publishes those still queued.
-func (h *Hub) RelayCommands(ctx context.Context) {
+// relay connects a Hub to those of the other instances.
+type relay struct {
+	hub        *Hub
+	redis      *redis.Client
+	channel    string
+	instanceID uuid.UUID
+}
+
+// RelayCommands exchanges the commands of hub with the instances that use the same Redis and redisPrefix.
+// When ctx ends, it publishes those still queued and returns.
+func RelayCommands(ctx context.Context, hub *Hub, client *redis.Client, redisPrefix string) {
+	r := relay{hub: hub, redis: client, channel: redisPrefix + channelSuffix, instanceID: uuid.New()}
 	var group sync.WaitGroup
-	group.Go(func() { h.receiveCommands(ctx) })
-	group.Go(func() { h.publishCommands(ctx) })
+	group.Go(func() { r.receiveCommands(ctx) })
+	group.Go(func() { r.publishCommands(ctx) })
 	group.Wait()
 }
 
-func (h *Hub) receiveCommands(ctx context.Context) {
-	subscription := h.redis.Subscribe(ctx, h.channel)
+func (r relay) receiveCommands(ctx context.Context) {
+	subscription := r.redis.Subscribe(ctx, r.channel)
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 	for received := range subscription.ChannelWithSubscriptions(redis.WithChannelSize(queueCapacity)) {
 		switch message := received.(type) {
 		case *redis.Subscription:
 			// Commands published before this subscription are lost, so every client must catch up.
-			h.closeAllSockets()
+			r.hub.closeAllSockets()
 		case *redis.Message:
 			var next command
 			if err := json.Unmarshal([]byte(message.Payload), &next); err != nil {
-				h.logger.Error("decode socket command", "error", err)
-			} else if next.InstanceID != h.instanceID {
-				h.applyCommand(next)
+				r.hub.logger.Error("decode socket command", "error", err)
+			} else if next.InstanceID != r.instanceID {
+				r.hub.applyCommand(next)
 			}
 		}
 	}
 }
 
-func (h *Hub) publishCommands(ctx context.Context) {
+func (r relay) publishCommands(ctx context.Context) {
 	lossReports := time.Tick(lossReportInterval)
 	for {
 		select {
-		case next := <-h.outgoing:
-			h.publishBatch(ctx, next)
+		case next := <-r.hub.outgoing:
+			r.publishBatch(ctx, next)
 		case <-lossReports:
-			if h.hasLostCommand.Swap(false) {
-				h.publishBatch(ctx, command{Action: actionCloseAll})
+			if r.hub.hasLostCommand.Swap(false) {
+				r.publishBatch(ctx, command{Action: actionCloseAll})
 			}
 		case <-ctx.Done():
-			h.publishBatch(ctx)
+			r.publishBatch(ctx)
 			return
 		}
 	}
 }
 
 // publishBatch publishes batch and every queued command in one round trip.
-func (h *Hub) publishBatch(ctx context.Context, batch ...command) {
-	for range len(h.outgoing) {
-		batch = append(batch, <-h.outgoing)
+func (r relay) publishBatch(ctx context.Context, batch ...command) {
+	for range len(r.hub.outgoing) {
+		batch = append(batch, <-r.hub.outgoing)
 	}
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
 	defer cancel()
-	_, err := h.redis.Pipelined(ctx, func(pipeline redis.Pipeliner) error {
+	_, err := r.redis.Pipelined(ctx, func(pipeline redis.Pipeliner) error {
 		for _, next := range batch {
-			next.InstanceID = h.instanceID
+			next.InstanceID = r.instanceID
 			encoded, err := json.Marshal(next)
 			if err != nil {
 				return err
 			}
-			pipeline.Publish(ctx, h.channel, encoded)
+			pipeline.Publish(ctx, r.channel, encoded)
 		}
 		return nil
 	})
 	if err != nil {
-		h.hasLostCommand.Store(true)
-		h.logger.Warn("publish socket commands", "commandCount", len(batch), "error", err)
+		r.hub.hasLostCommand.Store(true)
+		r.hub.logger.Warn("publish socket commands", "commandCount", len(batch), "error", err)
 	}
 }

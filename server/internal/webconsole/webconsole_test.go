@@ -8,13 +8,11 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 	"sepal/server/internal/webconsole"
 )
 
-func withConsole(settings *config.Config, _ *app.Dependencies) {
-	settings.ConsoleDirectory = "testdata/build"
+func withConsole(setup *apptest.Setup) {
+	setup.Settings.ConsoleDirectory = "testdata/build"
 }
 
 func TestClientRouteReturnsUncachedIndex(t *testing.T) {

@@ -12,8 +12,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 )
 
 const unknownCode = "0123456789abcdef0123456789abcdef"
@@ -25,8 +23,8 @@ func TestInvitePageLinksIntoApp(t *testing.T) {
 }
 
 func TestInvitePageLinksOnlyToConfiguredStore(t *testing.T) {
-	server := apptest.NewServer(t, func(settings *config.Config, _ *app.Dependencies) {
-		settings.StoreLinks.GooglePlayURL = "https://play.example/sepal"
+	server := apptest.NewServer(t, func(setup *apptest.Setup) {
+		setup.Settings.StoreLinks.GooglePlayURL = "https://play.example/sepal"
 	})
 
 	page := string(server.Get(t, "/invite/"+unknownCode).Body)

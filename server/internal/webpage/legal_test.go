@@ -6,8 +6,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 )
 
 func TestLegalPagesArePublicAndNameOperator(t *testing.T) {
@@ -29,7 +27,7 @@ func TestLegalPagesArePublicAndNameOperator(t *testing.T) {
 func TestLegalPageEscapesOperatorDetails(t *testing.T) {
 	server := apptest.NewServer(
 		t,
-		func(settings *config.Config, _ *app.Dependencies) { settings.Operator.Name = "Leaf & <Co>" },
+		func(setup *apptest.Setup) { setup.Settings.Operator.Name = "Leaf & <Co>" },
 	)
 
 	assert.Contains(t, string(server.Get(t, "/contact").Body), "Leaf &amp; &lt;Co&gt;")

@@ -9,8 +9,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"sepal/server/dev/apptest"
-	"sepal/server/internal/app"
-	"sepal/server/internal/config"
 	"sepal/server/internal/notification"
 )
 
@@ -27,7 +25,7 @@ func createFixture(t *testing.T) fixture {
 	mock := startMockService(t)
 	server := apptest.NewServer(
 		t,
-		func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Pusher = mock.pusher },
+		func(setup *apptest.Setup) { setup.Pusher = mock.pusher },
 	)
 	recipient, follower := server.CreateMember(t), server.CreateMember(t)
 	token := recipient.EnablePush(t)
