@@ -19,10 +19,7 @@ func (unreachableProvider) VerifyIDToken(context.Context, string, string) (auth.
 }
 
 func TestUnreachableProviderAnswers503(t *testing.T) {
-	server := apptest.NewServer(
-		t,
-		func(setup *apptest.Setup) { setup.Apple = unreachableProvider{} },
-	)
+	server := apptest.NewServer(t, func(setup *apptest.Setup) { setup.Apple = unreachableProvider{} })
 	login := server.BuildProviderLogin(t, "subject-1", "mia@sepal.example")
 	login["authorizationCode"] = "code-1"
 

@@ -25,10 +25,7 @@ func TestLegalPagesArePublicAndNameOperator(t *testing.T) {
 }
 
 func TestLegalPageEscapesOperatorDetails(t *testing.T) {
-	server := apptest.NewServer(
-		t,
-		func(setup *apptest.Setup) { setup.Settings.Operator.Name = "Leaf & <Co>" },
-	)
+	server := apptest.NewServer(t, func(setup *apptest.Setup) { setup.Settings.Operator.Name = "Leaf & <Co>" })
 
 	assert.Contains(t, string(server.Get(t, "/contact").Body), "Leaf &amp; &lt;Co&gt;")
 }

@@ -23,10 +23,7 @@ type fixture struct {
 func createFixture(t *testing.T) fixture {
 	t.Helper()
 	mock := startMockService(t)
-	server := apptest.NewServer(
-		t,
-		func(setup *apptest.Setup) { setup.Pusher = mock.pusher },
-	)
+	server := apptest.NewServer(t, func(setup *apptest.Setup) { setup.Pusher = mock.pusher })
 	recipient, follower := server.CreateMember(t), server.CreateMember(t)
 	token := recipient.EnablePush(t)
 	follower.FollowUser(t, recipient.ID)
