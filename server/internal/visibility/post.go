@@ -18,11 +18,13 @@ func QueryPost(db *gorm.DB, viewerID, postID uuid.UUID) *gorm.DB {
 // QueryAuthorPostCount selects the number of QueryPosts rows by authorID, a member whom viewerID may see.
 func QueryAuthorPostCount(db *gorm.DB, viewerID, authorID uuid.UUID) *gorm.DB {
 	const isPublic = "posts.audience = 'members' AND posts.status = 'visible'"
-	queryPublicPosts := func() *gorm.DB { return db.Table("posts").Where("posts.author_id = ?", authorID).Where(isPublic) }
+	publicPosts := db.Table("posts").Where("posts.author_id = ? AND "+isPublic, authorID)
 	restrictedPosts := QueryPosts(db, viewerID).Where("posts.author_id = ? AND NOT ("+isPublic+")", authorID)
-	reportedCount := queryMatchCount(db, db.Raw(reportedTargetIDs, viewerID), queryPublicPosts(), "posts.id")
+	// With authorID in the WHERE clause, PostgreSQL would read all of the author's posts for each report.
+	isCounted := db.Table("posts").Select("posts.author_id = ? AND "+isPublic, authorID).Where("posts.id = listed.id")
+	reportedCount := queryMatchCount(db, db.Raw(reportedTargetIDs, viewerID), isCounted)
 	return db.Raw("SELECT (?) + (?) - (?)",
-		queryPublicPosts().Select("count(*)"), restrictedPosts.Select("count(*)"), reportedCount)
+		publicPosts.Select("count(*)"), restrictedPosts.Select("count(*)"), reportedCount)
 }
 
 // QueryComments selects the comments that viewerID may see, which are those on visible posts.

@@ -46,14 +46,14 @@ func ExcludeHiddenUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *
 
 // QueryBlockedRowCount selects how many of rows a block hides from viewerID, to subtract them from a total.
 func QueryBlockedRowCount(db, rows *gorm.DB, viewerID uuid.UUID, uniqueUserColumn string) *gorm.DB {
-	return queryMatchCount(db, db.Raw(blockedUserIDs, viewerID, viewerID), rows, uniqueUserColumn)
+	hasRow := rows.Select("true").Where(uniqueUserColumn + " = listed.id")
+	return queryMatchCount(db, db.Raw(blockedUserIDs, viewerID, viewerID), hasRow)
 }
 
-// queryMatchCount selects how many of rows have one of ids in uniqueColumn.
-// The scalar subquery costs one lookup per id, however many rows there are.
-func queryMatchCount(db, ids, rows *gorm.DB, uniqueColumn string) *gorm.DB {
-	return db.Table("(?) AS listed (id)", ids).Select("count(DISTINCT listed.id)").
-		Where("(?)", rows.Select("true").Where(uniqueColumn+" = listed.id"))
+// queryMatchCount selects for how many of ids the scalar subquery isMatch, which reads listed.id, is true.
+// It costs one lookup per id, however many rows the total covers.
+func queryMatchCount(db, ids, isMatch *gorm.DB) *gorm.DB {
+	return db.Table("(?) AS listed (id)", ids).Select("count(DISTINCT listed.id)").Where("(?)", isMatch)
 }
 
 func excludeBlockedUsers(query *gorm.DB, viewerID uuid.UUID, userColumn string) *gorm.DB {
