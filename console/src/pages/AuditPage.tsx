@@ -6,7 +6,7 @@ import { PageFrame } from '@console/components/layout/PageFrame';
 import { MemberLink } from '@console/components/member/MemberLink';
 import { DataTable } from '@console/components/table/DataTable';
 import type { Column } from '@console/components/table/Table';
-import { Tag } from '@console/components/ui/Tag';
+import { Tag, type Tone } from '@console/components/ui/Tag';
 import { Hint } from '@console/components/ui/Text';
 import { useList } from '@console/hooks/use-list';
 import { api } from '@console/services/api';
@@ -18,12 +18,23 @@ const targetRoutes: Partial<Record<string, string>> = {
   recipe: '/library',
 };
 
+const actionTones: Partial<Record<string, Tone>> = {
+  remove: 'danger',
+  suspend: 'danger',
+  delete: 'danger',
+  unpublish: 'danger',
+  warn: 'accent',
+};
+
 function ActionCell({ action, targetKind, targetId, targetLabel }: AuditEntry) {
   const route = action === 'delete' ? undefined : targetRoutes[targetKind];
   const noun = targetKind === 'user' ? 'member' : targetKind;
   return (
     <div className="space-y-1">
-      <Tag tone="primary" label={`${formatIdentifier(action)} · ${formatIdentifier(noun)}`} />
+      <Tag
+        tone={actionTones[action] ?? 'primary'}
+        label={`${formatIdentifier(action)} · ${formatIdentifier(noun)}`}
+      />
       {targetLabel && <p className="font-semibold">{targetLabel}</p>}
       {route && (
         <Link

@@ -38,7 +38,7 @@ export function Dialog({ title, description, isWide, onDismiss, children }: Prop
       // A file input's `cancel` event bubbles.
       onCancel={(event) => event.target === event.currentTarget && requestDismissal(event)}
       className={twJoin(
-        'shadow-floating max-h-[calc(100dvh-48px)] flex-col rounded-sheet bg-surface text-foreground open:flex',
+        'shadow-floating max-h-[calc(100dvh-48px)] flex-col rounded-sheet border border-border bg-surface text-foreground open:flex',
         isWide ? 'w-[660px]' : 'w-[480px]',
         onDismiss ? 'backdrop:bg-scrim/50' : 'backdrop:bg-background',
       )}
@@ -73,7 +73,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   return (
     <Dialog {...texts} onDismiss={onCancel}>
-      <div className="flex justify-end gap-2 px-7 pb-7 pt-2">
+      <div className="flex justify-end gap-3 px-7 pb-7 pt-2">
         <Button variant="secondary" label={cancelLabel} onClick={onCancel} />
         <Button variant="danger" label={confirmLabel} onClick={onConfirm} />
       </div>

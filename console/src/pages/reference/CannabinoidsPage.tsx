@@ -35,9 +35,9 @@ const columns: Column<CannabinoidRow>[] = [
   { header: 'Cannabinoid', renderCell: (row) => <TitleCell title={row.name} subtitle={row.fullName} /> },
   {
     header: 'Forms from',
-    className: 'w-1/4',
+    className: 'w-36 xl:w-1/4',
     renderCell: (row) =>
-      row.parentName ? `${row.parentName}, through ${row.conversion}` : <Hint>Starts the tree</Hint>,
+      row.parentName ? `${row.parentName} (${row.conversion})` : <Hint>Starts the tree</Hint>,
   },
   {
     header: 'Effect',

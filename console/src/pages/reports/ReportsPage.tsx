@@ -24,7 +24,7 @@ const REASON_OPTIONS = createOptions(
 
 const columns: Column<ModerationCase>[] = [
   { header: 'Content', renderCell: (row) => <CaseTitle moderationCase={row} /> },
-  { header: 'Why', className: 'w-1/4', renderCell: (row) => <CaseTags moderationCase={row} /> },
+  { header: 'Why', className: 'w-52 xl:w-[282px]', renderCell: (row) => <CaseTags moderationCase={row} /> },
   {
     header: 'Author',
     className: 'w-52 max-xl:hidden',

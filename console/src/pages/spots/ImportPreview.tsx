@@ -14,7 +14,7 @@ import { spotColumns } from './spot-columns';
 const PAGE_SIZE = 50;
 
 const columns: Column<SpotImportRow>[] = [
-  { header: 'Row', className: 'w-20', renderCell: (row) => row.rowNumber },
+  { header: 'Row', className: 'w-16', renderCell: (row) => row.rowNumber },
   ...spotColumns,
   {
     header: 'Result',
@@ -41,7 +41,7 @@ export function ImportPreview({ preview, onImport }: { preview: SpotImport; onIm
         </div>
         <Button
           icon={Check}
-          label={`Import ${pluralise(newCount, 'spot')}`}
+          label={newCount > 0 ? `Import ${pluralise(newCount, 'spot')}` : 'Nothing to import'}
           disabled={newCount === 0}
           onClick={onImport}
         />

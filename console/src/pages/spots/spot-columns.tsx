@@ -22,10 +22,12 @@ export const spotColumns: Column<{ details: StaffSpotDetails }>[] = [
         title={details.name}
         subtitle={formatIdentifier(details.type)}
         leading={
-          <IconBadge
-            icon={details.type === 'pharmacy' ? Cross : Store}
-            tone={details.type === 'pharmacy' ? 'primary' : 'accent'}
-          />
+          <span className="max-lg:hidden">
+            <IconBadge
+              icon={details.type === 'pharmacy' ? Cross : Store}
+              tone={details.type === 'pharmacy' ? 'primary' : 'accent'}
+            />
+          </span>
         }
       />
     ),
