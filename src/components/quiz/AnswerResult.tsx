@@ -34,7 +34,7 @@ export function AnswerResult({ result }: { result: QuizResult }) {
     <Animated.View entering={FadeInDown}>
       <View role="alert" className="gap-2.5">
         <Card className={correct ? 'gap-1 bg-primary-soft' : 'gap-1 bg-accent-soft'}>
-          <View className="flex-row items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text variant="bodyStrong" color={color}>
               {verdict}
             </Text>
@@ -45,7 +45,7 @@ export function AnswerResult({ result }: { result: QuizResult }) {
             <Pressable
               role="link"
               onPress={() => navigation.push('Article', { articleId: article.id })}
-              className="-mb-2 min-h-11 flex-row items-center gap-2 active:opacity-60"
+              className="-mb-2 min-h-11 flex-row items-center gap-2 py-2 active:opacity-60"
             >
               <Icon icon={BookOpen} size={17} color={color} />
               <Text variant="smallStrong" color={color} className="flex-1">

@@ -1,6 +1,7 @@
+import Crown from 'lucide-react-native/icons/crown';
 import { Pressable, View } from 'react-native';
 
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, Icon, Text } from '@/components/ui';
 import type { LeaderboardEntry } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { mergeClasses } from '@/theme';
@@ -34,6 +35,7 @@ function PodiumStep({ entry: { user, rank, xp } }: { entry: LeaderboardEntry }) 
         )}
         style={{ height: STEP_HEIGHTS[rank - 1] }}
       >
+        {rank === 1 && <Icon icon={Crown} color="accent" />}
         <Text variant="heading" color={rank === 1 ? 'accent' : 'primary'}>
           {rank}
         </Text>

@@ -2,7 +2,7 @@ import { QueryView, ScreenHeader, ScrollScreen } from '@/components/containers';
 import { MedicalNotice } from '@/components/knowledge/MedicalNotice';
 import { QuestionView } from '@/components/quiz/QuestionView';
 import { WeeklyLeaders } from '@/components/quiz/WeeklyLeaders';
-import { QuizSkeleton } from '@/components/skeleton/QuizSkeleton';
+import { QuestionSkeleton } from '@/components/skeleton/QuizSkeleton';
 import { Button, OfflineBanner, Tag } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAnswerDailyQuestion, useDailyQuestion } from '@/queries/quiz/use-quiz';
@@ -31,7 +31,7 @@ export function DailyQuestionScreen() {
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<QuizSkeleton />} notFound={NO_QUESTION}>
+      <QueryView query={query} skeleton={<QuestionSkeleton />} notFound={NO_QUESTION}>
         {({ question, result }) => (
           <>
             <OfflineBanner />

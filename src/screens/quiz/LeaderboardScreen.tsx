@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { QueryView, ScreenHeader, ScrollScreen } from '@/components/containers';
 import { Podium, PODIUM_SIZE } from '@/components/quiz/Podium';
 import { OwnRankCard, RankCard } from '@/components/quiz/RankCard';
-import { RowSkeleton } from '@/components/skeleton';
+import { LeaderboardSkeleton } from '@/components/skeleton/QuizSkeleton';
 import { ChipRow, EmptyState, Notice, OfflineBanner, type ChipOption } from '@/components/ui';
 import type { LeaderboardPeriod } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -32,7 +32,7 @@ export function LeaderboardScreen() {
       footer={query.data && <OwnRankCard board={query.data} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<RowSkeleton />}>
+      <QueryView query={query} skeleton={<LeaderboardSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

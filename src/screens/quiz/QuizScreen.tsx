@@ -4,7 +4,7 @@ import { QueryView, ScreenHeader, ScrollScreen } from '@/components/containers';
 import { CategoryCard } from '@/components/quiz/CategoryCard';
 import { DailyQuestionCard } from '@/components/quiz/DailyQuestionCard';
 import { WeeklyLeaders } from '@/components/quiz/WeeklyLeaders';
-import { QuizSkeleton } from '@/components/skeleton/QuizSkeleton';
+import { CategoriesSkeleton } from '@/components/skeleton/QuizSkeleton';
 import { EmptyState, IconButton, OfflineBanner, SectionHeading } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useQuizCategories } from '@/queries/quiz/use-quiz';
@@ -25,7 +25,7 @@ export function QuizScreen() {
       }
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<QuizSkeleton />}>
+      <QueryView query={query} skeleton={<CategoriesSkeleton />}>
         {(categories) =>
           categories.length === 0 ? (
             <EmptyState

@@ -24,10 +24,10 @@ const correctResult: QuizResult = {
   explanation: 'Basil has it too.',
   xp: 5,
 };
+const wrongResult: QuizResult = { ...correctResult, optionIndex: 0, correct: false, xp: 0 };
 
 it('marks the right option and the chosen one after a wrong answer', async () => {
-  const result = { ...correctResult, optionIndex: 0, correct: false, xp: 0 };
-  mockApi.get('/quiz/daily', { question, result });
+  mockApi.get('/quiz/daily', { question, result: wrongResult });
 
   await renderScreen(<DailyQuestionScreen />);
 
@@ -65,6 +65,29 @@ it('shows the score after the last question of a round', async () => {
   await pressButton('See your score');
 
   expect(await screen.findByText('1 of 1 right')).toBeOnTheScreen();
+});
+
+it('lists a missed question with its right answer below the score', async () => {
+  mockApi.get('/quiz/categories/{category}/round', buildPage([question]));
+  mockApi.post('/quiz/answers', wrongResult);
+  await renderScreen(<QuizRoundScreen route={{ params: { category: 'terpenes' } }} />);
+
+  await pressButton('Myrcene');
+  await pressButton('See your score');
+
+  expect(await screen.findByLabelText(`Missed: ${question.text} Right answer: Linalool`)).toBeOnTheScreen();
+});
+
+it('starts another round from the score', async () => {
+  mockApi.get('/quiz/categories/{category}/round', buildPage([question]));
+  mockApi.post('/quiz/answers', correctResult);
+  await renderScreen(<QuizRoundScreen route={{ params: { category: 'terpenes' } }} />);
+  await pressButton('Linalool');
+  await pressButton('See your score');
+
+  await pressButton('Play another round');
+
+  expect(await screen.findByRole('button', { name: 'Linalool' })).toBeEnabled();
 });
 
 it('starts a round from a category', async () => {
