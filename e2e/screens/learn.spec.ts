@@ -44,6 +44,13 @@ test('hub, safety alert and search', async ({ openApp }) => {
   await captureScreen(page, 'learn-search-results');
 });
 
+test('search without results', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/learn/search');
+  await page.getByRole('searchbox').fill('Atlantis');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  await captureScreen(page, 'learn-search-empty');
+});
+
 test('hub while loading, failed and offline', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/learn');
   const restoreRequests = await stallRequests(page, '/knowledge/hub');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { captureScreen, failRequests, logInDemoMember, stallRequests, test } from '../support';
+import { captureScreen, failRequests, goOffline, logInDemoMember, stallRequests, test } from '../support';
 import { locateInBerlin, selectSearchResult, setTilesFailing } from '../support/spots';
 
 test('map and spot', async ({ openApp }) => {
@@ -77,6 +77,13 @@ test('map failures', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Use my location' }).click();
   await page.getByText('Location is off').waitFor();
   await captureScreen(page, 'map-location-denied');
+});
+
+test('map offline', async ({ openApp }) => {
+  const page = await openApp(await logInDemoMember(), '/map');
+  await page.getByRole('button', { name: 'Spot: Pebble beach' }).waitFor();
+  await goOffline(page);
+  await captureScreen(page, 'map-offline');
 });
 
 test('unavailable spot', async ({ openApp }) => {

@@ -21,7 +21,7 @@ test('moderation queue and case', async ({ openApp }) => {
   const page = await openApp(await logInDemoMember('moderator'), '/settings');
   const captures = {
     'Moderation queue': 'moderation-queue',
-    'Fresh harvest': 'moderation-case',
+    'DM to order': 'moderation-case',
     Decide: 'moderation-actions',
     'Nobody sees it': 'moderation-reason',
   };

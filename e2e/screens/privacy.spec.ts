@@ -10,6 +10,7 @@ import {
 } from '../support';
 import { API_URL } from '../support/environment';
 import { enableDiscreetMode, requestDeletion, unlockApp } from '../support/privacy-steps';
+import { selectSearchResult } from '../support/spots';
 
 test('consents and discreet mode', async ({ openApp }) => {
   const page = await openApp(await logInDemoMember(), '/settings/privacy');
@@ -22,6 +23,21 @@ test('consents and discreet mode', async ({ openApp }) => {
 
   await unlockApp(page);
   await captureScreen(page, 'privacy-covered-feed');
+});
+
+test('spots in discreet mode', async ({ openApp }) => {
+  const page = await openApp(await logInDemoMember(), '/settings/privacy');
+  await enableDiscreetMode(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await selectSearchResult(page, 'Sunset jetty');
+  const accessTag = page.getByText('Buddies only', { exact: true });
+  await accessTag.waitFor();
+  await captureScreen(page, 'privacy-covered-map');
+
+  await accessTag.click();
+  await page.getByRole('button', { name: 'Post here' }).waitFor();
+  await captureScreen(page, 'privacy-covered-spot');
 });
 
 test('consents that fail to load', async ({ openApp }) => {

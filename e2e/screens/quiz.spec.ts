@@ -27,6 +27,19 @@ test('daily question', async ({ openApp }) => {
   await captureScreen(page, 'quiz-daily');
 });
 
+test('daily question, open and answered wrongly', async ({ openApp }) => {
+  const [member, correctOption] = await Promise.all([createMember(), findDailyAnswer()]);
+  const { question } = await member.api.get('/quiz/daily');
+  const name = question.options.find((option) => option !== correctOption);
+  const page = await openApp(member, '/quiz/daily');
+  await expect(page.getByRole('heading', { name: 'This week' })).toBeVisible();
+  await captureScreen(page, 'quiz-daily-open');
+
+  await page.getByRole('button', { name, exact: true }).click();
+  await expect(page.getByText('Not quite.')).toBeVisible();
+  await captureScreen(page, 'quiz-daily-wrong');
+});
+
 test('round', async ({ openApp }) => {
   const page = await openApp(await createMember(), '/quiz');
   await page.getByRole('button', { name: /^Terpenes, / }).click();

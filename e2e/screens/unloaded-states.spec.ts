@@ -23,9 +23,11 @@ const FETCHING_SCREENS = [
   { name: 'learn-recipes', path: '/recipes', apiPath: '/recipes' },
   { name: 'learn-recipe', path: `/recipes/${unknownId}`, apiPath: '/recipes' },
   { name: 'learn-wheel', path: '/learn/aromas', apiPath: '/terpenes' },
+  { name: 'learn-tree', path: '/learn/cannabinoids', apiPath: '/cannabinoids' },
   { name: 'brand-product', path: `/products/${unknownId}`, apiPath: '/products' },
   { name: 'spot', path: `/spots/${unknownId}`, apiPath: '/spots' },
   { name: 'invite-my-code', path: '/my-code', apiPath: '/me/invite' },
+  { name: 'quiz-daily', path: '/quiz/daily', apiPath: '/quiz' },
   { name: 'quiz-leaderboard', path: '/leaderboard', apiPath: '/leaderboard' },
 ];
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { CaseAction, Post } from '@/dtos';
 
@@ -27,7 +27,8 @@ export async function decidePost(moderator: Member, post: Post, action: CaseActi
 /** Opens the appeal form of the notice on screen and fills it in. */
 export async function writeAppeal(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Appeal this decision' }).click();
-  await page
-    .getByRole('textbox', { name: 'Why should we look again?' })
-    .fill('I was only giving away the empty pots.');
+  const field = page.getByRole('textbox', { name: 'Why should we look again?' });
+  // Focusing the field while the sheet is still opening would make the browser scroll the sheet's frame.
+  await expect(field).toBeInViewport({ ratio: 1 });
+  await field.fill('I was only giving away the empty pots.');
 }
