@@ -20,7 +20,7 @@ test('an article written offline survives a restart and is published after revie
   await page.reload();
   await expect(page.getByRole('textbox', { name: 'Text' })).toHaveValue('Start with **lavender**');
   await goOnline(page);
-  await expect(page.getByText('Saved in My writing')).toBeVisible();
+  await expect(page.getByText('Draft saved')).toBeVisible();
   await page.getByRole('button', { name: 'Send for review' }).click();
   await expect(page.getByRole('button', { name: `${title} In review` })).toBeVisible();
 

@@ -102,6 +102,7 @@ export function OutlineMap(props: MapViewProps) {
       <Text
         variant="caption"
         color="foreground-muted"
+        className="rounded-full bg-surface px-2"
         style={[styles.attribution, { bottom: bottomInset + 4 }]}
       >
         Natural Earth

@@ -43,7 +43,7 @@ export function BreakCounter({ dayNumber, dayCount, endsAt }: BreakProgress) {
           <Text variant="heading" className="text-center">{`of your ${dayCount}-day break`}</Text>
         </View>
         <Text color="foreground-muted" className="mb-5 mt-2.5 text-center">
-          {`Feeds and stories rest until ${format(endsAt, 'd MMM')}.\nOnly you can see this.`}
+          {`Feeds and stories rest until\u00A0${format(endsAt, 'd\u00A0MMM')}.\nOnly you can see this.`}
         </Text>
         <Button
           variant="soft"

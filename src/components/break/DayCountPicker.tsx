@@ -34,7 +34,7 @@ export function DayCountPicker({ dayCount, onChange }: DayCountPickerProps) {
         <View accessible className="flex-1 items-center">
           <Text variant="title">{pluralise(dayCount, 'day')}</Text>
           <Text variant="small" color="foreground-muted" className="text-center">
-            {`Until ${format(endsAt, 'EEE, d MMMM')}`}
+            {`Until ${format(endsAt, 'EEE, d\u00A0MMMM')}`}
           </Text>
         </View>
         <IconButton

@@ -12,7 +12,7 @@ export function FirstAidCard() {
         destructive
         icon={LifeBuoy}
         title="First aid"
-        subtitle="Step by step, also offline"
+        subtitle="Step by step, even offline"
         onPress={() => navigation.navigate('FirstAid')}
       />
     </RowGroup>

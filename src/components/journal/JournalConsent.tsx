@@ -69,7 +69,7 @@ export function JournalConsent({ onGranted }: { onGranted: () => Promise<unknown
         <SwitchRow
           icon={ChartColumn}
           title="Anonymous statistics"
-          subtitle="Optional. Adds your moods to weekly totals, without your name."
+          subtitle="Optional. Counts your moods in weekly totals, without your name or notes."
           value={statisticsChoice ?? hasStatisticsConsent}
           onChange={setStatisticsChoice}
         />

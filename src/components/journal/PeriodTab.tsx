@@ -96,7 +96,7 @@ export function PeriodTab({ kind, entries }: { kind: PeriodKind; entries: Entry[
         <EmptyState
           icon={CalendarDays}
           title={`No entries this ${kind}`}
-          message="You can add an entry for any earlier day, too."
+          message="You can fill in earlier days, too."
           className="py-6"
         />
       }

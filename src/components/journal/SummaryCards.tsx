@@ -26,7 +26,7 @@ function FigureCard({ label, value, badge }: { label: string; value?: string; ba
       accessible
       role="img"
       aria-label={`${label}: ${value ?? 'none'}`}
-      className="grow flex-row items-center gap-2.5 px-3"
+      className="grow flex-row items-center gap-2.5 px-3 min-[375px]:min-w-[48.5%]"
     >
       {badge}
       <View>

@@ -20,7 +20,7 @@ export function Byline({ byline, author, updatedAt, readingMinutes }: BylineProp
         <Text variant="bodyStrong">{byline}</Text>
         <Text variant="small" color="foreground-muted">
           {readingMinutes !== undefined && `${readingMinutes} min read · `}
-          {`Updated ${format(updatedAt, 'MMMM yyyy')}`}
+          {`Updated ${format(updatedAt, 'MMM\u00A0yyyy')}`}
         </Text>
       </View>
     </>

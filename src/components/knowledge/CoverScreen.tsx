@@ -32,8 +32,8 @@ export function CoverScreen({ title, coverUrl, renderActions, footer, children }
       {!isBarSolid && <LightStatusBar />}
       <View
         className={mergeClasses(
-          'absolute inset-x-0 top-0 z-10 bg-background/0',
-          isBarSolid && 'bg-background',
+          'absolute inset-x-0 top-0 z-10 border-b border-border/0 bg-background/0',
+          isBarSolid && 'border-border/60 bg-background',
         )}
         style={{ paddingTop: top }}
       >
@@ -54,7 +54,7 @@ export function CoverScreen({ title, coverUrl, renderActions, footer, children }
           <CoverImage url={coverUrl} className="flex-1" />
         </View>
         <View
-          className="gap-3 rounded-t-sheet bg-background px-5 pt-5"
+          className="gap-3 rounded-t-sheet bg-background px-4 pt-5"
           style={{ marginTop: -radii.sheet, paddingBottom: layout.gap + (footer ? 0 : bottomInset) }}
         >
           <OfflineBanner />

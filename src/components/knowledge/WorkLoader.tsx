@@ -7,6 +7,7 @@ import { WorkSkeleton } from '@/components/skeleton/WorkSkeleton';
 import { EmptyState } from '@/components/ui';
 import type { WorkKind } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { capitalise } from '@/utils/capitalise';
 
 interface WorkLoaderProps<Work> {
   kind: WorkKind;
@@ -20,7 +21,7 @@ export function WorkLoader<Work>({ kind, query, children }: WorkLoaderProps<Work
   if (query.data) return children(query.data);
 
   return (
-    <ScrollScreen header={<ScreenHeader />}>
+    <ScrollScreen header={<ScreenHeader title={capitalise(kind)} />}>
       <QueryView query={query} skeleton={<WorkSkeleton />}>
         {() => (
           <EmptyState

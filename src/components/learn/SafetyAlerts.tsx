@@ -38,7 +38,7 @@ function AlertCard({ alert }: { alert: SafetyAlert }) {
           <Text variant="bodyStrong" color="danger">
             {alert.title}
           </Text>
-          <Text variant="small">{`${alert.region} · until ${expiryDate}`}</Text>
+          <Text variant="small">{`${alert.region} · until\u00A0${expiryDate}`}</Text>
         </View>
         <Icon icon={ChevronRight} size={18} color="danger" />
       </Pressable>

@@ -8,11 +8,11 @@ export function OperatorCard() {
 
   if (operator) {
     return (
-      <Card className="gap-1">
+      <Card className="gap-2">
         <Text variant="bodyStrong" role="heading">
           Who runs Sepal
         </Text>
-        <Text selectable color="foreground-muted">{`${operator.name}\n${operator.address}`}</Text>
+        <Text selectable>{`${operator.name}\n${operator.address}`}</Text>
         <Text selectable color="foreground-muted">
           For questions, privacy requests and child safety concerns, write to{' '}
           <Text variant="bodyStrong">{operator.email}</Text>.

@@ -54,7 +54,7 @@ export function LocateButton({ variant = 'surface', onLocate }: LocateButtonProp
         <PermissionState
           icon={LocateOff}
           title="Location is off"
-          message="Allow it to see what’s near you. We never store where you are. You can also search for a city."
+          message="Turn it on to see what’s nearby, or search for a city. We never store where you are."
           onOpenSettings={openSettings}
           secondaryAction={{ label: 'Not now', onPress: resetStatus }}
           className="py-2"

@@ -13,7 +13,14 @@ export function MarkerStatus({ query }: { query: UseQueryResult<MapMarkers> }) {
   const { data, isError, refetch } = query;
 
   if (!isOnline)
-    return <Notice tone="accent" icon={CloudOff} title="You’re offline." message="Places may be missing." />;
+    return (
+      <Notice
+        tone="accent"
+        icon={CloudOff}
+        title="You’re offline."
+        message="Some places may be missing for now."
+      />
+    );
   if (isError)
     return (
       <Notice

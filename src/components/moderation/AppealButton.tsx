@@ -25,7 +25,7 @@ export function AppealButton({ notice }: { notice: ModerationNotice }) {
     <>
       {notice.canAppeal && <Button label="Appeal this decision" onPress={() => setIsSheetVisible(true)} />}
       <Sheet visible={isSheetVisible} title="Did we get it wrong?" onClose={closeSheet}>
-        <Text color="foreground-muted">You can appeal once, so tell us everything that matters.</Text>
+        <Text color="foreground-muted">You can appeal once, so tell us everything.</Text>
         <FormTextField
           multiline
           control={request.form.control}

@@ -19,7 +19,7 @@ export function PostLoader({ postId, children }: { postId: string; children: (po
     <Screen>
       <ScreenHeader title="Post" />
       <View className="flex-1 overflow-hidden px-4">
-        {isPending && <PostListSkeleton />}
+        {isPending && <PostListSkeleton cardCount={1} />}
         {isLoadingError && <ErrorState onRetry={() => void refetch()} />}
         {post === null && (
           <EmptyState

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
 
-/** The shape of two post cards. */
-export function PostListSkeleton() {
+/** The shape of `cardCount` post cards. */
+export function PostListSkeleton({ cardCount = 2 }: { cardCount?: number }) {
   return (
     <SkeletonGroup className="gap-3">
-      {[0, 1].map((index) => (
+      {Array.from({ length: cardCount }, (_, index) => (
         <View key={index} className="gap-3 rounded-card bg-surface p-3.5">
           <View className="flex-row items-center gap-2.5">
             <Skeleton className="h-10 w-10 rounded-full" />

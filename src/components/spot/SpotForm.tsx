@@ -75,6 +75,7 @@ export function SpotForm({ initialPosition, spot }: { initialPosition: Coordinat
         control={control}
         name="description"
         label="Description (optional)"
+        placeholder="What makes it worth a visit?"
         characterLimit={SPOT_LIMITS.description}
         multiline
       />

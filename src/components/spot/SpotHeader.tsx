@@ -21,7 +21,7 @@ import { SPOT_TYPES } from './spot-types';
 import { SpotAccessTag, SpotFacts } from './SpotSummary';
 
 const NOTICES: Record<SpotType, string> = {
-  community: 'A pin doesn’t mean that cannabis use is allowed here.',
+  community: 'A pin doesn’t mean cannabis use is allowed here.',
   pharmacy: 'For information only. Sepal sells nothing and gives no medical advice.',
   shop: 'For information only. Sepal sells nothing.',
 };

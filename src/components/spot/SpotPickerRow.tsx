@@ -91,7 +91,7 @@ function SpotOption({ spot, onPress }: { spot: Spot; onPress: () => void }) {
         <Text variant="bodyStrong" numberOfLines={1}>
           {spot.name}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <SpotFacts spot={spot} />
           <SpotAccessTag spot={spot} />
         </View>

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -18,7 +19,6 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useWorkOptions } from '@/hooks/writing/use-work-options';
 import { startWorkDraft, type WorkDraft } from '@/stores/work-draft.store';
 import { capitalise } from '@/utils/capitalise';
-import { formatRelativeTime } from '@/utils/format';
 import { getThumbnailUrl } from '@/utils/knowledge/work-listing';
 
 import { EditorNote } from './EditorNote';
@@ -63,7 +63,7 @@ export function OwnWorkCard({ work }: { work: Work }) {
     <Card className="gap-2.5 p-2.5">
       <CoverRow
         title={title}
-        label={`${capitalise(work.kind)} · ${formatRelativeTime(work.updatedAt)}`}
+        label={`${capitalise(work.kind)} · ${format(work.updatedAt, 'd MMM yyyy')}`}
         imageUrl={getThumbnailUrl(work.cover)}
         icon={WORK_ICONS[work.kind]}
         trailing={<OptionsButton title={title} getDraftId={startDraft} />}

@@ -21,7 +21,7 @@ const SUGGESTED_SEARCHES = [
 
 function SearchSuggestions({ onSelect }: { onSelect: (text: string) => void }) {
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-2">
       <SectionHeading title="What would you like to know?" />
       <Text color="foreground-muted">
         Search articles, myth checks, videos, recipes, terpenes and cannabinoids.

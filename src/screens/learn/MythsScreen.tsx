@@ -16,7 +16,7 @@ export function MythsScreen() {
       <PagedList
         query={query}
         skeleton={<WorkListSkeleton />}
-        header={<ListIntro text="Things people say, held against the evidence." />}
+        header={<ListIntro text="Common claims, fact-checked." />}
         renderItem={({ item }) => <MythCard article={item} />}
         empty={
           <EmptyState

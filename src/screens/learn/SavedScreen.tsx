@@ -23,7 +23,7 @@ function SavedWorks({ storedWorks }: { storedWorks: WorkListing[] }) {
       <EmptyState
         icon={Bookmark}
         title="Nothing saved yet"
-        message="Tap the bookmark on an article or recipe to keep it here, also offline."
+        message="Tap the bookmark on an article or recipe to keep it here, even offline."
         action={{ label: 'Browse articles', onPress: () => navigation.navigate('Articles') }}
       />
     );
@@ -31,7 +31,7 @@ function SavedWorks({ storedWorks }: { storedWorks: WorkListing[] }) {
   return (
     <>
       <OfflineBanner />
-      <Text color="foreground-muted">Only you see these, and you can read them offline.</Text>
+      <Text color="foreground-muted">Only you see these. They open offline too.</Text>
       {works.map((work) => (
         <WorkCard
           key={work.id}

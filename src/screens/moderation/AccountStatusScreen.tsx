@@ -21,7 +21,7 @@ export function AccountStatusScreen() {
           <EmptyState
             icon={ShieldCheck}
             title="You’re in good standing"
-            message="If a moderator ever acts on something of yours, you’ll see why here, and you can appeal."
+            message="If a moderator ever steps in, you’ll see why here, and you can appeal."
             secondaryAction={{
               label: 'Read the community rules',
               onPress: () => navigation.navigate('Legal', { page: 'rules' }),

@@ -19,7 +19,7 @@ const applications = [
   {
     label: { icon: Store, title: 'Brand', subtitle: 'Show products and add your shop' },
     instructions:
-      'Send us your company’s name, website and register entry. Cannabis itself can’t be advertised or sold here.',
+      'Send us your company’s name, website and trade register number. Cannabis itself can’t be advertised or sold here.',
     buttonLabel: 'Apply as a brand',
   },
 ];

@@ -23,7 +23,7 @@ export function HashtagScreen({ route }: StaticScreenProps<{ tag: string }>) {
           <EmptyState
             icon={Hash}
             title="No posts with this hashtag"
-            message="Add it to a caption and yours will be the first."
+            message="Add it to a caption to be the first."
             action={{ label: 'Create a post', icon: Camera, onPress: () => navigation.navigate('NewPost') }}
           />
         }

@@ -28,7 +28,7 @@ async function confirmDeletion(): Promise<void> {
   const { handle } = getMe();
   const isConfirmed = await confirm({
     title: `Delete ${handle ? `@${handle}` : 'your account'}?`,
-    message: 'Nobody can bring it back, not even our staff.',
+    message: 'Not even our staff can bring it back.',
     confirmLabel: 'Delete for good',
     cancelLabel: 'Keep my account',
     destructive: true,

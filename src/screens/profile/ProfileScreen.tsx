@@ -7,26 +7,28 @@ import { MemberProfile } from '@/components/profile/MemberProfile';
 import { OwnProfile } from '@/components/profile/OwnProfile';
 import { ProfileSkeleton } from '@/components/skeleton/ProfileSkeleton';
 import { EmptyState } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useProfile } from '@/queries/people/use-people';
 import { isNotFoundError } from '@/services/api-error';
 import { useMe } from '@/stores/session.store';
 
-const NOT_FOUND = {
-  icon: UserRoundX,
-  title: 'This profile isn’t available',
-  message: 'The handle may have changed, or the account is gone.',
-};
-
 function MemberProfileLoader({ handle }: { handle: string }) {
+  const navigation = useAppNavigation();
   const query = useProfile(handle);
+  const notFound = {
+    icon: UserRoundX,
+    title: 'This profile isn’t available',
+    message: 'The handle may have changed, or the account is gone.',
+    action: { label: 'Go back', onPress: () => navigation.goBack() },
+  };
 
   if (query.data && !isNotFoundError(query.error))
     return <MemberProfile key={handle} profile={query.data} onRefresh={() => void query.refetch()} />;
   return (
     <Screen>
-      <ScreenHeader />
-      <QueryView query={query} skeleton={<ProfileSkeleton />} notFound={NOT_FOUND}>
-        {() => <EmptyState {...NOT_FOUND} />}
+      <ScreenHeader title="Profile" />
+      <QueryView query={query} skeleton={<ProfileSkeleton />} notFound={notFound}>
+        {() => <EmptyState {...notFound} />}
       </QueryView>
     </Screen>
   );

@@ -22,7 +22,7 @@ import { capitalise } from '@/utils/capitalise';
 
 function describeSaveState({ isDirty, revision }: WorkDraft): string {
   if (isDirty) return 'Saved on this phone';
-  return revision ? 'Saved in My writing' : 'Saves as you type';
+  return revision ? 'Draft saved' : 'Saves as you type';
 }
 
 function EditorHeader({ draft }: { draft: WorkDraft }) {
