@@ -89,7 +89,8 @@ func loadSettings() (config.Config, error) {
 	}
 	defaults := localenv.NewDefaults()
 	// Invite links start with PUBLIC_URL, and a phone cannot open localhost.
-	defaults["PUBLIC_URL"] = "http://" + localenv.SelectLANHost(interfaceAddresses) + ":" + cmp.Or(os.Getenv("PORT"), "8080")
+	host := localenv.SelectLANHost(interfaceAddresses)
+	defaults["PUBLIC_URL"] = "http://" + host + ":" + cmp.Or(os.Getenv("PORT"), "8080")
 	// Instances share jobs and events exactly when they share a database.
 	defaults["REDIS_PREFIX"] = fmt.Sprintf("sepal_%x", crc32.ChecksumIEEE([]byte(os.Getenv("DATABASE_URL"))))
 	if os.Getenv("REDIS_URL") == "" {
