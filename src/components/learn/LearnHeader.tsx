@@ -45,7 +45,7 @@ export function LearnHeader() {
       >
         <Icon icon={Search} size={20} color="foreground-muted" />
         <Text color="foreground-muted" numberOfLines={1} className="flex-1">
-          Search articles, recipes, terpenes
+          Search articles and more
         </Text>
       </Pressable>
     </>
