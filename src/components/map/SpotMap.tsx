@@ -6,6 +6,7 @@ import type { MapViewProps } from '@/adapters/map';
 import { SpotCard } from '@/components/spot/SpotCard';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useMapMarkers, useSpot } from '@/queries/spot/use-spots';
 import { centerOnMember, updateMapState, useMapStore } from '@/stores/map.store';
 import { layout } from '@/theme';
@@ -31,7 +32,8 @@ export function SpotMap(loadProps: Pick<MapViewProps, 'onLoad' | 'onLoadError'>)
   const [countryCamera] = useState(() => getCountryCamera({ width, height }));
   const { target = countryCamera, camera = target, typeFilter, selectedPin, memberPosition } = useMapStore();
   const viewport = { ...camera, width, height };
-  const markerQuery = useMapMarkers(viewport, typeFilter);
+  const isOnline = useIsOnline();
+  const markerQuery = useMapMarkers(viewport, typeFilter, isOnline);
   const { data: selectedSpot = selectedPin } = useSpot(selectedPin?.id);
   const tabBarTop = useBottomInset() + layout.tabBarHeight;
   const [panelHeight, setPanelHeight] = useState(0);

@@ -1,4 +1,5 @@
-import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { SpotType } from '@/dtos';
 import { pagedQueryOptions } from '@/queries/paged';
@@ -9,9 +10,12 @@ import { buildMarkerRequest, type MapViewport } from '@/utils/spot/map-camera';
 
 import { spotKeys } from './spot-keys';
 
-/** Loads the markers around a viewport, and keeps the previous ones meanwhile. */
-export function useMapMarkers(viewport: MapViewport, type: SpotType | undefined) {
-  const filter = { ...buildMarkerRequest(viewport), type };
+/** Loads the markers around a viewport, and keeps the previous ones meanwhile and while offline. */
+export function useMapMarkers(viewport: MapViewport, type: SpotType | undefined, isOnline: boolean) {
+  const nextRequest = buildMarkerRequest(viewport);
+  const [request, setRequest] = useState(nextRequest);
+  if (isOnline && hashKey([request]) !== hashKey([nextRequest])) setRequest(nextRequest);
+  const filter = { ...request, type };
   return useQuery({
     queryKey: spotKeys.markers(filter),
     queryFn: ({ signal }) => getMapMarkers(filter, signal),

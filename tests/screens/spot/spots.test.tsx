@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { getAdapters, setAdapters } from '@/adapters';
@@ -6,16 +6,18 @@ import type { MapViewProps } from '@/adapters/map';
 import { EditPostForm } from '@/components/composer/EditPostForm';
 import { PostHeader } from '@/components/post/PostHeader';
 import type { Spot } from '@/dtos';
+import { spotKeys } from '@/queries/spot/spot-keys';
 import { NewPostScreen } from '@/screens/composer/NewPostScreen';
 import { EditSpotScreen } from '@/screens/spot/EditSpotScreen';
 import { MapScreen } from '@/screens/spot/MapScreen';
 import { NewSpotScreen } from '@/screens/spot/NewSpotScreen';
 import { SpotScreen } from '@/screens/spot/SpotScreen';
+import { updateMapState } from '@/stores/map.store';
 import { getPostDraft, updatePostDraft } from '@/stores/post-draft.store';
 import { buildMe, buildPage } from '@tests/support/fixtures';
 import { createNetworkFailure, createRefusal, mockApi } from '@tests/support/mock-api';
 import { buildPost } from '@tests/support/post-fixtures';
-import { renderScreen } from '@tests/support/render';
+import { getAccountServices, renderScreen, setOnline } from '@tests/support/render';
 import { buildSpot } from '@tests/support/spot-fixtures';
 import { pressButton, pressControl } from '@tests/support/user-actions';
 
@@ -28,6 +30,14 @@ function mockSpotRoute(spot: Spot) {
 
 function MarkersOnlyMap({ markers = [] }: MapViewProps) {
   return markers.map(({ key, element }) => <View key={key}>{element}</View>);
+}
+
+async function renderMapWithCluster() {
+  const bounds = { south: 52.5, north: 52.5, west: 13.4, east: 13.4 };
+  mockApi.get('/map/markers', { pins: [], clusters: [{ ...POSITION, spotCount: 2, bounds }] });
+  setAdapters({ ...getAdapters(), MapView: MarkersOnlyMap });
+  await renderScreen(<MapScreen />);
+  await screen.findByRole('button', { name: 'Show 2 places' });
 }
 
 describe('the Map tab', () => {
@@ -57,16 +67,26 @@ describe('the Map tab', () => {
   });
 
   it('lists the spots of a cluster that zooming does not split', async () => {
-    const bounds = { south: 52.5, north: 52.5, west: 13.4, east: 13.4 };
-    mockApi.get('/map/markers', { pins: [], clusters: [{ ...POSITION, spotCount: 2, bounds }] });
     mockApi.get('/spots', buildPage([buildSpot()]));
-    setAdapters({ ...getAdapters(), MapView: MarkersOnlyMap });
-    await renderScreen(<MapScreen />);
+    await renderMapWithCluster();
 
     await pressButton('Show 2 places');
     await pressButton('Show 2 places');
 
     expect(await screen.findByText('Sunset jetty')).toBeOnTheScreen();
+  });
+
+  it('keeps its markers when it is moved offline', async () => {
+    await renderMapWithCluster();
+    await setOnline(false);
+    mockApi.get('/map/markers', createNetworkFailure());
+
+    await act(async () => updateMapState({ camera: { center: POSITION, zoom: 9 } }));
+    await waitFor(() =>
+      expect(getAccountServices().queryClient.isFetching({ queryKey: spotKeys.markerSets })).toBe(0),
+    );
+
+    expect(screen.getByRole('button', { name: 'Show 2 places' })).toBeOnTheScreen();
   });
 });
 
