@@ -12,6 +12,7 @@ import { flattenPages, type PagedData } from '@/queries/paged';
 import { showToast } from '@/stores/toast.store';
 import { layout } from '@/theme';
 
+import { ListCell } from './ListCell';
 import { QueryView } from './QueryView';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<PagedData<Item>>;
@@ -91,6 +92,7 @@ export function PagedList<Item extends object>(props: RowSource<Item> & ListOpti
       <FlashList
         data={rows}
         keyExtractor={getDefaultKey}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={renderSeparator}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={
