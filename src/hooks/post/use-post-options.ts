@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Post } from '@/dtos';
@@ -13,6 +14,7 @@ import { useMe } from '@/stores/session.store';
 export function usePostOptions(post: Post): SheetAction[] {
   const me = useMe();
   const navigation = useAppNavigation();
+  const isPostScreen = useRoute().name === 'Post';
   const blockMember = useBlockMember();
   const { mutateAsync: deletePost } = useDeletePost();
 
@@ -22,7 +24,10 @@ export function usePostOptions(post: Post): SheetAction[] {
       message: 'Its likes and comments go with it. This can’t be undone.',
       confirmLabel: 'Delete',
       successMessage: 'Post deleted',
-      action: () => deletePost(post.id),
+      async action() {
+        await deletePost(post.id);
+        if (isPostScreen && navigation.isFocused()) navigation.goBack();
+      },
     });
 
   const authorOptions: SheetAction[] = [
