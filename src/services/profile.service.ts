@@ -21,6 +21,6 @@ export async function getHandleAvailability(handle: string) {
 }
 
 /** Lists suggested members, those who share the most interests first. */
-export function listSuggestions() {
-  return api.get('/suggestions');
+export function listSuggestions(creatorsOnly: boolean) {
+  return api.get('/suggestions', { query: { creatorsOnly } });
 }

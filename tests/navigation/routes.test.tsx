@@ -65,6 +65,7 @@ const MEMBER_CASES: RouteCase[] = [
   ['Profile', 'Up early.', { handle: 'jonas' }],
   ['EditProfile', 'Add a cover'],
   ['FindPeople', 'Jonas Weber'],
+  ['FindCreators', 'Jonas Weber'],
   ['Follows', 'Jonas Weber', { userId: 'user-1', displayName: 'Aylin', list: 'followers' }],
   ['Buddies', 'Jonas Weber'],
   ['BlockedMembers', 'Jonas Weber'],

@@ -11,7 +11,6 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 /** Says why `feed` has no posts and what fills it. */
 export function FeedEmptyState({ feed }: { feed: Feed }) {
   const navigation = useAppNavigation();
-  const openFindPeople = () => navigation.navigate('FindPeople');
 
   switch (feed) {
     case 'personalised':
@@ -21,7 +20,7 @@ export function FeedEmptyState({ feed }: { feed: Feed }) {
           title="Nothing here yet"
           message="Share a photo or a video and start the conversation."
           action={{ label: 'Create a post', icon: Camera, onPress: () => navigation.navigate('NewPost') }}
-          secondaryAction={{ label: 'See who’s here', onPress: openFindPeople }}
+          secondaryAction={{ label: 'See who’s here', onPress: () => navigation.navigate('FindPeople') }}
         />
       );
     case 'buddies':
@@ -37,7 +36,11 @@ export function FeedEmptyState({ feed }: { feed: Feed }) {
           icon={Sparkles}
           title="No creator posts yet"
           message="Follow authors and brands you like. Their posts will show up here."
-          action={{ label: 'Discover creators', icon: UserRoundSearch, onPress: openFindPeople }}
+          action={{
+            label: 'Discover creators',
+            icon: UserRoundSearch,
+            onPress: () => navigation.navigate('FindCreators'),
+          }}
         />
       );
   }

@@ -11,7 +11,8 @@ export const personKeys = {
   buddyLists: ['people', 'list', 'buddies'] as const,
   details: ['people', 'detail'] as const,
   blocked: ['people', 'blocked'] as const,
-  suggestions: (interests: string[]) => [...personKeys.lists, 'suggestions', interests] as const,
+  suggestions: (interests: string[], creatorsOnly: boolean) =>
+    [...personKeys.lists, 'suggestions', interests, creatorsOnly] as const,
   search: (query: string) => [...personKeys.lists, 'search', query] as const,
   follows: (userId: string, list: FollowList) => [...personKeys.lists, list, userId] as const,
   buddies: (state: BuddyList) => [...personKeys.buddyLists, state] as const,

@@ -12,8 +12,8 @@ export interface SuggestedPerson extends Person {
   sharedInterests: string[];
 }
 
-async function fetchPage(): Promise<Page<SuggestedPerson>> {
-  const { items } = await listSuggestions();
+async function fetchPage(creatorsOnly: boolean): Promise<Page<SuggestedPerson>> {
+  const { items } = await listSuggestions(creatorsOnly);
   return {
     items: items.map(({ person, sharedInterests }) => ({ ...person, sharedInterests })),
     nextCursor: null,
@@ -21,7 +21,12 @@ async function fetchPage(): Promise<Page<SuggestedPerson>> {
 }
 
 /** Loads the members suggested for the current interests, as a list of one page. */
-export function useSuggestions() {
+export function useSuggestions({ creatorsOnly = false } = {}) {
   const { interests } = useMe();
-  return useInfiniteQuery(pagedQueryOptions({ queryKey: personKeys.suggestions(interests), fetchPage }));
+  return useInfiniteQuery(
+    pagedQueryOptions({
+      queryKey: personKeys.suggestions(interests, creatorsOnly),
+      fetchPage: () => fetchPage(creatorsOnly),
+    }),
+  );
 }

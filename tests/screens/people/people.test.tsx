@@ -3,6 +3,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import type { Person } from '@/dtos';
 import { BlockedMembersScreen } from '@/screens/people/BlockedMembersScreen';
 import { BuddiesScreen } from '@/screens/people/BuddiesScreen';
+import { FindCreatorsScreen } from '@/screens/people/FindCreatorsScreen';
 import { FindPeopleScreen } from '@/screens/people/FindPeopleScreen';
 import { FollowsScreen } from '@/screens/people/FollowsScreen';
 import { buildPage } from '@tests/support/fixtures';
@@ -48,6 +49,15 @@ it('searches without a leading @ or surrounding spaces', async () => {
   await renderScreen(<FindPeopleScreen />);
 
   fireEvent.changeText(screen.getByLabelText('Search by name or handle'), ' @jonas ');
+
+  expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
+});
+
+it('limits the suggestions of Discover creators to creators', async () => {
+  const suggestion = { person: buildPerson(), sharedInterests: [] };
+  mockApi.get('/suggestions', ({ query }) => buildPage(query?.creatorsOnly ? [suggestion] : []));
+
+  await renderScreen(<FindCreatorsScreen />);
 
   expect(await screen.findByText('Jonas Weber')).toBeOnTheScreen();
 });
