@@ -40,6 +40,8 @@ func openDatabase(t *testing.T) *gorm.DB {
 
 // deleteAllRows empties the tables in one statement, so that foreign keys are checked only at its end.
 func deleteAllRows(t *testing.T, db *gorm.DB) {
+	// Spots go first, because their trigger writes to spot_cells at the end of the statement.
+	require.NoError(t, db.Exec("DELETE FROM spots").Error)
 	deletions, err := database.FindRows[string](db.Raw(`
 		SELECT format('%I AS (DELETE FROM %I)', 'deleted_' || tablename, tablename)
 		FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`))
