@@ -6,6 +6,7 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
+	"maps"
 	"sync"
 	"time"
 
@@ -16,7 +17,10 @@ import (
 	"sepal/server/internal/config"
 )
 
-const maxLocalKeyCount = 100_000
+const (
+	maxLocalKeyCount = 100_000
+	evictionInterval = time.Minute
+)
 
 // Limit allows Count calls in Period.
 type Limit struct {
@@ -31,8 +35,9 @@ type Limiter struct {
 	secret           []byte
 	factor           int
 
-	mutex sync.Mutex
-	local map[string]*rate.Limiter
+	mutex    sync.Mutex
+	local    map[string]*rate.Limiter
+	eviction rate.Sometimes
 }
 
 // NewLimiter returns a Limiter that counts in client.
@@ -43,6 +48,7 @@ func NewLimiter(client *redis.Client, settings config.Config) *Limiter {
 		secret:           []byte(settings.SigningSecret),
 		factor:           settings.RateLimitFactor,
 		local:            map[string]*rate.Limiter{},
+		eviction:         rate.Sometimes{Interval: evictionInterval},
 	}
 }
 
@@ -66,6 +72,7 @@ func (l *Limiter) buildKey(action, subject string) string {
 func (l *Limiter) isAllowedLocally(key string, limit Limit) bool {
 	l.mutex.Lock()
 	defer l.mutex.Unlock()
+	l.eviction.Do(l.evictExpiredKeys)
 	if l.local[key] == nil {
 		if len(l.local) == maxLocalKeyCount {
 			clear(l.local)
@@ -73,4 +80,11 @@ func (l *Limiter) isAllowedLocally(key string, limit Limit) bool {
 		l.local[key] = rate.NewLimiter(rate.Every(limit.Period/time.Duration(limit.Count)), limit.Count)
 	}
 	return l.local[key].Allow()
+}
+
+// evictExpiredKeys deletes the local counters that no call counts against any more, since a key may hash an IP address.
+func (l *Limiter) evictExpiredKeys() {
+	maps.DeleteFunc(l.local, func(_ string, counter *rate.Limiter) bool {
+		return counter.Tokens() >= float64(counter.Burst())
+	})
 }
