@@ -1,21 +1,23 @@
-import { Fragment, type ComponentProps } from 'react';
+import { Fragment } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, type TextProps } from '@/components/ui';
 import { LEGAL_PAGES } from '@/constants/legal.gen';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { mergeClasses } from '@/theme';
 
-type LegalLinksProps = Pick<ComponentProps<typeof Text>, 'color' | 'variant' | 'className'>;
+interface LegalLinksProps extends Pick<TextProps, 'color' | 'variant' | 'className'> {
+  showsContact?: boolean;
+}
 
-/** A row of links to the privacy text, the community rules and the contact details. */
-export function LegalLinks({ className, ...textProps }: LegalLinksProps) {
+/** A row of links to the privacy text, the community rules and, optionally, the contact details. */
+export function LegalLinks({ showsContact, className, ...textProps }: LegalLinksProps) {
   const navigation = useAppNavigation();
-  const links = [
+  const links: { title: string; onPress: () => void }[] = [
     { title: LEGAL_PAGES.privacy.title, onPress: () => navigation.navigate('Legal', { page: 'privacy' }) },
     { title: LEGAL_PAGES.rules.title, onPress: () => navigation.navigate('Legal', { page: 'rules' }) },
-    { title: 'Contact', onPress: () => navigation.navigate('Contact') },
   ];
+  if (showsContact) links.push({ title: 'Contact', onPress: () => navigation.navigate('Contact') });
 
   return (
     <View className={mergeClasses('flex-row flex-wrap items-center gap-x-1.5', className)}>

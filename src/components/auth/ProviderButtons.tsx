@@ -1,11 +1,14 @@
-import { View } from 'react-native';
-
-import type { IdentityProvider } from '@/adapters/identity';
 import { Button } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIdentityProviders, useProviderSignIn } from '@/queries/auth/use-provider-sign-in';
 
-const PROVIDER_LABELS: Record<IdentityProvider, string> = { google: 'Google', apple: 'Apple' };
+import { AppleLogo, GoogleLogo } from './ProviderLogos';
+
+// Both vendors' brand rules prescribe this wording beside their logo.
+const PROVIDER_CONTENTS = {
+  google: { label: 'Continue with Google', logo: <GoogleLogo /> },
+  apple: { label: 'Continue with Apple', logo: <AppleLogo /> },
+};
 
 /** One sign-in button for each provider that this device supports. */
 export function ProviderButtons() {
@@ -13,20 +16,14 @@ export function ProviderButtons() {
   const { data: providers = [] } = useIdentityProviders();
   const signIn = useProviderSignIn((login) => navigation.navigate('ProviderSignUp', { login }));
 
-  if (providers.length === 0) return null;
-  return (
-    <View className="flex-row gap-2.5">
-      {providers.map((provider) => (
-        <Button
-          key={provider}
-          label={PROVIDER_LABELS[provider]}
-          variant="onPictureOutline"
-          className="flex-1"
-          loading={signIn.isPending && signIn.variables === provider}
-          disabled={signIn.isPending}
-          onPress={() => signIn.mutate(provider)}
-        />
-      ))}
-    </View>
-  );
+  return providers.map((provider) => (
+    <Button
+      key={provider}
+      {...PROVIDER_CONTENTS[provider]}
+      variant="provider"
+      loading={signIn.isPending && signIn.variables === provider}
+      disabled={signIn.isPending}
+      onPress={() => signIn.mutate(provider)}
+    />
+  ));
 }

@@ -1,4 +1,5 @@
 import { ACCOUNT_LIMITS } from '@/constants/account';
+import { fontFamilies, typeScale } from '@/theme';
 
 /** Label, keyboard and autofill of an email field. */
 export const EMAIL_FIELD_PROPS = {
@@ -26,10 +27,17 @@ export const NEW_PASSWORD_FIELD_PROPS = {
   hint: `At least ${ACCOUNT_LIMITS.minPasswordLength} characters.`,
 } as const;
 
-/** Label, keyboard and autofill of a field for a mailed code. */
+/** Label, keyboard, autofill and large digits of a field for a mailed code. */
 export const CODE_FIELD_PROPS = {
   label: 'Code',
-  placeholder: `${ACCOUNT_LIMITS.mailedCodeLength} digits`,
+  placeholder: '–'.repeat(ACCOUNT_LIMITS.mailedCodeLength),
+  hint: `The ${ACCOUNT_LIMITS.mailedCodeLength} digits from our email.`,
   inputMode: 'numeric',
   autoComplete: 'one-time-code',
+  style: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: typeScale.title.fontSize,
+    letterSpacing: 10,
+    paddingVertical: 8,
+  },
 } as const;

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
 import { mergeClasses } from '@/theme';
@@ -17,7 +18,10 @@ const variantStyles = {
   text: { containerClass: 'px-0', contentColor: 'primary' },
   overlay: toneStyles.overlay,
   onPicture: { containerClass: 'bg-on-picture', contentColor: 'ink' },
+  onPicturePrimary: { containerClass: 'bg-on-picture-primary', contentColor: 'ink' },
   onPictureOutline: { containerClass: 'border border-on-picture/50', contentColor: 'on-picture' },
+  // Apple requires pure black on white for a custom sign-in button.
+  provider: { containerClass: 'gap-2.5 bg-on-picture px-2', contentColor: 'scrim' },
 } satisfies Record<string, ToneStyle>;
 
 /** A labelled callback that a component renders as a button. */
@@ -29,6 +33,8 @@ export interface ButtonAction {
 
 interface ButtonProps extends ButtonAction, Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   variant?: keyof typeof variantStyles;
+  /** A picture with colors of its own, in place of `icon`. */
+  logo?: ReactNode;
   /** Draws the button 36 px high; its touch target stays 44 px. */
   compact?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -39,6 +45,7 @@ interface ButtonProps extends ButtonAction, Omit<PressableProps, 'children' | 's
 export function Button({
   label,
   icon,
+  logo,
   onPress,
   variant = 'primary',
   compact,
@@ -67,6 +74,7 @@ export function Button({
       >
         {loading && <Spinner aria-hidden color={contentColor} />}
         {icon && !loading && <Icon icon={icon} size={compact ? 16 : 20} color={contentColor} />}
+        {logo && !loading && <View aria-hidden>{logo}</View>}
         <Text
           variant={compact ? 'smallStrong' : 'bodyStrong'}
           color={contentColor}

@@ -26,7 +26,9 @@ export function Checkbox({ label, checked, onChange, error }: CheckboxProps) {
         <CheckMark checked={checked} className={mergeClasses('rounded-lg', error && 'border-danger')} />
         <Text className="flex-1">{label}</Text>
       </Pressable>
-      <FieldError message={error} />
+      <View className="pl-9">
+        <FieldError message={error} />
+      </View>
     </View>
   );
 }

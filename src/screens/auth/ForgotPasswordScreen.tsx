@@ -2,10 +2,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { z } from 'zod';
 
+import { AuthHeader } from '@/components/auth/AuthHeader';
 import { EMAIL_FIELD_PROPS } from '@/components/auth/field-props';
 import { FormIntro } from '@/components/auth/FormIntro';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { FormScreen, ScreenHeader } from '@/components/containers';
+import { FormScreen } from '@/components/containers';
 import { FormTextField, Notice } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
@@ -27,7 +28,7 @@ export function ForgotPasswordScreen({ route }: StaticScreenProps<{ email: strin
   });
 
   return (
-    <FormScreen header={<ScreenHeader />} footer={<SubmitButton label="Send code" request={request} />}>
+    <FormScreen header={<AuthHeader />} footer={<SubmitButton label="Send code" request={request} />}>
       <FormIntro title="Reset your password" message="We’ll email you a code to choose a new one." />
       <FormTextField
         control={form.control}

@@ -1,10 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 
+import { AuthHeader } from '@/components/auth/AuthHeader';
 import { EligibilityFields } from '@/components/auth/EligibilityFields';
 import { FormIntro } from '@/components/auth/FormIntro';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { FormScreen, ScreenHeader } from '@/components/containers';
+import { FormScreen } from '@/components/containers';
 import { useCompleteSignUp } from '@/hooks/auth/use-complete-sign-up';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { logInWithProvider, type ProviderLogin } from '@/services/auth.service';
@@ -21,7 +22,7 @@ export function ProviderSignUpScreen({ route }: StaticScreenProps<{ login: Provi
   });
 
   return (
-    <FormScreen header={<ScreenHeader />} footer={<SubmitButton label="Create account" request={request} />}>
+    <FormScreen header={<AuthHeader />} footer={<SubmitButton label="Create account" request={request} />}>
       <FormIntro
         title="One more thing"
         message="Sepal is for adults, so we need your date of birth before we create your account."

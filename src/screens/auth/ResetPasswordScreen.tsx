@@ -1,11 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { z } from 'zod';
 
+import { AuthHeader } from '@/components/auth/AuthHeader';
 import { CODE_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '@/components/auth/field-props';
 import { FormIntro } from '@/components/auth/FormIntro';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { FormScreen, ScreenHeader } from '@/components/containers';
+import { FormScreen } from '@/components/containers';
 import { FormTextField } from '@/components/ui';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { confirmPasswordReset, requestPasswordReset } from '@/services/auth.service';
@@ -24,10 +25,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
   });
 
   return (
-    <FormScreen
-      header={<ScreenHeader />}
-      footer={<SubmitButton label="Save and sign in" request={request} />}
-    >
+    <FormScreen header={<AuthHeader />} footer={<SubmitButton label="Save and sign in" request={request} />}>
       <FormIntro
         title="Check your inbox"
         message={`If ${email} is a member’s verified address, a code is on its way.`}

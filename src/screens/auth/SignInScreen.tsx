@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { AuthHeader } from '@/components/auth/AuthHeader';
 import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from '@/components/auth/field-props';
 import { FormIntro } from '@/components/auth/FormIntro';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { FormScreen, ScreenHeader } from '@/components/containers';
+import { FormScreen } from '@/components/containers';
 import { Button, FormTextField } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
@@ -23,7 +24,7 @@ export function SignInScreen() {
   });
 
   return (
-    <FormScreen header={<ScreenHeader />} footer={<SubmitButton label="Sign in" request={request} />}>
+    <FormScreen header={<AuthHeader />} footer={<SubmitButton label="Sign in" request={request} />}>
       <FormIntro title="Welcome back" message="Sign in with your email address and password." />
       <FormTextField
         control={form.control}

@@ -1,10 +1,11 @@
 import { FormProvider } from 'react-hook-form';
 
+import { AuthHeader } from '@/components/auth/AuthHeader';
 import { EligibilityFields } from '@/components/auth/EligibilityFields';
 import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '@/components/auth/field-props';
 import { FormIntro } from '@/components/auth/FormIntro';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { FormScreen, ScreenHeader } from '@/components/containers';
+import { FormScreen } from '@/components/containers';
 import { FormTextField } from '@/components/ui';
 import { useCompleteSignUp } from '@/hooks/auth/use-complete-sign-up';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -26,7 +27,7 @@ export function SignUpScreen() {
   useDiscardGuard(request.hasUnsentInput);
 
   return (
-    <FormScreen header={<ScreenHeader />} footer={<SubmitButton label="Create account" request={request} />}>
+    <FormScreen header={<AuthHeader />} footer={<SubmitButton label="Create account" request={request} />}>
       <FormIntro title="Join Sepal" message="Your email address stays private." />
       <FormTextField
         control={form.control}

@@ -41,8 +41,8 @@ export function WelcomeScreen() {
           {WelcomeAccessory && <WelcomeAccessory />}
         </View>
         {/* Keeps the text legible where a short screen or large text moves it over the artwork. */}
-        <LinearGradient colors={[`${picture}00`, `${picture}D9`, picture]} locations={[0, 0.26, 1]}>
-          <View className="gap-5 px-5 pb-4 pt-24" style={{ marginBottom: insets.bottom }}>
+        <LinearGradient colors={[`${picture}00`, `${picture}D9`, picture]} locations={[0, 0.2, 1]}>
+          <View className="gap-5 px-5 pb-2 pt-16" style={{ marginBottom: insets.bottom }}>
             <WelcomeHeadline />
             <WelcomeActions />
           </View>
@@ -60,7 +60,7 @@ function WelcomeHeadline() {
         {'Good company,\nsound knowledge.'}
       </Text>
       <Text color="on-picture" className="opacity-90">
-        The cannabis community for adults. Nothing is sold here.
+        {'The cannabis community for adults.\nNothing is sold here.'}
       </Text>
     </View>
   );
@@ -72,11 +72,15 @@ function WelcomeActions() {
 
   return (
     <View>
-      <View className="gap-3 pb-2">
+      <View className="gap-2.5 pb-2">
         {hasSessionExpired && (
           <Notice tone="primary" title="You’ve been signed out." message="Sign in again to carry on." />
         )}
-        <Button label="Create account" variant="onPicture" onPress={() => navigation.navigate('SignUp')} />
+        <Button
+          label="Create account"
+          variant="onPicturePrimary"
+          onPress={() => navigation.navigate('SignUp')}
+        />
         <ProviderButtons />
       </View>
       <Pressable
@@ -97,7 +101,7 @@ function WelcomeActions() {
             18+
           </Text>
         </View>
-        <LegalLinks color="on-picture" variant="caption" />
+        <LegalLinks showsContact color="on-picture" variant="caption" />
       </View>
     </View>
   );

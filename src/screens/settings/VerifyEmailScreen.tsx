@@ -1,10 +1,12 @@
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { CODE_FIELD_PROPS } from '@/components/auth/field-props';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { SubmitButton } from '@/components/auth/SubmitButton';
 import { FormScreen, ScreenHeader } from '@/components/containers';
-import { Button, FormTextField, Text } from '@/components/ui';
+import { Button, Card, FormTextField, IconBadge, Text } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useRequestForm } from '@/hooks/use-request-form';
 import { confirmEmailVerification, requestEmailVerification } from '@/services/auth.service';
@@ -33,10 +35,16 @@ export function VerifyEmailScreen() {
       header={<ScreenHeader title="Verify your email" />}
       footer={<SubmitButton label="Verify" request={request} />}
     >
-      <Text color="foreground-muted">
-        Enter the code that we sent to <Text variant="bodyStrong">{pendingEmail ?? email}</Text>. Only a
-        verified address can reset your password.
-      </Text>
+      <Text color="foreground-muted">Only a verified address can reset your password.</Text>
+      <Card className="mb-1 flex-row items-center gap-2.5">
+        <IconBadge icon={MailCheck} />
+        <View className="flex-1">
+          <Text variant="small" color="foreground-muted">
+            We sent a code to
+          </Text>
+          <Text variant="smallStrong">{pendingEmail ?? email}</Text>
+        </View>
+      </Card>
       <FormTextField
         control={form.control}
         name="code"

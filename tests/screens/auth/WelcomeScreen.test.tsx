@@ -14,13 +14,17 @@ async function renderWithGoogle(credential: IdentityCredential | null) {
   identity.requestCredential.mockResolvedValue(credential);
   mockApi.post('/auth/nonce', { nonce: 'nonce-1' });
   const { onNavigate } = await renderScreen(<WelcomeScreen />, { user: null });
-  return { identity, onNavigate, googleButton: await screen.findByRole('button', { name: 'Google' }) };
+  return {
+    identity,
+    onNavigate,
+    googleButton: await screen.findByRole('button', { name: 'Continue with Google' }),
+  };
 }
 
 it('omits a provider that the device does not support', async () => {
   await renderWithGoogle(null);
 
-  expect(screen.queryByRole('button', { name: 'Apple' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Continue with Apple' })).toBeNull();
 });
 
 it('signs a known identity in', async () => {
