@@ -18,9 +18,11 @@ if (Platform.OS === 'web') {
   style.textContent = 'textarea { field-sizing: content }';
   document.head.append(style);
 
-  // A browser rejects play() when the video is paused or removed before it starts; expo-video drops that promise.
+  // A browser rejects play() when the video fails to load, or is paused or removed before it starts.
+  // expo-video drops that promise, and reports a failure through the player's status.
   window.addEventListener('unhandledrejection', (event) => {
     const { name, message } = event.reason ?? {};
     if (name === 'AbortError' && message.includes('play()')) event.preventDefault();
+    if (name === 'NotSupportedError' && message.includes('supported source')) event.preventDefault();
   });
 }
