@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useTabBadgeStore } from '@/stores/tab-badge.store';
-import { durations, layout, shadows } from '@/theme';
+import { durations, layout, shadows, useThemeColors } from '@/theme';
 
 import { PlusButton } from './PlusButton';
 import { calculateTabWidths } from './tab-widths';
@@ -22,6 +23,7 @@ const tabsByRouteName: Record<string, TabDefinition> = tabs;
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const badgeCounts = useTabBadgeStore();
   const bottom = useBottomInset();
+  const { background } = useThemeColors();
   const width = Math.min(useWindowDimensions().width - layout.screenPadding * 2, MAX_CAPSULE_WIDTH);
   const { activeWidth, inactiveWidth } = calculateTabWidths(width - CAPSULE_INSET * 2, state.routes.length);
   const pillOffset = state.index * inactiveWidth;
@@ -37,6 +39,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <>
+      {/* Fades the content out, so that no half line of it shows below the capsule. */}
+      <LinearGradient
+        colors={[`${background}00`, `${background}E6`, background]}
+        locations={[0, 0.5, 0.8]}
+        className="pointer-events-none absolute inset-x-0 bottom-0"
+        style={{ height: bottom + layout.tabBarHeight + layout.gap }}
+      />
       <PlusButton />
       <View
         className="absolute self-center rounded-full border border-border bg-surface p-[5px]"

@@ -25,11 +25,11 @@ export function TabButton({ tab, width, isActive, badgeCount = 0, onPress }: Tab
         aria-label={formatBadgeLabel(tab.label, badgeCount)}
         aria-selected={isActive}
         onPress={onPress}
-        className="flex-1 flex-row items-center justify-center gap-2 active:opacity-60"
+        className="flex-1 flex-row items-center justify-center gap-1.5 active:opacity-60"
       >
         <View>
           <Icon icon={tab.icon} color={isActive ? 'on-primary' : 'foreground-muted'} />
-          {!isActive && <CountBadge count={badgeCount} className="absolute -top-2 left-3" />}
+          {!isActive && <CountBadge count={badgeCount} className="absolute -top-2 left-2.5" />}
         </View>
         {isActive && (
           <Text
@@ -37,7 +37,7 @@ export function TabButton({ tab, width, isActive, badgeCount = 0, onPress }: Tab
             color="on-primary"
             numberOfLines={1}
             ellipsizeMode="clip"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
             className="shrink"
           >
             {tab.label}

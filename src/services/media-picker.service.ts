@@ -8,7 +8,7 @@ import { findMediaRefusal } from '@/utils/media/media-limits';
 
 import { createDraftMedia, deleteTemporaryFiles } from './draft-media.service';
 
-const UNREADABLE_FILE_MESSAGE = 'We couldn’t open that file. It may be damaged, or your phone may be full.';
+const UNREADABLE_FILE_MESSAGE = 'The file may be damaged, or your phone may be full.';
 
 /** The outcome of one visit to the library or camera. */
 export interface PickResult {

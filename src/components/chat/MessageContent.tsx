@@ -44,7 +44,7 @@ export function MessageContent({ message, isOwn }: { message: Message; isOwn: bo
           card={card}
           compact={isOwn || !!text}
           tone={isOwn ? 'primary' : 'surface'}
-          className={isOwn ? 'max-w-full rounded-br' : 'w-64 max-w-full rounded-bl'}
+          className={isOwn ? 'max-w-full rounded-br' : 'w-72 max-w-full rounded-bl'}
           onLongPress={showOptions}
         />
       )}

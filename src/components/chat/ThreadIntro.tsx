@@ -9,7 +9,7 @@ import { ChatAvatar } from './ChatAvatar';
 /** Marks the start of a chat's history; in a new chat it is the empty state. */
 export function ThreadIntro({ chat }: { chat: Chat }) {
   return (
-    <View className="items-center gap-3 px-8 py-6">
+    <View className="items-center gap-3 px-4 py-6">
       <ChatAvatar chat={chat} size={72} />
       <Text variant="small" color="foreground-muted" className="text-center">
         {chat.type === 'group'

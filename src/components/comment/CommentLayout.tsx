@@ -33,7 +33,7 @@ export function CommentLayout({ author, text, createdAt, onAuthorPress, children
           <Text variant="smallStrong" numberOfLines={1} className="shrink" onPress={onAuthorPress}>
             {author.displayName}
           </Text>
-          <Text variant="small" color="foreground-muted">
+          <Text variant="small" color="foreground-muted" className="shrink-0">
             {formatRelativeTime(createdAt)}
           </Text>
         </View>

@@ -51,7 +51,7 @@ export function CommentThread({ post, startsAtComments }: { post: Post; startsAt
         onLoad={startsAtComments ? scrollToNewestComment : undefined}
         onScroll={({ nativeEvent }) => setIsMediaVisible(nativeEvent.contentOffset.y <= getMediaEndOffset())}
         header={
-          <View className="gap-3 pb-2">
+          <View className="gap-4 pb-2">
             <PostCard
               post={post}
               isVisible={isMediaVisible}

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Pressable, View } from 'react-native';
 
 import type { MediaSource } from '@/adapters/media-picker';
@@ -62,7 +61,7 @@ export function DraftMediaField({ items, isPreparing, error, onChange, onAdd }: 
           </View>
         </View>
       )}
-      {error && <Notice tone="danger" icon={CircleAlert} message={error} />}
+      {error && <Notice tone="danger" message={error} />}
     </>
   );
 }

@@ -8,7 +8,7 @@ export function ActionSheetHost() {
   const { title, actions, isVisible } = useActionSheetStore();
   return (
     <Sheet visible={isVisible} title={title} onClose={hideActionSheet}>
-      <View>
+      <View className="rounded-card bg-background px-3.5 py-1.5">
         {actions.map(({ label, icon, destructive, onPress }) => (
           <ListRow
             key={label}

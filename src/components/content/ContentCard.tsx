@@ -65,7 +65,7 @@ export function ContentCard({
       onAccessibilityAction={onLongPress}
       className={mergeClasses(
         'rounded-bubble p-1.5 active:opacity-80',
-        !coverUrl && 'flex-row items-center',
+        !coverUrl && 'flex-row items-center p-2',
         containerClass,
         className,
       )}
@@ -77,7 +77,7 @@ export function ContentCard({
       ) : (
         <Thumbnail url={imageUrl} icon={preview ? icon : EyeOff} />
       )}
-      <View className={coverUrl ? 'gap-0.5 p-2' : 'shrink px-2.5'}>
+      <View className={coverUrl ? 'gap-0.5 p-2' : 'shrink px-2.5 py-0.5'}>
         <View className="flex-row items-center gap-1.5">
           {preview?.promoted && <Tag label="Ad" tone="accent" />}
           <Text variant="caption" color={captionColor} numberOfLines={1} className="shrink">

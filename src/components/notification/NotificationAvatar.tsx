@@ -36,7 +36,7 @@ export function NotificationAvatar({ kind, user }: { kind: NotificationKind; use
       <IconBadge
         {...KIND_BADGES[kind]}
         size={26}
-        className="absolute -bottom-1.5 -right-1.5 border-2 border-surface"
+        className="absolute -bottom-2.5 -right-2 border-2 border-surface"
       />
     </View>
   );

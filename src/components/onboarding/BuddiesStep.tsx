@@ -5,7 +5,7 @@ import { QueryView, ScrollScreen } from '@/components/containers';
 import { BuddyButton } from '@/components/people/BuddyButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { SuggestionCard } from '@/components/people/SuggestionCard';
-import { RowSkeleton } from '@/components/skeleton';
+import { PersonCardsSkeleton } from '@/components/skeleton/PersonCardsSkeleton';
 import { Button, EmptyState } from '@/components/ui';
 import { flattenPages } from '@/queries/paged';
 import { useSuggestions, type SuggestedPerson } from '@/queries/people/use-suggestions';
@@ -28,7 +28,7 @@ export function BuddiesStep({ header, onComplete }: OnboardingStepProps) {
         title="Find your people"
         message="Follow anyone you like. Add people you trust as buddies: they also see your buddies-only posts."
       />
-      <QueryView query={suggestionsQuery} skeleton={<RowSkeleton />}>
+      <QueryView query={suggestionsQuery} skeleton={<PersonCardsSkeleton />}>
         {(data) => <SuggestionCards people={flattenPages(data)} />}
       </QueryView>
     </ScrollScreen>
@@ -50,8 +50,8 @@ function SuggestionCards({ people }: { people: SuggestedPerson[] }) {
       <SuggestionCard key={person.user.id} person={person} trailing={<FollowButton person={person} />} />
     ) : (
       <SuggestionCard key={person.user.id} person={person}>
-        <FollowButton person={person} className="grow" />
-        <BuddyButton person={person} className="grow" />
+        <FollowButton person={person} className="min-w-[48%] grow" />
+        <BuddyButton person={person} className="min-w-[48%] grow" />
       </SuggestionCard>
     ),
   );

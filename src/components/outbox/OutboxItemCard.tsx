@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button, Card, ProgressBar, Text } from '@/components/ui';
+import { Button, Card, IconBadge, ProgressBar, Text } from '@/components/ui';
 import { useDiscardOutboxItem } from '@/hooks/outbox/use-discard-outbox-item';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeItem } from '@/outbox/describe-items';
@@ -9,6 +9,7 @@ import { useOutbox } from '@/outbox/use-outbox';
 import { capitalise } from '@/utils/capitalise';
 import { formatRelativeTime } from '@/utils/format';
 
+import { OUTBOX_ICONS } from './outbox-icons';
 import { OutboxStatusTag } from './OutboxStatusTag';
 
 /** An unsent item with its status, and buttons to retry and discard it. */
@@ -21,14 +22,17 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
 
   return (
     <Card role="group" aria-label={`Unsent ${noun}`} className="gap-2.5">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          <Text variant="bodyStrong">{capitalise(noun)}</Text>
-          <Text variant="caption" color="foreground-muted">
-            {formatRelativeTime(item.createdAt)}
-          </Text>
+      <View className="flex-row items-center gap-2.5">
+        <IconBadge icon={OUTBOX_ICONS[item.kind]} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+          <View className="shrink">
+            <Text variant="bodyStrong">{capitalise(noun)}</Text>
+            <Text variant="caption" color="foreground-muted">
+              {formatRelativeTime(item.createdAt)}
+            </Text>
+          </View>
+          <OutboxStatusTag status={item.status} />
         </View>
-        <OutboxStatusTag status={item.status} />
       </View>
       {!!summary && <Text numberOfLines={3}>{summary}</Text>}
       {item.progress !== undefined && <ProgressBar progress={item.progress} label="Upload progress" />}

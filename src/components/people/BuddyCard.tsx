@@ -40,6 +40,8 @@ export function BuddyCard({ person }: { person: Person }) {
           trailing={
             <IconButton
               icon={UserRoundMinus}
+              variant="plain"
+              color="foreground-muted"
               label={`Remove ${user.displayName}`}
               onPress={() => void confirmBuddyRemoval(user, removeBuddy)}
             />

@@ -21,7 +21,9 @@ export function PeopleList({ query, empty }: { query: PagedQuery<Person>; empty:
       renderItem={({ item: person }) => (
         <UserRow
           user={person.user}
-          trailing={person.user.id !== me.id && <FollowThenHelloButton person={person} />}
+          trailing={
+            person.user.id !== me.id && <FollowThenHelloButton person={person} className="min-w-[100px]" />
+          }
           onPress={() => navigation.push('Profile', { handle: person.user.handle })}
         />
       )}

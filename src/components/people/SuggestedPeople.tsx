@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { FollowThenHelloButton } from '@/components/chat/HelloButton';
 import { PagedList } from '@/components/containers';
+import { PersonCardsSkeleton } from '@/components/skeleton/PersonCardsSkeleton';
 import { Button, EmptyState, SectionHeading } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useShareInviteLink } from '@/queries/invite/use-invite';
@@ -67,6 +68,7 @@ export function SuggestedPeople() {
           <SectionHeading title="Suggested for you" className="mt-1" />
         </View>
       }
+      skeleton={<PersonCardsSkeleton />}
       empty={
         <EmptyState
           icon={UsersRound}

@@ -42,7 +42,7 @@ export function PostHeader({ post }: { post: Post }) {
               {author.displayName}
             </Text>
           </Pressable>
-          <View className="flex-row flex-wrap items-center gap-x-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="small" color="foreground-muted" className="shrink">
               {details.filter(Boolean).join(' · ')}
             </Text>

@@ -8,7 +8,7 @@ import { useHandleAvailability } from '@/queries/profile/use-handle-availability
 import { useMe } from '@/stores/session.store';
 import { handleSchema } from '@/utils/auth/account-schemas';
 
-const FORMAT_HINT = `${ACCOUNT_LIMITS.minHandleLength} to ${ACCOUNT_LIMITS.maxHandleLength} characters: a–z, 0–9 and _.`;
+const FORMAT_HINT = `${ACCOUNT_LIMITS.minHandleLength} to ${ACCOUNT_LIMITS.maxHandleLength} letters, digits or underscores.`;
 
 /** The `handle` field of the surrounding `FormProvider`, checked for availability while the member types. */
 export function HandleField() {

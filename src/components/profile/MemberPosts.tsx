@@ -27,13 +27,10 @@ export function MemberPosts({ userId, ...listProps }: ProfileListProps) {
       showsOfflineBanner={false}
       empty={
         <EmptyState
+          compact
           icon={Images}
           title="No posts yet"
-          message={
-            isOwnProfile
-              ? 'Your photos and videos will show up here.'
-              : 'Posts they share with you will show up here.'
-          }
+          message={isOwnProfile ? 'Your posts will show up here.' : 'Their posts will show up here.'}
           action={isOwnProfile ? createAction : undefined}
         />
       }

@@ -21,7 +21,7 @@ function CountCell({ count, singular, plural, onPress }: CountCellProps) {
       <Text variant="heading" maxFontSizeMultiplier={1.2}>
         {count === undefined ? '–' : formatCount(count)}
       </Text>
-      <Text variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.1}>
+      <Text variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.3}>
         {count === 1 ? singular : plural}
       </Text>
     </>
@@ -46,7 +46,7 @@ export function ProfileCountRow({ profile: { user, counts } }: { profile: Profil
   const member = { userId: user.id, displayName: user.displayName };
 
   return (
-    <View className="flex-1 flex-row">
+    <View className="grow flex-row gap-2">
       <CountCell count={counts?.posts} singular="Post" plural="Posts" />
       <CountCell
         count={counts?.followers}

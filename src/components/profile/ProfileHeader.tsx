@@ -62,7 +62,7 @@ export function ProfileHeader({ profile, brandButton }: ProfileHeaderProps) {
 
   return (
     <View className="gap-1">
-      <View className="-ml-1 -mt-9 mb-1 flex-row items-end gap-3">
+      <View className="-ml-1 -mt-9 mb-1 flex-row flex-wrap items-end gap-x-2">
         <View className={isBrand ? 'rounded-[26px] bg-background p-1' : 'rounded-full bg-background p-1'}>
           <ProfileStoryAvatar user={user} size={84} radius={isBrand ? 22 : undefined} />
         </View>

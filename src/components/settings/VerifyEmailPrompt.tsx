@@ -26,7 +26,7 @@ export function VerifyEmailPrompt({ className }: { className?: string }) {
         <View className="flex-1">
           <Text variant="smallStrong">Verify your email</Text>
           <Text variant="small" color="foreground-muted">
-            So you can always get back in.
+            So you’re never locked out.
           </Text>
         </View>
       </Pressable>

@@ -1,10 +1,12 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { Pressable, View } from 'react-native';
 // Unlike React Native's, this ScrollView takes the drag gesture from the sheet around it on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { ChatAvatar } from '@/components/chat/ChatAvatar';
 import { Skeleton, SkeletonGroup } from '@/components/skeleton';
-import { Button, CheckMark, Notice, Text } from '@/components/ui';
+import { Button, CheckMark, EmptyState, Notice, Text } from '@/components/ui';
 import { getCheckboxProps, type Selection } from '@/hooks/use-selection';
 import { useAllBuddies } from '@/queries/chat/use-all-buddies';
 import { useChatList } from '@/queries/chat/use-chats';
@@ -17,6 +19,12 @@ import { filterUsers } from '@/utils/people/filter-users';
 const GRID_HEIGHT = 252;
 const AVATAR_SIZE = 60;
 const SKELETON_COUNT = 8;
+const NO_CHATS_CONTENT = {
+  icon: MessageCircle,
+  title: 'No chats yet',
+  message: 'Your buddies will show up here.',
+};
+const NO_MATCH_CONTENT = { icon: SearchX, title: 'Nobody found', message: 'No chat or buddy has that name.' };
 
 function TargetTile({ target, selection }: { target: ShareTarget; selection: Selection<ShareTarget> }) {
   const checkboxProps = getCheckboxProps(selection, target);
@@ -73,11 +81,13 @@ export function ShareTargetGrid({
         />
       );
     }
-    const message =
-      searchTerm === ''
-        ? 'Your chats and buddies will show up here. Until then, there’s your story.'
-        : 'No chat or buddy has that name.';
-    return <Notice message={message} />;
+    return (
+      <EmptyState
+        compact
+        className="rounded-card bg-background py-8"
+        {...(searchTerm === '' ? NO_CHATS_CONTENT : NO_MATCH_CONTENT)}
+      />
+    );
   }
 
   return (

@@ -10,7 +10,7 @@ export function RowSkeleton({ rowCount = 6, className }: { rowCount?: number; cl
     <SkeletonGroup className={mergeClasses('gap-3', className)}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="flex-row items-center gap-2.5">
-          <Skeleton className="h-12 w-12 rounded-full" />
+          <Skeleton className="h-11 w-11 rounded-full" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-3.5 w-2/5" />
             <Skeleton className="h-3 w-3/5" />

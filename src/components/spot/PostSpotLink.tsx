@@ -1,11 +1,13 @@
-import { Pressable } from 'react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { Pressable, View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import type { Post } from '@/dtos';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 // Grows the 18 px line to a 44 px target, mostly downwards, as the author's name is above it.
 const HIT_SLOP = { top: 6, bottom: 20, right: 12 };
+const ROW_CLASSES = 'shrink flex-row items-center gap-0.5';
 
 /** The spot in a post's header, which opens its page; renders nothing for a post without one. */
 export function PostSpotLink({ post: { spotId, spotName, spotUnavailable } }: { post: Post }) {
@@ -13,9 +15,12 @@ export function PostSpotLink({ post: { spotId, spotName, spotUnavailable } }: { 
 
   if (spotUnavailable) {
     return (
-      <Text variant="small" color="foreground-muted" numberOfLines={1} className="shrink">
-        · Spot not available
-      </Text>
+      <View className={ROW_CLASSES}>
+        <Icon icon={MapPin} size={13} color="foreground-muted" />
+        <Text variant="small" color="foreground-muted" numberOfLines={1} className="shrink">
+          Spot not available
+        </Text>
+      </View>
     );
   }
   if (!spotId) return null;
@@ -25,13 +30,11 @@ export function PostSpotLink({ post: { spotId, spotName, spotUnavailable } }: { 
       aria-label={`Spot: ${spotName}`}
       hitSlop={HIT_SLOP}
       onPress={() => navigation.push('Spot', { spotId })}
-      className="shrink active:opacity-60"
+      className={`${ROW_CLASSES} active:opacity-60`}
     >
-      <Text variant="small" color="foreground-muted" numberOfLines={1}>
-        {'· '}
-        <Text variant="smallStrong" color="primary">
-          {spotName}
-        </Text>
+      <Icon icon={MapPin} size={13} strokeWidth={2.25} color="primary" />
+      <Text variant="smallStrong" color="primary" numberOfLines={1} className="shrink">
+        {spotName}
       </Text>
     </Pressable>
   );

@@ -50,21 +50,21 @@ export function StoryEditorControls({ edits, onOpenSheet, onShare, onClose }: St
       <View pointerEvents="none" className="flex-1 items-center justify-end pb-3">
         {edits.tags.length > 0 && <Tag tone="overlay" label="Drag to move · Tap to restyle" />}
       </View>
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="overlay"
           icon={audience.icon}
           label={audience.title}
           aria-label={`Who can see this: ${audience.title}`}
           onPress={() => onOpenSheet('audience')}
-          className="shrink"
+          className="grow"
         />
         <Button
           variant="onPicture"
           label="Share"
           aria-label="Share story"
           onPress={onShare}
-          className="max-w-40 grow"
+          className="min-w-28 grow-[8]"
         />
       </View>
     </View>

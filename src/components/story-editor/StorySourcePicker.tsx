@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleFadingPlus from 'lucide-react-native/icons/circle-fading-plus';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
@@ -51,7 +50,7 @@ export function StorySourcePicker({ isPreparing, error, onSelect, onClose }: Sto
                 : 'Your story stays for 24 hours. After that, only you can see it.'}
             </Text>
           </View>
-          {error && <Notice tone="danger" icon={CircleAlert} message={error} />}
+          {error && <Notice tone="danger" message={error} />}
           {createMediaSourceActions(['image', 'video'], onSelect).map((action, index) => (
             <Button
               key={action.label}

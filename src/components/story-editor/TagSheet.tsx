@@ -90,7 +90,7 @@ function TagSearch({ tags, onAdd, onRemove }: TagListProps) {
             message={
               isFull
                 ? 'That’s all the tags a story can hold. Remove one to add another.'
-                : 'We let them know, if they can see your story.'
+                : 'We tell everyone you tag, as long as they can see your story.'
             }
           />
         </View>

@@ -16,7 +16,7 @@ const notices = {
   failed: {
     icon: CloudAlert,
     title: 'This story didn’t load',
-    message: 'Something went wrong on the way.',
+    message: 'Something went wrong.',
     actionLabel: 'Try again',
   },
   offline: {

@@ -92,6 +92,12 @@ export function StorySlide({ story, page, sequence, isCurrent }: StorySlideProps
           onEnd={sequence.showNext}
         />
       )}
+      {isCurrent && touchState !== 'held' && (
+        <>
+          <Scrim edge="header" className="h-52" />
+          <Scrim className="h-36" />
+        </>
+      )}
       <View pointerEvents="box-none" className="absolute inset-0 items-center justify-center">
         {sharedRef && (
           <ContentCard card={sharedRef} aspectRatio={1} className="w-3/4 max-w-[340px] rounded-card" />
@@ -109,8 +115,6 @@ export function StorySlide({ story, page, sequence, isCurrent }: StorySlideProps
           className="absolute inset-0 justify-between"
           style={{ opacity: touchState === 'held' ? 0 : 1 }}
         >
-          <Scrim edge="header" className="h-52" />
-          <Scrim className="h-36" />
           <StoryHeader story={story} sequence={sequence} progress={progress} onClose={page.closeViewer} />
           <StoryFooter story={story} onReplyingChange={setIsReplying} />
         </View>

@@ -34,7 +34,7 @@ function ViewerList({ storyId, onSelect }: { storyId: string; onSelect: (handle:
             badgeIcon={Heart}
             title="No views"
             message="Members who watch your story are listed here, with their hearts."
-            className="py-4"
+            compact
           />
         )}
       </QueryView>
@@ -98,7 +98,7 @@ export function StoryViewers({ story: { id, viewCount = 0, heartCount = 0 } }: {
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title="Viewers"
-        trailing={<Tag icon={Lock} label="Only you see this" />}
+        trailing={<Tag icon={Lock} label="Only you" />}
       >
         <ViewerList storyId={id} onSelect={openProfile} />
       </Sheet>

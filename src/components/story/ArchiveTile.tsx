@@ -29,7 +29,7 @@ export function ArchiveTile({ story }: { story: Story }) {
       ) : (
         <StoryBackdrop url={sharedRef?.preview?.imageUrl} />
       )}
-      {sharedRef && <IconBadge icon={CONTENT_KINDS[sharedRef.kind].icon} tone="surface" />}
+      {sharedRef && <IconBadge icon={CONTENT_KINDS[sharedRef.kind].icon} tone="overlay" size={36} />}
       {media?.type === 'video' && <IconBadge icon={Play} tone="overlay" size={36} />}
       <View className="absolute left-1.5 top-1.5 items-center rounded-[10px] bg-on-picture px-2 py-1">
         <Text variant="smallStrong" color="ink" className="font-bold">

@@ -43,7 +43,7 @@ function RailPlaceholder({ query }: { query: ReturnType<typeof useStoryRail> }) 
     // The hint does not fit beside a second tile.
     if (hasQueuedStory) return null;
     return (
-      <View className="min-h-16 w-56 justify-center pb-5 pl-2">
+      <View className="min-h-16 w-[218px] justify-center pb-5 pl-2">
         <Text variant="small" color="foreground-muted">
           Stories from buddies and people you follow appear here.
         </Text>

@@ -14,7 +14,7 @@ const OFFLINE_CONTENT = {
 const FAILURE_CONTENT = {
   icon: CloudAlert,
   title: 'That didn’t load',
-  message: 'Something went wrong on the way.\nGive it another try.',
+  message: 'Something went wrong.\nGive it another try.',
 };
 
 /** Explains that content failed to load, or that the phone is offline, and offers a retry. */

@@ -20,21 +20,35 @@ interface RowLabelProps {
   destructive?: boolean;
 }
 
-function RowLabel({ title, subtitle, icon, destructive }: RowLabelProps) {
+function RowLabel({ title, subtitle, icon, destructive, value }: RowLabelProps & { value?: string }) {
   const tone = destructive ? 'danger' : 'primary';
   return (
     <>
       {icon &&
         (subtitle ? <IconBadge icon={icon} tone={tone} /> : <Icon icon={icon} size={20} color={tone} />)}
       <View className="flex-1">
-        <Text
-          variant={subtitle || destructive ? 'bodyStrong' : 'body'}
-          color={destructive ? 'danger' : 'foreground'}
-        >
-          {title}
-        </Text>
+        {/* A value that does not fit beside the title moves below it. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2.5">
+          <Text
+            variant={subtitle || destructive ? 'bodyStrong' : 'body'}
+            color={destructive ? 'danger' : 'foreground'}
+            className="shrink"
+          >
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="small" color="foreground-muted" numberOfLines={1} className="shrink">
+              {value}
+            </Text>
+          )}
+        </View>
+        {/* A subtitle without spaces, such as an email address, could only wrap in the middle of a word. */}
         {!!subtitle && (
-          <Text variant="small" color="foreground-muted">
+          <Text
+            variant="small"
+            color="foreground-muted"
+            numberOfLines={subtitle.includes(' ') ? undefined : 1}
+          >
             {subtitle}
           </Text>
         )}
@@ -55,12 +69,7 @@ interface ListRowProps extends RowLabelProps {
 export function ListRow({ value, trailing, disabled, onPress, ...labelProps }: ListRowProps) {
   const content = (
     <>
-      <RowLabel {...labelProps} />
-      {!!value && (
-        <Text variant="small" color="foreground-muted" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </Text>
-      )}
+      <RowLabel {...labelProps} value={value} />
       {onPress && trailing === undefined ? (
         <Icon icon={ChevronRight} size={18} color="foreground-muted" />
       ) : (

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { Pressable, View } from 'react-native';
 
@@ -26,7 +27,7 @@ interface NoticeProps {
 }
 
 /** An inline note or banner; the `danger` tone is announced as an alert. */
-export function Notice({ message, title, icon = Info, tone = 'muted', action, className }: NoticeProps) {
+export function Notice({ message, title, icon, tone = 'muted', action, className }: NoticeProps) {
   const { containerClass, contentColor } = noticeStyles[tone];
   const isAlert = tone === 'danger';
   const fullText = title ? `${title} ${message}` : message;
@@ -40,7 +41,7 @@ export function Notice({ message, title, icon = Info, tone = 'muted', action, cl
         className,
       )}
     >
-      <Icon icon={icon} size={17} color={contentColor} />
+      <Icon icon={icon ?? (isAlert ? CircleAlert : Info)} size={17} color={contentColor} />
       {/* The action moves below a message that would be narrower than its basis. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-2">
         <Text

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
@@ -58,7 +57,6 @@ export function OfflineBanner({ message = 'Showing what’s saved.', className }
   return (
     <Notice
       tone="danger"
-      icon={CircleAlert}
       message={`${formatItemCount(failedItems)} couldn’t be sent.`}
       action={action}
       className={className}

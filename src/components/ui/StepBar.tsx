@@ -24,10 +24,7 @@ export function StepBar({ step, stepCount, className }: StepBarProps) {
       {Array.from({ length: stepCount }, (_, index) => (
         <View
           key={index}
-          className={mergeClasses(
-            'h-1.5 flex-1 rounded-full',
-            index < step ? 'bg-primary' : 'bg-surface-muted',
-          )}
+          className={mergeClasses('h-1.5 flex-1 rounded-full', index < step ? 'bg-primary' : 'bg-border')}
         />
       ))}
     </View>

@@ -21,7 +21,7 @@ interface UserRowProps {
 export function UserRow({ user, subtitle, trailing, className, onPress }: UserRowProps) {
   const identity = (
     <>
-      <Avatar name={user.displayName} url={user.avatarUrl} size={48} />
+      <Avatar name={user.displayName} url={user.avatarUrl} />
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={1}>
           {user.displayName}

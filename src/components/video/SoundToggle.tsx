@@ -9,14 +9,21 @@ function toggleSound(player: VideoPlayer) {
   player.muted = !player.muted;
 }
 
+interface SoundToggleProps {
+  player: VideoPlayer;
+  /** `plain` is for a parent that has a dark fill of its own. */
+  variant?: 'overlay' | 'plain';
+}
+
 /** Turns the sound of one player on or off; the next video starts muted again. */
-export function SoundToggle({ player }: { player: VideoPlayer }) {
+export function SoundToggle({ player, variant = 'overlay' }: SoundToggleProps) {
   const { muted } = useEvent(player, 'mutedChange', { muted: player.muted });
 
   return (
     <IconButton
       compact
-      variant="overlay"
+      variant={variant}
+      color="on-picture"
       icon={muted ? VolumeX : Volume2}
       label={muted ? 'Turn sound on' : 'Turn sound off'}
       onPress={() => toggleSound(player)}

@@ -32,11 +32,12 @@ export function VideoControls({ player }: { player: VideoPlayer }) {
     .onUpdate(({ x }) => seekToFraction(player, x / trackWidth));
 
   return (
-    <View className="flex-row items-center gap-3 rounded-full bg-scrim/60 px-1">
+    <View className="flex-row items-center rounded-full bg-scrim/60 px-1">
       <IconButton
         compact
         filled
-        variant="overlay"
+        variant="plain"
+        color="on-picture"
         icon={isPlaying ? Pause : Play}
         label={isPlaying ? 'Pause' : 'Play'}
         onPress={() => (isPlaying ? player.pause() : player.play())}
@@ -61,10 +62,10 @@ export function VideoControls({ player }: { player: VideoPlayer }) {
           </View>
         </View>
       </GestureDetector>
-      <Text variant="caption" color="on-picture" className="min-w-8">
+      <Text variant="caption" color="on-picture" className="ml-3 min-w-8">
         {formatDuration(Math.floor(elapsedSeconds))}
       </Text>
-      <SoundToggle player={player} />
+      <SoundToggle player={player} variant="plain" />
     </View>
   );
 }

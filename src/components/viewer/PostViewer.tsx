@@ -42,12 +42,12 @@ export function PostViewer({ post, initialMediaIndex }: { post: Post; initialMed
           style={{ paddingTop: insets.top + 8 }}
           className="flex-row items-center gap-2.5 bg-scrim/60 pb-2 pl-4 pr-1.5"
         >
-          <Avatar name={post.author.displayName} url={post.author.avatarUrl} size={36} />
-          <View className="flex-1 flex-row items-baseline gap-2">
-            <Text variant="bodyStrong" color="on-picture" numberOfLines={1} className="shrink">
+          <Avatar name={post.author.displayName} url={post.author.avatarUrl} size={40} />
+          <View className="flex-1">
+            <Text variant="bodyStrong" color="on-picture" numberOfLines={1}>
               {post.author.displayName}
             </Text>
-            <Text variant="small" color="on-picture" className="shrink-0">
+            <Text variant="small" color="on-picture">
               {formatRelativeTime(post.createdAt)}
             </Text>
           </View>

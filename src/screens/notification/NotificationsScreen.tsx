@@ -1,4 +1,4 @@
-import Settings2 from 'lucide-react-native/icons/settings-2';
+import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 
 import { PagedList, Screen, ScreenHeader } from '@/components/containers';
@@ -35,7 +35,7 @@ export function NotificationsScreen() {
         title="Notifications"
         actions={
           <IconButton
-            icon={Settings2}
+            icon={Settings}
             label="Notification settings"
             onPress={() => navigation.navigate('NotificationSettings')}
           />

@@ -32,21 +32,24 @@ export function StoryArchiveScreen() {
   return (
     <Screen>
       <ScreenHeader title="Story archive" actions={<Tag icon={Lock} label="Only you" />} />
-      <PagedList
-        query={query}
-        gap={0}
-        numColumns={COLUMN_COUNT}
-        skeleton={<ArchiveSkeleton />}
-        renderItem={({ item }) => <ArchiveTile story={item} />}
-        empty={
-          <EmptyState
-            icon={History}
-            title="No past stories yet"
-            message="After 24 hours your stories move here, where only you can see them."
-            action={{ label: 'Share a story', onPress: () => navigation.navigate('NewStory') }}
-          />
-        }
-      />
+      {/* Cancels the outer tiles' margins, so that the grid lines up with the header. */}
+      <View className="-mx-1 flex-1">
+        <PagedList
+          query={query}
+          gap={0}
+          numColumns={COLUMN_COUNT}
+          skeleton={<ArchiveSkeleton />}
+          renderItem={({ item }) => <ArchiveTile story={item} />}
+          empty={
+            <EmptyState
+              icon={History}
+              title="No past stories yet"
+              message="After 24 hours your stories move here, where only you can see them."
+              action={{ label: 'Share a story', onPress: () => navigation.navigate('NewStory') }}
+            />
+          }
+        />
+      </View>
     </Screen>
   );
 }
