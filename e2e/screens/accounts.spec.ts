@@ -34,6 +34,7 @@ test('sign-in and password reset', async ({ openApp }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-refused');
   await page.getByRole('button', { name: 'Forgot your password?' }).click();
+  await captureScreen(page, 'forgot-password');
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
   await captureScreen(page, 'reset-password');
@@ -63,6 +64,7 @@ test('settings', async ({ openApp }) => {
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
   await captureScreen(page, 'settings');
   await page.getByRole('button', { name: 'Verify your email' }).click();
+  await page.getByRole('textbox', { name: 'Code' }).fill('482916');
   await captureScreen(page, 'verify-email');
   await page.getByRole('button', { name: 'Use another address' }).click();
   await captureScreen(page, 'change-email');

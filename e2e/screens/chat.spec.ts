@@ -115,3 +115,22 @@ test('empty, failed and loading chats', async ({ openApp }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'chat-loading');
 });
+
+test('empty and failed thread', async ({ openApp }) => {
+  const { ada, chatId } = await createBuddyChat();
+  const page = await openApp(ada, `/chats/${chatId}`);
+  await expect(page.getByText('This is the start of your chat')).toBeVisible();
+  await captureScreen(page, 'chat-empty');
+
+  await failRequests(page, '/chats');
+  await reloadWithoutCache(page);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'chat-error');
+});
+
+test('share sheet without chats', async ({ openApp }) => {
+  const page = await openApp(await createMember());
+  await page.getByRole('button', { name: 'Share', exact: true }).first().click();
+  await expect(page.getByText('Your buddies will show up here.')).toBeVisible();
+  await captureScreen(page, 'share-sheet-empty');
+});

@@ -2,12 +2,14 @@ import {
   captureScreen,
   createMember,
   createPost,
+  DEMO_PHOTO_PATHS,
   expect,
   failRequests,
   goOffline,
   logInDemoMember,
   reloadWithoutCache,
   stallRequests,
+  STATIC_FILE_PATH,
   test,
   uploadMedia,
   VIDEO_PATH,
@@ -29,6 +31,17 @@ test('home', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Post options' }).first().click();
   await captureScreen(page, 'post-options');
+});
+
+test('cached home while offline', async ({ openApp }) => {
+  const page = await openApp(await logInDemoMember());
+  await selectFeed(page, 'Creators');
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await captureScreen(page, 'home-creators');
+
+  await goOffline(page);
+  await expect(page.getByText('You’re offline.').filter({ visible: true })).toBeVisible();
+  await captureScreen(page, 'home-offline');
 });
 
 test('plus menu', async ({ openApp }) => {
@@ -100,10 +113,24 @@ test('video', async ({ openApp }) => {
   const member = await createMember();
   const { key } = await uploadMedia(member, VIDEO_PATH);
   const post = await createPost(member, { media: [{ key }], caption: 'Evening light #outdoors' });
-  const page = await openApp(member, `/posts/${post.id}`);
+  const page = await openApp(member, STATIC_FILE_PATH);
+  // A card's video plays only without Reduce Motion, which the app reads at launch.
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await page.goto(`/posts/${post.id}`);
   await expect(page.getByRole('button', { name: 'Turn sound on' })).toBeVisible();
   await captureScreen(page, 'post-video');
 
   await page.getByRole('button', { name: 'Open full screen' }).click();
   await captureScreen(page, 'viewer-video');
+});
+
+test('photo viewer', async ({ openApp }) => {
+  const member = await createMember();
+  const uploads = await Promise.all(DEMO_PHOTO_PATHS.map((filePath) => uploadMedia(member, filePath)));
+  const media = uploads.map(({ key }) => ({ key }));
+  const post = await createPost(member, { media, caption: 'From seed to sunlight #homegrow' });
+  const page = await openApp(member, `/posts/${post.id}`);
+  await page.getByRole('button', { name: 'Open full screen' }).click();
+  await expect(page.getByRole('button', { name: 'Close' })).toBeVisible();
+  await captureScreen(page, 'viewer-photos');
 });

@@ -8,6 +8,7 @@ import {
   goOffline,
   logInDemoMember,
   stallRequests,
+  STATIC_FILE_PATH,
   test,
 } from '../support';
 import { API_URL } from '../support/environment';
@@ -109,4 +110,30 @@ test('brand and product', async ({ openApp }) => {
   await pressButton(ownerPage, 'Back');
   for (const name of ['Stone planter', 'Product options', 'Edit product']) await pressButton(ownerPage, name);
   await captureWhenShown(ownerPage, 'Save product', 'brand-edit-product');
+});
+
+test('people search', async ({ openApp }) => {
+  const page = await openApp(await createMember(), '/find-people');
+  const searchField = page.getByPlaceholder('Search by name or handle');
+  await searchField.fill('mi');
+  await captureWhenShown(page, '@mira_grows', 'people-search');
+  await searchField.fill('nobody_here');
+  await captureWhenShown(page, 'Nobody by that name', 'people-search-empty');
+});
+
+test('failed and loading suggestions', async ({ openApp }) => {
+  const page = await openApp(await createMember(), STATIC_FILE_PATH);
+  await failRequests(page, '/suggestions');
+  await page.goto('/find-people');
+  await captureWhenShown(page, 'That didn’t load', 'people-find-error');
+  await stallRequests(page, '/suggestions');
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'people-find-loading');
+});
+
+test('own profile without posts', async ({ openApp }) => {
+  const page = await openApp(await createMember({ displayName: 'Robin Grün' }), '/profile');
+  await captureWhenShown(page, 'Level 1', 'profile-own-empty');
+  await pressButton(page, 'Followers');
+  await captureWhenShown(page, 'No followers yet', 'profile-followers-empty');
 });
