@@ -18,7 +18,7 @@ import (
 
 const (
 	maxAppealLength = 1000
-	// appealPeriod applies to removals and warnings. A suspension can be appealed for as long as it lasts.
+	// appealPeriod does not apply to a suspension, which can be appealed for as long as it lasts.
 	appealPeriod = 30 * 24 * time.Hour
 )
 
@@ -37,9 +37,15 @@ func canAppeal(notice model.ModerationNotice, now time.Time) bool {
 	if notice.Reversed || notice.AppealStatus != nil {
 		return false
 	}
-	hasPeriod := notice.Kind == openapi.ModerationNoticeKindRemoval || notice.Kind == openapi.ModerationNoticeKindWarning
-	return notice.Kind == openapi.ModerationNoticeKindSuspension ||
-		(hasPeriod && now.Before(notice.CreatedAt.Add(appealPeriod)))
+	switch notice.Kind {
+	case openapi.ModerationNoticeKindRestoration, openapi.ModerationNoticeKindSuspensionLifted,
+		openapi.ModerationNoticeKindPromotionStart:
+		return false
+	case openapi.ModerationNoticeKindSuspension:
+		return true
+	default:
+		return now.Before(notice.CreatedAt.Add(appealPeriod))
+	}
 }
 
 // AppealNotice files the one appeal against a notice of memberID. A repeat with the same text returns the stored appeal.
@@ -124,7 +130,8 @@ func (s *Service) DecideAppeal(
 	return s.presentAppeal(appeal), nil
 }
 
-// undoDecision restores the content or the account of notice. A warning has no effect besides its notice.
+// undoDecision restores the content or the account of notice. A warning has no effect besides its notice,
+// and the moderator sets a role, birth date, spot or promotion back in its own editor.
 func (s *Service) undoDecision(tx *transaction, notice model.ModerationNotice, cause cause) error {
 	switch notice.Kind {
 	case openapi.ModerationNoticeKindRemoval:

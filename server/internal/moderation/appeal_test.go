@@ -3,6 +3,7 @@ package moderation_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -26,6 +27,25 @@ func TestRemovalCannotBeAppealedAfterThirtyDays(t *testing.T) {
 	f.advanceClock(t, 30*day)
 
 	sendAppeal(t, f.author, f.author.ListModerationNotices(t)[0].ID, "Too late.").RequireRefusal(t, http.StatusConflict)
+}
+
+func TestRoleChangeCanBeAppealed(t *testing.T) {
+	f := newFixture(t)
+	author := f.CreateMember(t, apptest.WithRole(openapi.RoleAuthor))
+
+	setRole(t, f.moderator, author, openapi.RoleMember).RequireSuccess(t)
+
+	sendAppeal(t, author, author.ListModerationNotices(t)[0].ID, "I still write.").RequireSuccess(t)
+}
+
+func TestRestorationCannotBeAppealed(t *testing.T) {
+	f := newFixture(t)
+	_, caseID := f.createDecidedPost(t, openapi.CaseActionRemove)
+	f.Clock.Advance(time.Minute)
+
+	f.moderator.DecideCase(t, caseID, openapi.CaseActionRestore).RequireSuccess(t)
+
+	sendAppeal(t, f.author, f.author.ListModerationNotices(t)[0].ID, "Thanks.").RequireRefusal(t, http.StatusConflict)
 }
 
 func TestNoticeOfAnotherMemberIsNotFound(t *testing.T) {

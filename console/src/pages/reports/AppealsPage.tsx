@@ -1,6 +1,6 @@
 import { Check, Flag, Scale, Undo2 } from 'lucide-react';
 
-import type { AppealAction, CaseStatus, StaffAppeal } from '@/dtos';
+import type { AppealAction, CaseStatus, ModerationNotice, ModerationNoticeKind, StaffAppeal } from '@/dtos';
 import { openReasonDialog } from '@console/components/form/FormDialog';
 import { PageFrame } from '@console/components/layout/PageFrame';
 import { MemberLink } from '@console/components/member/MemberLink';
@@ -26,16 +26,31 @@ const decisionTexts = {
   },
   overturn: {
     title: 'Take the decision back?',
-    description: 'This restores the content, withdraws the warning or lifts the suspension.',
+    description: 'Change it back on its own page first. This only tells the member.',
     submitLabel: 'Take it back',
     successMessage: 'Decision taken back',
   },
 };
 
-function DecisionButton({ id, action }: { id: string; action: AppealAction }) {
+/** The decisions that the server undoes by itself. */
+const overturnEffects: Partial<Record<ModerationNoticeKind, string>> = {
+  removal: 'This restores the content.',
+  warning: 'This withdraws the warning.',
+  suspension: 'This lifts the suspension.',
+};
+
+function DecisionButton({
+  notice: { id, kind },
+  action,
+}: {
+  notice: ModerationNotice;
+  action: AppealAction;
+}) {
+  const effect = action === 'overturn' ? overturnEffects[kind] : undefined;
   const openDecision = () =>
     openReasonDialog({
       ...decisionTexts[action],
+      description: effect ?? decisionTexts[action].description,
       reasonReader: 'The member',
       onSubmit: ({ reason }) =>
         api.post('/staff/appeals/{id}/decision', { path: { id }, body: { action, reason } }),
@@ -51,7 +66,7 @@ function DecisionButton({ id, action }: { id: string; action: AppealAction }) {
   );
 }
 
-function AppealCard({ id, member, appeal, notice, caseId }: StaffAppeal) {
+function AppealCard({ member, appeal, notice, caseId }: StaffAppeal) {
   return (
     <Card>
       <div className="flex items-center justify-between gap-3">
@@ -87,8 +102,8 @@ function AppealCard({ id, member, appeal, notice, caseId }: StaffAppeal) {
         )}
         {appeal.status === 'open' && (
           <>
-            <DecisionButton id={id} action="uphold" />
-            <DecisionButton id={id} action="overturn" />
+            <DecisionButton notice={notice} action="uphold" />
+            <DecisionButton notice={notice} action="overturn" />
           </>
         )}
       </div>
