@@ -4,6 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { View, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ListCell } from '@/components/containers';
 import { Button, IconButton, Spinner, Text } from '@/components/ui';
 import type { Chat, ChatDetail, MessagePage } from '@/dtos';
 import { useMarkSeen } from '@/hooks/chat/use-mark-seen';
@@ -68,6 +69,7 @@ export function MessageList({ detail, thread }: { detail: ChatDetail; thread: Me
         testID="message-list"
         data={rows}
         keyExtractor={(row) => row.id}
+        CellRendererComponent={ListCell}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item, detail.chat)}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -3,6 +3,7 @@ export * from './ErrorBoundary';
 export * from './FormScreen';
 export * from './KeyboardScreen';
 export * from './LightStatusBar';
+export * from './ListCell';
 export * from './OverlayProvider';
 export * from './PagedList';
 export * from './QueryView';

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from '@/components/containers';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { useJournalPull } from '@/queries/journal/use-journal';
 import { showErrorToast } from '@/services/error-toast';
@@ -30,6 +31,7 @@ export function EntryList({ entries, header, empty }: EntryListProps) {
     <FlashList
       data={entries}
       keyExtractor={(entry) => entry.id}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <EntryCard entry={item} />}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={<View className="gap-3 pb-3">{header}</View>}
