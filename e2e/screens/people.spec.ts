@@ -56,6 +56,8 @@ test('find people and buddies', async ({ openApp }) => {
   await captureWhenShown(page, 'Decline', 'people-requests');
   await page.getByRole('tab', { name: 'Buddies' }).click();
   await captureWhenShown(page, '@jonas', 'people-buddies');
+  await page.goto('/find-creators');
+  await captureWhenShown(page, 'Follow', 'people-creators');
   await page.goto('/my-code');
   await captureWhenShown(page, 'Works until', 'invite-my-code');
 });
