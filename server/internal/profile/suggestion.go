@@ -16,7 +16,7 @@ import (
 )
 
 // candidateCount is how many of the newest eligible members are ranked, which keeps the cost constant.
-const candidateCount = 500
+const candidateCount = 300
 
 // knownUserIDs is one list, because PostgreSQL expects each NOT IN to drop half of the rows.
 // When it expects fewer than candidateCount, it sorts all members in place of reading the newest from the index.
